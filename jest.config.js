@@ -1,0 +1,33 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@domain/(.*)$': '<rootDir>/server/src/domain/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+const roots = ['<rootDir>/src', '<rootDir>/test'];
+
+function createPlatformProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots,
+    moduleNameMapper,
+    testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
+  };
+}
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'logic',
+      roots,
+      moduleNameMapper,
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/src/device/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
