@@ -1,0 +1,26 @@
+import type { FilesAdapter } from '@/device/adapters';
+import { readState, writeState } from './deviceState';
+import { chooseFiles, downloadBlob } from './fileTransfer';
+
+export const files: FilesAdapter = {
+  async pickCsvFile() {
+    const [file] = await chooseFiles('.csv,.tsv,.txt', false);
+    if (!file) return { status: 'cancelled' };
+    const value = { name: file.name, byteCount: file.size, readBytes: () => file.arrayBuffer() };
+    return { status: 'success', value };
+  },
+
+  async shareDownload(file, url, headers) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await downloadBlob(url, headers));
+    link.download = file.name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+
+  async shareText(text) {
+    writeState('sharedTexts', [...readState('sharedTexts'), text]);
+    // Headless Chromium denies clipboard access; a test reads `sharedTexts` instead.
+    await navigator.clipboard.writeText(text).catch(console.info);
+  },
+};
