@@ -1,6 +1,6 @@
 import { useId, useState, type MouseEvent, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import type { MapViewProps } from '@/device/adapters';
+import { useTheme } from '@/theme/useTheme';
 import { readState } from './deviceState';
 
 const degreesPerPixel = 0.00002;
@@ -28,7 +28,7 @@ const palettes = {
 
 /** A drawn town that needs no tiles, centered on the initial pin or the current location. */
 export function MapView({ pin, accessibilityLabel, onPinChange }: MapViewProps): ReactElement {
-  const palette = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const palette = palettes[useTheme().colorScheme];
   const patternId = useId();
   const [initialCenter] = useState(() => pin ?? readState('currentLocation'));
   const center = onPinChange ? initialCenter : (pin ?? initialCenter);
