@@ -1,4 +1,9 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 import { App } from '@/App';
+import { getApiUrl } from '@/device/apiUrl';
+import { createBrowserDevice } from './standIns/createBrowserDevice';
 
-registerRootComponent(App);
+const appProps = { device: createBrowserDevice(), apiUrl: getApiUrl() };
+
+registerRootComponent(() => createElement(App, appProps));
