@@ -5,8 +5,11 @@ export interface Colors {
   surface: string;
   raised: string;
   border: string;
-  /** The outline of a control, with 3:1 contrast against `surface`. */
+  /** A sheet's handle or a switch's track, with 3:1 contrast against `surface`. */
   borderStrong: string;
+  input: string;
+  inputBorder: string;
+  thumb: string;
   heading: string;
   body: string;
   muted: string;
@@ -23,6 +26,9 @@ export const COLORS: Record<ColorScheme, Colors> = {
     raised: '#334155',
     border: '#2c3a4f',
     borderStrong: '#66768d',
+    input: '#162033',
+    inputBorder: '#475569',
+    thumb: '#f8fafc',
     heading: '#f1f5f9',
     body: '#cbd5e1',
     muted: '#a3b1c6',
@@ -37,6 +43,9 @@ export const COLORS: Record<ColorScheme, Colors> = {
     raised: '#f1f5f9',
     border: '#e2e8f0',
     borderStrong: '#8794a8',
+    input: '#ffffff',
+    inputBorder: '#bcc7d6',
+    thumb: '#ffffff',
     heading: '#0f172a',
     body: '#334155',
     muted: '#5b6b82',

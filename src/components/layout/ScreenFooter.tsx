@@ -6,7 +6,7 @@ import { useTheme } from '@/theme/useTheme';
 import { Stack } from '../common/Stack';
 
 interface ScreenFooterProps {
-  onHeightChange: (height: number) => void;
+  onHeightChange?: (height: number) => void;
   children: ReactNode;
 }
 
@@ -16,7 +16,7 @@ export function ScreenFooter({ onHeightChange, children }: ScreenFooterProps): R
   const insets = useSafeAreaInsets();
 
   function handleLayout(event: LayoutChangeEvent): void {
-    onHeightChange(event.nativeEvent.layout.height - insets.bottom);
+    onHeightChange?.(event.nativeEvent.layout.height - insets.bottom);
   }
 
   return (

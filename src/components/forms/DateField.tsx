@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { DateTimeInput } from './DateTimeInput';
+import type { BoundFieldProps } from './Field';
+
+/** Holds a calendar date as `YYYY-MM-DD`. */
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: BoundFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateTimeInput
+      {...inputProps}
+      mode="date"
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
