@@ -1,0 +1,22 @@
+import { createSearchIndex } from './searchIndex';
+
+const names = ['Glass Cleaner GC-100', 'Wheel Cleaner WC-200', 'Crème Wax', 'Łukasz Nowak'];
+const index = createSearchIndex(names, (name) => name);
+
+it.each([
+  ['returns every item for a blank query', ' ', names],
+  ['requires every word, in any order', 'clean GLASS', ['Glass Cleaner GC-100']],
+  ['ignores accents', 'creme', ['Crème Wax']],
+  ['ignores a stroke through a letter', 'luk', ['Łukasz Nowak']],
+  ['forgives a typo', 'wheel claener', ['Wheel Cleaner WC-200']],
+  ['does not treat a different code as a typo', 'gc-101', []],
+  ['finds nothing for an unrelated word', 'polish', []],
+])('%s', (_title, query, expected) => {
+  expect(index.search(query)).toEqual(expected);
+});
+
+it('does not read the items until a query needs them', () => {
+  const getSearchText = jest.fn();
+  createSearchIndex(names, getSearchText).search('');
+  expect(getSearchText).not.toHaveBeenCalled();
+});
