@@ -14,6 +14,10 @@ function createPlatformProject(platform) {
     moduleNameMapper,
     testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    // lucide-react-native resolves to ES modules, so the preset's list of exceptions must include it.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(lucide-react-native|'),
+    ),
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
   };
 }
