@@ -5,6 +5,7 @@ export interface Colors {
   surface: string;
   raised: string;
   border: string;
+  controlBorder: string;
   /** A sheet's handle or a switch's track, with 3:1 contrast against `surface`. */
   borderStrong: string;
   input: string;
@@ -25,6 +26,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     surface: '#1e293b',
     raised: '#334155',
     border: '#2c3a4f',
+    controlBorder: '#3b4a61',
     borderStrong: '#66768d',
     input: '#162033',
     inputBorder: '#475569',
@@ -42,6 +44,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     surface: '#ffffff',
     raised: '#f1f5f9',
     border: '#e2e8f0',
+    controlBorder: '#d3dce7',
     borderStrong: '#8794a8',
     input: '#ffffff',
     inputBorder: '#bcc7d6',

@@ -68,7 +68,7 @@ const createStyles = ({ colors, radii, sizes }: Theme) =>
       paddingHorizontal: 14,
       borderRadius: radii.full,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.controlBorder,
       backgroundColor: colors.surface,
     },
   });

@@ -52,5 +52,5 @@ const createStyles = ({ colors, radii, sizes, spacing }: Theme) =>
   StyleSheet.create({
     target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.xxs },
     shape: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
-    surface: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+    surface: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.controlBorder },
   });

@@ -49,7 +49,7 @@ function getSearchText({ label, description = '', keywords = '' }: PickerOption)
   return `${label} ${description} ${keywords}`;
 }
 
-function OpenPickerSheet<Value extends string>({
+function PickerContent<Value extends string>({
   onClose,
   title,
   options,
@@ -110,41 +110,39 @@ function OpenPickerSheet<Value extends string>({
 
   if (options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH) {
     return (
-      <Sheet isOpen onClose={onClose} title={title} isPadded={false}>
+      <>
         {actionRows}
         {options.map(renderOption)}
         {options.length === 0 && (
           <EmptyState isCompact title={t('picker.empty')} message={emptyMessage} />
         )}
-      </Sheet>
+      </>
     );
   }
 
   return (
-    <SheetModal onClose={onClose} isFullHeight>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={{ flex: 1 }}
-      >
-        <SheetHeader title={title} onClose={onClose} />
-        <View style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }}>
-          <SearchField value={query} onChangeText={setQuery} />
-        </View>
-        <BottomSheetFlatList
-          data={searchIndex.search(query)}
-          keyExtractor={(option: PickerOption<Value>) => option.value}
-          renderItem={({ item }: { item: PickerOption<Value> }) => renderOption(item)}
-          initialNumToRender={14}
-          keyboardShouldPersistTaps="handled"
-          ListHeaderComponent={actionRows}
-          ListEmptyComponent={<EmptyState isCompact title={t('search.noResultsTitle')} />}
-          ListFooterComponent={BottomInset}
-        />
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={{ flex: 1 }}
+    >
+      <SheetHeader title={title} onClose={onClose} />
+      <View style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }}>
+        <SearchField value={query} onChangeText={setQuery} />
       </View>
-    </SheetModal>
+      <BottomSheetFlatList
+        data={searchIndex.search(query)}
+        keyExtractor={(option: PickerOption<Value>) => option.value}
+        renderItem={({ item }: { item: PickerOption<Value> }) => renderOption(item)}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={actionRows}
+        ListEmptyComponent={<EmptyState isCompact title={t('search.noResultsTitle')} />}
+        ListFooterComponent={BottomInset}
+      />
+    </View>
   );
 }
 
@@ -152,5 +150,16 @@ function OpenPickerSheet<Value extends string>({
 export function PickerSheet<Value extends string>(
   props: PickerSheetProps<Value>,
 ): ReactElement | null {
-  return props.isOpen ? <OpenPickerSheet {...props} /> : null;
+  const { isOpen, onClose, title, options } = props;
+  if (!isOpen) return null;
+  const content = <PickerContent {...props} />;
+  return options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH ? (
+    <SheetModal onClose={onClose} isFullHeight>
+      {content}
+    </SheetModal>
+  ) : (
+    <Sheet isOpen onClose={onClose} title={title} isPadded={false}>
+      {content}
+    </Sheet>
+  );
 }

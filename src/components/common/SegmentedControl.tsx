@@ -68,7 +68,7 @@ const createStyles = ({ colors, tones, radii, sizes, spacing }: Theme) =>
     track: {
       borderRadius: radii.control,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.controlBorder,
       backgroundColor: colors.surface,
     },
     target: {

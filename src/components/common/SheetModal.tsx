@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -63,12 +63,14 @@ export function SheetModal({
   const { height: windowHeight } = useWindowDimensions();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: durations.normal });
   const modalRef = useRef<BottomSheetModal>(null);
+  const [dismissCount, setDismissCount] = useState(0);
 
+  // Runs again after a dismissal that the owner declined, for example to keep unsaved input.
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
-    return Keyboard.dismiss;
-  }, []);
+    return () => Keyboard.dismiss();
+  }, [dismissCount]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -81,7 +83,9 @@ export function SheetModal({
 
   function handleDismiss(): void {
     // The library also reports the end of the slide that follows unmounting, when the ref is null.
-    if (modalRef.current) onClose();
+    if (!modalRef.current) return;
+    onClose();
+    setDismissCount((count) => count + 1);
   }
 
   return (
@@ -94,6 +98,9 @@ export function SheetModal({
       maxDynamicContentSize={windowHeight - topInset}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       animationConfigs={animationConfigs}
+      enableOverDrag={false}
+      // Any other factor pads the content past the screen, where focusing an input can scroll to it.
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={Backdrop}

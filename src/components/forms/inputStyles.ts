@@ -25,7 +25,7 @@ export function createInputStyles({
       borderColor: colors.inputBorder,
       backgroundColor: colors.input,
     },
-    search: { borderColor: colors.border, backgroundColor: colors.surface },
+    search: { borderColor: colors.controlBorder, backgroundColor: colors.surface },
     focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
     invalid: {
       borderColor: tones.danger.foreground,

@@ -58,6 +58,11 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>): R
   const [isScrolled, handleScroll] = useIsScrolled();
   const refreshControl = useRefreshControl(props.onRefresh);
   const paddingBottom = useBottomPadding(fab !== undefined);
+  const hasCriteria = Boolean(
+    props.isFiltered || search?.value.trim() || search?.activeFilterCount,
+  );
+  const isCreateActionShown =
+    items.length === 0 && !isLoading && !hasCriteria && props.emptyState.action !== undefined;
 
   function renderEntry(entry: Item | ListSection): ReactElement {
     if (!isSection(entry)) return <View style={styles.item}>{renderItem(entry)}</View>;
@@ -82,9 +87,6 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>): R
           <ListSkeleton />
         </View>
       );
-    const hasCriteria = Boolean(
-      props.isFiltered || search?.value.trim() || search?.activeFilterCount,
-    );
     const noResults: EmptyStateProps = {
       icon: SearchX,
       tone: 'neutral',
@@ -141,7 +143,7 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>): R
             </Stack>
           }
         />
-        {fab && <Fab {...fab} />}
+        {fab && !isCreateActionShown && <Fab {...fab} />}
       </View>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       {props.children}
