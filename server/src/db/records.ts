@@ -1,0 +1,121 @@
+import { and, eq, getTableName, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { ShopScope, Write } from '../context.ts';
+import { Problem } from '../http/problem.ts';
+import type { RecordColumns, ShopColumns } from './shopTable.ts';
+
+export type ShopTable = PgTable & ShopColumns;
+export type RecordTable = PgTable & RecordColumns;
+export type Row<Table extends PgTable> = Table['$inferSelect'];
+
+type StampedField = 'shopId' | 'id' | 'changeSeq' | 'createdAt' | 'updatedAt';
+export type NewRecord<Table extends RecordTable> = Omit<Table['$inferInsert'], StampedField> & {
+  id?: string;
+};
+
+/** Binds `ids` as one array parameter, so that their number is unlimited. */
+export function isAnyOf(column: AnyPgColumn, ids: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
+/** Selects the rows of `table` in the scope's shop. Archived records are included. */
+export async function selectRows<Table extends ShopTable>(
+  scope: ShopScope,
+  table: Table,
+  options: { where?: SQL; orderBy?: (SQL | AnyPgColumn)[]; limit?: number } = {},
+): Promise<Row<Table>[]> {
+  const source: ShopTable = table;
+  const query = scope.db
+    .select()
+    .from(source)
+    .where(and(eq(table.shopId, scope.shop.id), options.where))
+    .orderBy(...(options.orderBy ?? []));
+  return options.limit === undefined ? query : query.limit(options.limit);
+}
+
+export async function selectRowsById<Table extends ShopTable>(
+  scope: ShopScope,
+  table: Table,
+  ids: readonly string[],
+): Promise<Row<Table>[]> {
+  return ids.length === 0 ? [] : selectRows(scope, table, { where: isAnyOf(table.id, ids) });
+}
+
+export function createNotFoundProblem(table: PgTable, id: string): Problem {
+  return new Problem(404, 'not_found', `The shop has no ${getTableName(table)} row with id ${id}.`);
+}
+
+export async function getRow<Table extends ShopTable>(
+  scope: ShopScope,
+  table: Table,
+  id: string,
+): Promise<Row<Table>> {
+  const [row] = await selectRows(scope, table, { where: eq(table.id, id) });
+  if (!row) throw createNotFoundProblem(table, id);
+  return row;
+}
+
+/** Returns the rows with the given `ids` by id. Throws a 404 problem if any is not in the shop. */
+export async function getRowMap<Table extends ShopTable>(
+  scope: ShopScope,
+  table: Table,
+  ids: readonly string[],
+): Promise<Map<string, Row<Table>>> {
+  const rows = await selectRowsById(scope, table, ids);
+  const rowsById = new Map(rows.map((row) => [String(row.id), row]));
+  const missingId = ids.find((id) => !rowsById.has(id));
+  if (missingId) throw createNotFoundProblem(table, missingId);
+  return rowsById;
+}
+
+/** Inserts a record, stamped for sync, and returns its id. */
+export async function insertRecord<Table extends RecordTable>(
+  write: Write,
+  table: Table,
+  values: NewRecord<Table>,
+): Promise<string> {
+  const target: RecordTable = table;
+  const id = values.id ?? write.createId();
+  const { shop, changeSeq, editedAt } = write;
+  await write.db.insert(target).values({
+    ...values,
+    id,
+    shopId: shop.id,
+    changeSeq,
+    createdAt: editedAt,
+    updatedAt: editedAt,
+  });
+  return id;
+}
+
+/** Updates the shop's records that match `where` and stamps them for sync. */
+export async function updateRecords<Table extends RecordTable>(
+  write: Write,
+  table: Table,
+  where: SQL,
+  values: Partial<NewRecord<Table>> = {},
+): Promise<void> {
+  const target: RecordTable = table;
+  await write.db
+    .update(target)
+    .set({ ...values, changeSeq: write.changeSeq, updatedAt: write.getNow().toISOString() })
+    .where(and(eq(table.shopId, write.shop.id), where));
+}
+
+/** Updates one record and stamps it for sync. Without `values` it only stamps it. */
+export async function updateRecord<Table extends RecordTable>(
+  write: Write,
+  table: Table,
+  id: string,
+  values: Partial<NewRecord<Table>> = {},
+): Promise<void> {
+  await updateRecords(write, table, eq(table.id, id), values);
+}
+
+/** Gives an id to each child item, such as a step or a line, that came without one. */
+export function withIds<Item extends { id?: string }>(
+  scope: ShopScope,
+  items: readonly Item[],
+): (Item & { id: string })[] {
+  return items.map((item) => ({ ...item, id: item.id ?? scope.createId() }));
+}
