@@ -1,0 +1,77 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { hash, randomBytes } from 'node:crypto';
+import type { Dependencies } from '../../context.ts';
+import type { Database } from '../../db/client.ts';
+import type { Role } from '../../domain/permissions.ts';
+import { shops, type ShopRow } from '../shops/tables.ts';
+import { memberships } from '../team/tables.ts';
+import { sessions } from './tables.ts';
+
+const DAY_MS = 86_400_000;
+export const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
+
+export interface Session {
+  userId: string;
+  tokenHash: string;
+  /** The user's active memberships. */
+  memberships: { shop: ShopRow; role: Role }[];
+}
+
+function hashToken(token: string): string {
+  return hash('sha256', token);
+}
+
+/** Starts a session for `userId` and returns its token. Only the token's hash is stored. */
+export async function createSession({ db, getNow }: Dependencies, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, lastUsedAt: getNow().toISOString() });
+  return token;
+}
+
+function prepareSessionQuery(db: Database) {
+  const isActiveMembership = and(
+    eq(memberships.id, sessions.userId),
+    eq(memberships.status, 'active'),
+    isNull(memberships.archivedAt),
+  );
+  return db
+    .select({ session: sessions, shop: shops, role: memberships.role })
+    .from(sessions)
+    .leftJoin(memberships, isActiveMembership)
+    .leftJoin(shops, eq(shops.id, memberships.shopId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session');
+}
+
+// Every request runs this query, so it is built once per database.
+const sessionQueries = new WeakMap<Database, ReturnType<typeof prepareSessionQuery>>();
+
+/** Returns the session of `token`, or null when it is unknown or has been idle too long. */
+export async function findSession(
+  { db, getNow }: Dependencies,
+  token: string,
+): Promise<Session | null> {
+  const query = sessionQueries.get(db) ?? prepareSessionQuery(db);
+  sessionQueries.set(db, query);
+  const tokenHash = hashToken(token);
+  const rows = await query.execute({ tokenHash });
+  const session = rows[0]?.session;
+  if (!session) return null;
+
+  const now = getNow();
+  const idleMs = now.getTime() - Date.parse(session.lastUsedAt);
+  if (idleMs > SESSION_IDLE_TIMEOUT_MS) return null;
+  if (idleMs > DAY_MS) {
+    await db
+      .update(sessions)
+      .set({ lastUsedAt: now.toISOString() })
+      .where(eq(sessions.tokenHash, tokenHash));
+  }
+  return {
+    userId: session.userId,
+    tokenHash,
+    memberships: rows.flatMap(({ shop, role }) => (shop && role ? { shop, role } : [])),
+  };
+}

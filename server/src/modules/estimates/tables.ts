@@ -1,0 +1,40 @@
+import { date, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { decimal, instant } from '../../db/columns.ts';
+import { defineRecordKeys, defineShopReference, recordColumns } from '../../db/shopTable.ts';
+import { ESTIMATE_STATUSES, type EstimateLine } from '../../domain/estimates.ts';
+import { clients } from '../clients/tables.ts';
+import { vehicles } from '../vehicles/tables.ts';
+
+export interface ClientReply {
+  decision: 'accepted' | 'declined';
+  note: string;
+  at: string;
+}
+
+export const estimates = pgTable(
+  'estimates',
+  {
+    ...recordColumns,
+    number: integer().notNull(),
+    clientId: uuid().notNull(),
+    vehicleId: uuid().notNull(),
+    /** Never `expired`: `getEstimateStatus` derives that. */
+    status: text({ enum: ESTIMATE_STATUSES }).notNull(),
+    lines: jsonb().$type<EstimateLine[]>().notNull(),
+    discount: decimal().notNull(),
+    taxRate: decimal().notNull(),
+    notes: text().notNull(),
+    validUntil: date().notNull(),
+    sentAt: instant(),
+    clientReply: jsonb().$type<ClientReply>(),
+    jobId: uuid(),
+  },
+  (table) => [
+    ...defineRecordKeys(table),
+    defineShopReference(table, table.clientId, clients),
+    defineShopReference(table, table.vehicleId, vehicles),
+    uniqueIndex('estimate_number_taken').on(table.shopId, table.number),
+  ],
+);
+
+export type EstimateRow = typeof estimates.$inferSelect;

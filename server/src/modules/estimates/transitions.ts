@@ -1,0 +1,84 @@
+import type { ShopContext, ShopScope } from '../../context.ts';
+import { getRow, updateRecord } from '../../db/records.ts';
+import { writeShop } from '../../db/writeShop.ts';
+import { getLocalDate } from '../../domain/dates.ts';
+import { Problem } from '../../http/problem.ts';
+import { recordClientActivity } from '../clients/service.ts';
+import { clients } from '../clients/tables.ts';
+import { insertJob } from '../jobs/service.ts';
+import type { EstimateAcceptance } from './schemas.ts';
+import { assertEstimateOpen, getEstimate } from './service.ts';
+import { estimates, type EstimateRow } from './tables.ts';
+
+/** Judges expiry at the time of the edit, so that an acceptance made offline in time holds. */
+function assertNotExpired(scope: ShopScope, estimate: EstimateRow): void {
+  if (estimate.validUntil < getLocalDate(scope.editedAt, scope.shop.timeZone)) {
+    const detail = `Estimate ${estimate.id} was valid until ${estimate.validUntil}.`;
+    throw new Problem(409, 'estimate_expired', detail);
+  }
+}
+
+function assertAwaitingReply(estimate: EstimateRow): void {
+  assertEstimateOpen(estimate);
+  if (estimate.status === 'draft') {
+    throw new Problem(409, 'estimate_not_sent', `Estimate ${estimate.id} is a draft.`);
+  }
+}
+
+export async function markEstimateSent(context: ShopContext, id: string): Promise<EstimateRow> {
+  await writeShop(context, async (write) => {
+    const estimate = await getRow(write, estimates, id);
+    assertEstimateOpen(estimate);
+    assertNotExpired(write, estimate);
+    await updateRecord(write, estimates, id, { status: 'sent', sentAt: write.editedAt });
+    await recordClientActivity(write, 'estimate.sent', estimate);
+    return id;
+  });
+  return getEstimate(context, id);
+}
+
+export async function acceptEstimate(
+  context: ShopContext,
+  id: string,
+  acceptance: EstimateAcceptance,
+): Promise<EstimateRow> {
+  await writeShop(context, async (write) => {
+    const estimate = await getRow(write, estimates, id);
+    assertAwaitingReply(estimate);
+    assertNotExpired(write, estimate);
+    const { clientId, vehicleId, lines, discount, taxRate } = estimate;
+    const { address } = await getRow(write, clients, clientId);
+    const jobId = await insertJob(write, {
+      id: acceptance.jobId,
+      scheduledAt: acceptance.scheduledAt,
+      assigneeId: acceptance.assigneeId,
+      estimateId: id,
+      clientId,
+      vehicleId,
+      lines,
+      discount,
+      taxRate,
+      // Detailers read a job's notes, and an estimate's notes can quote prices.
+      notes: '',
+      address,
+      lat: null,
+      lng: null,
+    });
+    await updateRecord(write, estimates, id, { status: 'accepted', jobId });
+    await recordClientActivity(write, 'estimate.accepted', estimate);
+    return id;
+  });
+  return getEstimate(context, id);
+}
+
+export async function declineEstimate(context: ShopContext, id: string): Promise<EstimateRow> {
+  await writeShop(context, async (write) => {
+    const estimate = await getRow(write, estimates, id);
+    if (estimate.status === 'declined') return id;
+    assertAwaitingReply(estimate);
+    await updateRecord(write, estimates, id, { status: 'declined' });
+    await recordClientActivity(write, 'estimate.declined', estimate);
+    return id;
+  });
+  return getEstimate(context, id);
+}

@@ -1,0 +1,33 @@
+import { eq, type SQL } from 'drizzle-orm';
+import type { ShopContext } from '../../context.ts';
+import { createNotFoundProblem, getRow } from '../../db/records.ts';
+import { hasPermission } from '../../domain/permissions.ts';
+import { jobs, type JobRow } from './tables.ts';
+
+/** Returns the condition for the jobs that the user may read, or undefined for all of them. */
+export function getJobVisibility(context: ShopContext): SQL | undefined {
+  if (hasPermission(context.role, 'job:manage')) return undefined;
+  return eq(jobs.assigneeId, context.userId);
+}
+
+export function canReadJob(context: ShopContext, job: JobRow): boolean {
+  return hasPermission(context.role, 'job:manage') || job.assigneeId === context.userId;
+}
+
+export async function getReadableJob(context: ShopContext, id: string): Promise<JobRow> {
+  const job = await getRow(context, jobs, id);
+  if (!canReadJob(context, job)) throw createNotFoundProblem(jobs, id);
+  return job;
+}
+
+/**
+ * Returns a job to which the user may add ticks, usage, photos and comments. A former assignee
+ * may, because their phone can send that work after the job was reassigned.
+ */
+export async function getWorkableJob(context: ShopContext, id: string): Promise<JobRow> {
+  const job = await getRow(context, jobs, id);
+  if (!canReadJob(context, job) && !job.formerAssigneeIds.includes(context.userId)) {
+    throw createNotFoundProblem(jobs, id);
+  }
+  return job;
+}

@@ -1,0 +1,59 @@
+import type { ShopContext, Write } from '../../context.ts';
+import { isLatestEdit } from '../../db/fieldEdits.ts';
+import { getRow } from '../../db/records.ts';
+import { writeShop } from '../../db/writeShop.ts';
+import { withJobLine, withoutJobLine, type JobPlan } from '../../domain/jobPlan.ts';
+import { LIMITS } from '../../domain/limits.ts';
+import { Problem } from '../../http/problem.ts';
+import { priceLines, type LineInput } from '../services/lines.ts';
+import { getClientVehicle } from '../vehicles/service.ts';
+import { loadCatalog } from './catalog.ts';
+import { loadJob } from './loadJobs.ts';
+import type { Job } from './schemas.ts';
+import { assertJobOpen, saveJob } from './service.ts';
+import { jobs, type JobRow } from './tables.ts';
+
+interface LineParams {
+  id: string;
+  lineId: string;
+}
+
+async function replanOpenJob(
+  context: ShopContext,
+  { id, lineId }: LineParams,
+  createPlan: (write: Write, job: JobRow) => Promise<JobPlan>,
+): Promise<Job> {
+  await writeShop(context, async (write) => {
+    const job = await getRow(write, jobs, id);
+    assertJobOpen(job);
+    const field = `lines.${lineId}`;
+    if (!isLatestEdit(job.fieldEditedAt, field, write.editedAt)) return id;
+    const plan = await createPlan(write, job);
+    if (plan.lines.length > LIMITS.lineCount) {
+      throw new Problem(422, 'too_many_lines', `A job has at most ${LIMITS.lineCount} lines.`);
+    }
+    const fieldEditedAt = { ...job.fieldEditedAt, [field]: write.editedAt };
+    await saveJob(write, job, { ...plan, fieldEditedAt });
+    return id;
+  });
+  return loadJob(context, id);
+}
+
+export function setJobLine(
+  context: ShopContext,
+  params: LineParams,
+  input: LineInput,
+): Promise<Job> {
+  return replanOpenJob(context, params, async (write, job) => {
+    const { sizeId } = await getClientVehicle(write, job);
+    const [line] = await priceLines(write, [{ ...input, id: params.lineId }], sizeId);
+    if (!line) throw new Error(`priceLines returned nothing for line ${params.lineId}.`);
+    return withJobLine(job, line, sizeId, await loadCatalog(write, [line]));
+  });
+}
+
+export function deleteJobLine(context: ShopContext, params: LineParams): Promise<Job> {
+  return replanOpenJob(context, params, async (write, job) =>
+    withoutJobLine(job, params.lineId, await loadCatalog(write, [])),
+  );
+}

@@ -1,0 +1,100 @@
+import Big from 'big.js';
+import { and, isNull, sql } from 'drizzle-orm';
+import type { ShopContext, Write } from '../../context.ts';
+import { selectLatestEdits } from '../../db/fieldEdits.ts';
+import {
+  getRow,
+  insertRecord,
+  isAnyOf,
+  selectRows,
+  updateRecord,
+  updateRecords,
+} from '../../db/records.ts';
+import { writeShop } from '../../db/writeShop.ts';
+import { getProductIdentityKey } from '../../domain/products.ts';
+import type { ProductUnit } from '../../domain/units.ts';
+import { Problem } from '../../http/problem.ts';
+import { recordActivity } from '../activity/service.ts';
+import { services } from '../services/tables.ts';
+import { countStock, insertMovements } from '../stock/ledger.ts';
+import type { NewProduct, ProductPatch } from './schemas.ts';
+import { products, type ProductRow } from './tables.ts';
+
+export function assertDilutionAllowed(unit: ProductUnit, dilutionN: string | null): void {
+  if (unit === 'each' && dilutionN !== null && dilutionN !== '0') {
+    throw new Problem(422, 'dilution_not_allowed', `Unit each cannot be diluted 1:${dilutionN}.`);
+  }
+}
+
+function assertUnitChangeAllowed(product: ProductRow, patch: ProductPatch): void {
+  if (product.isUnitLocked) {
+    throw new Problem(409, 'unit_locked', `A recipe or job has used product ${product.id}.`);
+  }
+  if (!patch.containerSize || !patch.qtyOnHand || !patch.reorderLevel) {
+    const detail = 'Changing unit requires containerSize, qtyOnHand and reorderLevel.';
+    throw new Problem(422, 'quantities_required', detail);
+  }
+}
+
+/** Fixes the unit of products whose amounts a recipe or a job now holds. */
+export async function lockProductUnits(write: Write, productIds: string[]): Promise<void> {
+  if (productIds.length === 0) return;
+  const isUnlocked = sql`${isAnyOf(products.id, productIds)} and not ${products.isUnitLocked}`;
+  await updateRecords(write, products, isUnlocked, { isUnitLocked: true });
+}
+
+export async function createProduct(context: ShopContext, input: NewProduct): Promise<ProductRow> {
+  assertDilutionAllowed(input.unit, input.defaultDilutionN);
+  const productId = await writeShop(context, async (write) => {
+    const identityKey = getProductIdentityKey(input);
+    const id = await insertRecord(write, products, { ...input, identityKey });
+    if (!new Big(input.qtyOnHand).eq(0)) {
+      await insertMovements(write, [{ productId: id, delta: input.qtyOnHand, reason: 'adjust' }]);
+    }
+    await recordActivity(write, { type: 'product.created', recordId: id, label: input.name });
+    return id;
+  });
+  return getRow(context, products, productId);
+}
+
+export async function updateProduct(
+  context: ShopContext,
+  id: string,
+  patch: ProductPatch,
+): Promise<ProductRow> {
+  await writeShop(context, async (write) => {
+    const product = await getRow(write, products, id);
+    const { qtyOnHand: countedQty, ...fields } = patch;
+    const changes = selectLatestEdits(product.fieldEditedAt, fields, write.editedAt);
+    const edited = { ...product, ...changes };
+    if (edited.unit !== product.unit) assertUnitChangeAllowed(product, patch);
+    assertDilutionAllowed(edited.unit, edited.defaultDilutionN);
+
+    const identityKey = getProductIdentityKey(edited);
+    await updateRecord(write, products, id, { ...changes, identityKey });
+    if (countedQty !== undefined) await countStock(write, product, { countedQty });
+    await recordActivity(write, { type: 'product.updated', recordId: id, label: edited.name });
+    return id;
+  });
+  return getRow(context, products, id);
+}
+
+export async function archiveProduct(context: ShopContext, id: string): Promise<void> {
+  await writeShop(context, async (write) => {
+    const product = await getRow(write, products, id);
+    if (product.archivedAt) return id;
+    const usesProduct = sql`${services.recipeLines} @> ${JSON.stringify([{ productId: id }])}`;
+    const usingServices = await selectRows(write, services, {
+      where: and(isNull(services.archivedAt), usesProduct),
+      orderBy: [services.name],
+    });
+    if (usingServices.length > 0) {
+      throw new Problem(409, 'product_in_use', `Product ${id} is in a service's recipe.`, {
+        serviceNames: usingServices.map((service) => service.name),
+      });
+    }
+    await updateRecord(write, products, id, { archivedAt: write.editedAt });
+    await recordActivity(write, { type: 'product.deleted', recordId: id, label: product.name });
+    return id;
+  });
+}

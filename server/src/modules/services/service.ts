@@ -1,0 +1,63 @@
+import type { ShopContext, Write } from '../../context.ts';
+import { selectLatestEdits } from '../../db/fieldEdits.ts';
+import { getRow, getRowMap, insertRecord, updateRecord, withIds } from '../../db/records.ts';
+import { writeShop } from '../../db/writeShop.ts';
+import type { RecipeLine } from '../../domain/services.ts';
+import { recordActivity } from '../activity/service.ts';
+import { assertDilutionAllowed, lockProductUnits } from '../products/service.ts';
+import { products } from '../products/tables.ts';
+import type { NewService, ServicePatch } from './schemas.ts';
+import { services, type ServiceRow } from './tables.ts';
+
+/** Checks that the recipe's products are in the shop, and fixes their units. */
+async function linkRecipeProducts(write: Write, recipeLines: RecipeLine[]): Promise<void> {
+  const productIds = recipeLines.map((line) => line.productId);
+  const productsById = await getRowMap(write, products, productIds);
+  for (const { productId, dilutionN } of recipeLines) {
+    const product = productsById.get(productId);
+    if (product) assertDilutionAllowed(product.unit, dilutionN);
+  }
+  await lockProductUnits(write, productIds);
+}
+
+export async function createService(context: ShopContext, input: NewService): Promise<ServiceRow> {
+  const serviceId = await writeShop(context, async (write) => {
+    const recipeLines = withIds(write, input.recipeLines);
+    await linkRecipeProducts(write, recipeLines);
+    const id = await insertRecord(write, services, { ...input, recipeLines });
+    await recordActivity(write, { type: 'service.created', recordId: id, label: input.name });
+    return id;
+  });
+  return getRow(context, services, serviceId);
+}
+
+export async function updateService(
+  context: ShopContext,
+  id: string,
+  patch: ServicePatch,
+): Promise<ServiceRow> {
+  await writeShop(context, async (write) => {
+    const service = await getRow(write, services, id);
+    const fields = {
+      ...patch,
+      recipeLines: patch.recipeLines && withIds(write, patch.recipeLines),
+    };
+    const changes = selectLatestEdits(service.fieldEditedAt, fields, write.editedAt);
+    if (changes.recipeLines) await linkRecipeProducts(write, changes.recipeLines);
+    await updateRecord(write, services, id, changes);
+    const label = changes.name ?? service.name;
+    await recordActivity(write, { type: 'service.updated', recordId: id, label });
+    return id;
+  });
+  return getRow(context, services, id);
+}
+
+export async function archiveService(context: ShopContext, id: string): Promise<void> {
+  await writeShop(context, async (write) => {
+    const service = await getRow(write, services, id);
+    if (service.archivedAt) return id;
+    await updateRecord(write, services, id, { archivedAt: write.editedAt });
+    await recordActivity(write, { type: 'service.deleted', recordId: id, label: service.name });
+    return id;
+  });
+}

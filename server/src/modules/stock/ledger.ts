@@ -1,0 +1,102 @@
+import Big from 'big.js';
+import { and, eq, gt, sql, sum } from 'drizzle-orm';
+import type { Write } from '../../context.ts';
+import { selectRowsById } from '../../db/records.ts';
+import {
+  applyStockChange,
+  applyStockCount,
+  type MovementReason,
+  type StockChange,
+  type StockLevel,
+} from '../../domain/stock.ts';
+import { products, type ProductRow } from '../products/tables.ts';
+import { stockMovements } from './tables.ts';
+
+export interface NewMovement {
+  id?: string;
+  productId: string;
+  delta: string;
+  reason: MovementReason;
+  countedQty?: string;
+  jobId?: string;
+}
+
+/** Appends to the ledger in one statement. The caller changes `qtyOnHand` by the same deltas. */
+export async function insertMovements(write: Write, movements: NewMovement[]): Promise<void> {
+  if (movements.length === 0) return;
+  const rows = movements.map((movement) => ({ ...movement, id: movement.id ?? write.createId() }));
+  await write.db.execute(sql`
+    insert into ${stockMovements}
+      (shop_id, user_id, at, id, product_id, delta, reason, counted_qty, job_id)
+    select ${write.shop.id}, ${write.userId}, ${write.editedAt}, movement.*
+    from json_to_recordset(${JSON.stringify(rows)}) as movement
+      (id uuid, "productId" uuid, delta numeric, reason text, "countedQty" numeric, "jobId" uuid)`);
+}
+
+async function saveStockLevels(
+  write: Write,
+  levels: (StockLevel & { id: string })[],
+): Promise<void> {
+  await write.db.execute(sql`
+    update ${products} set
+      qty_on_hand = level."qtyOnHand", qty_reserved = level."qtyReserved",
+      needs_recount = level."needsRecount", last_counted_at = level."lastCountedAt",
+      change_seq = ${write.changeSeq}, updated_at = ${write.getNow().toISOString()}
+    from json_to_recordset(${JSON.stringify(levels)}) as level
+      (id uuid, "qtyOnHand" numeric, "qtyReserved" numeric, "needsRecount" boolean,
+       "lastCountedAt" timestamptz)
+    where ${products.shopId} = ${write.shop.id} and ${products.id} = level.id`);
+}
+
+/** Applies at most one change per product, and writes a movement for each change of `qtyOnHand`. */
+export async function changeStock(
+  write: Write,
+  changes: StockChange[],
+  origin: Pick<NewMovement, 'id' | 'reason' | 'jobId'>,
+): Promise<void> {
+  if (changes.length === 0) return;
+  const changesByProductId = new Map(changes.map((change) => [change.productId, change]));
+  const rows = await selectRowsById(write, products, [...changesByProductId.keys()]);
+  const levels = rows.flatMap((product) => {
+    const change = changesByProductId.get(product.id);
+    return change ? applyStockChange(product, change, write.editedAt) : [];
+  });
+  await saveStockLevels(write, levels);
+  await insertMovements(
+    write,
+    changes
+      .filter((change) => !change.onHandDelta.eq(0))
+      .map(({ productId, onHandDelta }) => ({
+        ...origin,
+        productId,
+        delta: onHandDelta.toFixed(),
+      })),
+  );
+}
+
+/** Records a count, measured against the stock at the time when the user took it. */
+export async function countStock(
+  write: Write,
+  product: ProductRow,
+  { id, countedQty }: { id?: string; countedQty: string },
+): Promise<void> {
+  // A clock that runs behind must not date a count before the product's opening stock.
+  const at = write.editedAt < product.createdAt ? product.createdAt : write.editedAt;
+  const [laterMovements] = await write.db
+    .select({ delta: sum(stockMovements.delta) })
+    .from(stockMovements)
+    .where(
+      and(
+        eq(stockMovements.shopId, write.shop.id),
+        eq(stockMovements.productId, product.id),
+        gt(stockMovements.at, at),
+      ),
+    );
+  const deltaSinceCount = laterMovements?.delta ?? '0';
+  const counted = applyStockCount(product, { countedQty, deltaSinceCount, at });
+  const delta = new Big(counted.qtyOnHand).minus(product.qtyOnHand).toFixed();
+  await saveStockLevels(write, [counted]);
+  await insertMovements({ ...write, editedAt: at }, [
+    { id, productId: product.id, delta, reason: 'adjust', countedQty },
+  ]);
+}
