@@ -1,0 +1,106 @@
+import { createRequire } from 'node:module';
+
+export type Pdf = PDFKit.PDFDocument;
+
+export const MARGINS = { top: 52, right: 48, bottom: 68, left: 48 };
+
+export const COLORS = {
+  heading: '#0f172a',
+  body: '#334155',
+  muted: '#5b6b82',
+  rule: '#e2e8f0',
+  panel: '#f1f5f9',
+  brand: '#f97316',
+  accent: '#c2410c',
+  success: '#047857',
+  danger: '#b91c1c',
+};
+
+const { resolve: resolvePackageFile } = createRequire(import.meta.url);
+
+// PDFKit's built-in fonts cover Windows-1252 only. Inter adds extended Latin, Greek and Cyrillic.
+const FONTS = {
+  regular: resolvePackageFile('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  semiBold: resolvePackageFile('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+};
+
+const TEXT_STYLES = {
+  display: { font: FONTS.semiBold, size: 24, color: COLORS.heading },
+  title: { font: FONTS.semiBold, size: 18, color: COLORS.heading },
+  total: { font: FONTS.semiBold, size: 13, color: COLORS.heading },
+  strong: { font: FONTS.semiBold, size: 10, color: COLORS.heading },
+  body: { font: FONTS.regular, size: 10, color: COLORS.body },
+  caption: { font: FONTS.regular, size: 9, color: COLORS.muted },
+  label: { font: FONTS.semiBold, size: 8, color: COLORS.muted },
+};
+
+const LINE_GAP = 2.5;
+
+export interface TextBlock {
+  text: string;
+  style: keyof typeof TEXT_STYLES;
+  color?: string;
+}
+
+export interface Column {
+  x: number;
+  width: number;
+  align?: 'left' | 'right' | 'center';
+}
+
+/** Selects the block's font and color, and returns the options that lay its text out. */
+function applyStyle(pdf: Pdf, block: TextBlock, column?: Column): PDFKit.Mixins.TextOptions {
+  const { font, size, color } = TEXT_STYLES[block.style];
+  pdf.font(font).fontSize(size);
+  pdf.fillColor(block.color ?? color);
+  return {
+    width: column?.width,
+    align: column?.align,
+    lineGap: LINE_GAP,
+    characterSpacing: block.style === 'label' ? 0.6 : 0,
+    features: column?.align === 'right' ? ['tnum'] : undefined,
+  };
+}
+
+export function createLabel(text: string, color?: string): TextBlock {
+  return { text: text.toUpperCase(), style: 'label', color };
+}
+
+export function getContentColumn(pdf: Pdf): Column {
+  return { x: MARGINS.left, width: pdf.page.width - MARGINS.left - MARGINS.right };
+}
+
+/** Returns the width of a column that holds each of `blocks` on one line. */
+export function measureWidth(pdf: Pdf, blocks: TextBlock[]): number {
+  const widths = blocks.map((block) =>
+    pdf.widthOfString(block.text, { ...applyStyle(pdf, block), features: ['tnum'] }),
+  );
+  return Math.ceil(Math.max(...widths)) + 2;
+}
+
+export function measureHeight(pdf: Pdf, block: TextBlock, column: Column): number {
+  return pdf.heightOfString(block.text, applyStyle(pdf, block, column));
+}
+
+/** Draws `blocks` one under another from `top`, and returns the y coordinate below the last. */
+export function drawBlocks(pdf: Pdf, blocks: TextBlock[], column: Column, top: number): number {
+  let y = top;
+  for (const block of blocks) {
+    pdf.text(block.text, column.x, y, applyStyle(pdf, block, column));
+    y = pdf.y + (block.style === 'label' ? 3 : 0);
+  }
+  return y;
+}
+
+export function drawRule(pdf: Pdf, column: Column, y: number, color = COLORS.rule): void {
+  pdf.rect(column.x, y, column.width, 0.75).fill(color);
+}
+
+export function hasRoomFor(pdf: Pdf, height: number): boolean {
+  return pdf.y + height <= pdf.page.height - MARGINS.bottom;
+}
+
+/** Joins the lines of a name or an address, so that its height is bounded by its length. */
+export function joinLines(text: string): string {
+  return text.replace(/,?\s*[\r\n]\s*/g, ', ');
+}
