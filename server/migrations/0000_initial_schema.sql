@@ -97,6 +97,19 @@ CREATE TABLE "invoices" (
 	"job_id" uuid NOT NULL,
 	"number" integer NOT NULL,
 	"issued_at" timestamp (3) with time zone NOT NULL,
+	"issue_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"service_date" date NOT NULL,
+	"seller" jsonb NOT NULL,
+	"bill_to" jsonb NOT NULL,
+	"vehicle" jsonb NOT NULL,
+	"currency" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"discount" numeric NOT NULL,
+	"tax_rate" numeric NOT NULL,
+	"amount_paid" numeric NOT NULL,
+	"notes" text NOT NULL,
+	"sent_at" timestamp (3) with time zone,
 	"voided_at" timestamp (3) with time zone,
 	CONSTRAINT "invoices_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
@@ -138,6 +151,8 @@ CREATE TABLE "payments" (
 	"id" uuid NOT NULL,
 	"job_id" uuid NOT NULL,
 	"amount" numeric NOT NULL,
+	"method" text NOT NULL,
+	"reference" text,
 	"paid_at" timestamp (3) with time zone NOT NULL,
 	"voided_at" timestamp (3) with time zone,
 	CONSTRAINT "payments_shop_id_id_pk" PRIMARY KEY("shop_id","id")
@@ -332,6 +347,8 @@ CREATE INDEX "estimates_shop_id_created_at_id_index" ON "estimates" USING btree 
 CREATE UNIQUE INDEX "estimate_number_taken" ON "estimates" USING btree ("shop_id","number");--> statement-breakpoint
 CREATE INDEX "inspections_shop_id_job_id_index" ON "inspections" USING btree ("shop_id","job_id");--> statement-breakpoint
 CREATE INDEX "invoices_shop_id_job_id_index" ON "invoices" USING btree ("shop_id","job_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoice_number_taken" ON "invoices" USING btree ("shop_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "job_invoiced" ON "invoices" USING btree ("shop_id","job_id") WHERE "invoices"."voided_at" is null;--> statement-breakpoint
 CREATE INDEX "jobs_shop_id_change_seq_id_index" ON "jobs" USING btree ("shop_id","change_seq","id");--> statement-breakpoint
 CREATE INDEX "jobs_shop_id_created_at_id_index" ON "jobs" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "estimate_already_accepted" ON "jobs" USING btree ("shop_id","estimate_id");--> statement-breakpoint
@@ -339,6 +356,7 @@ CREATE INDEX "jobs_shop_id_client_id_index" ON "jobs" USING btree ("shop_id","cl
 CREATE INDEX "jobs_shop_id_vehicle_id_index" ON "jobs" USING btree ("shop_id","vehicle_id");--> statement-breakpoint
 CREATE INDEX "jobs_shop_id_completed_at_index" ON "jobs" USING btree ("shop_id","completed_at");--> statement-breakpoint
 CREATE INDEX "payments_shop_id_job_id_index" ON "payments" USING btree ("shop_id","job_id");--> statement-breakpoint
+CREATE INDEX "payments_shop_id_paid_at_index" ON "payments" USING btree ("shop_id","paid_at");--> statement-breakpoint
 CREATE INDEX "photos_shop_id_job_id_index" ON "photos" USING btree ("shop_id","job_id");--> statement-breakpoint
 CREATE INDEX "products_shop_id_change_seq_id_index" ON "products" USING btree ("shop_id","change_seq","id");--> statement-breakpoint
 CREATE INDEX "products_shop_id_created_at_id_index" ON "products" USING btree ("shop_id","created_at","id");--> statement-breakpoint
