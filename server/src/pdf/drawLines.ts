@@ -22,7 +22,7 @@ type TableRow = Record<ColumnName, TextBlock>;
 type TableColumns = Record<ColumnName, Column>;
 
 const COLUMN_GAP = 26;
-const ROW_PADDING = 7;
+const ROW_PADDING = 6;
 
 const HEADER_ROW: TableRow = {
   description: createLabel('Service'),
