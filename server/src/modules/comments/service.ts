@@ -1,0 +1,24 @@
+import type { ShopContext } from '../../context.ts';
+import { getRow, updateRecord } from '../../db/records.ts';
+import { writeShop } from '../../db/writeShop.ts';
+import { recordClientActivity } from '../clients/service.ts';
+import { getWorkableJob } from '../jobs/access.ts';
+import { jobs } from '../jobs/tables.ts';
+import type { Comment, NewComment } from './schemas.ts';
+import { comments } from './tables.ts';
+
+export async function createComment(
+  context: ShopContext,
+  jobId: string,
+  { id = context.createId(), text }: NewComment,
+): Promise<Comment> {
+  const commentId = await writeShop(context, async (write) => {
+    const { db, shop, userId, editedAt } = write;
+    const job = await getWorkableJob(write, jobId);
+    await db.insert(comments).values({ shopId: shop.id, id, jobId, userId, text, at: editedAt });
+    await updateRecord(write, jobs, jobId);
+    await recordClientActivity(write, 'job.commented', job);
+    return id;
+  });
+  return getRow(context, comments, commentId);
+}
