@@ -62,7 +62,7 @@ export function isJobOpen(job: { status: JobStatus }): boolean {
 
 /**
  * Returns `job` after `action` at the instant `at`, or null when its status forbids the action.
- * Repeating an action, or starting a completed job, returns `job` itself: phones send them late.
+ * Phones send actions late, so a repeat returns `job` itself, and the earliest start counts.
  */
 export function applyJobAction<Job extends JobState>(
   job: Job,
@@ -72,9 +72,13 @@ export function applyJobAction<Job extends JobState>(
   switch (action) {
     case 'start':
       if (job.status === 'scheduled') return { ...job, status: 'in_progress', startedAt: at };
-      return job.status === 'cancelled' ? null : job;
+      if (job.status === 'cancelled') return null;
+      return job.startedAt && at < job.startedAt ? { ...job, startedAt: at } : job;
     case 'complete':
-      if (job.status === 'in_progress') return { ...job, status: 'completed', completedAt: at };
+      if (job.status === 'in_progress') {
+        const completedAt = job.startedAt && at < job.startedAt ? job.startedAt : at;
+        return { ...job, status: 'completed', completedAt };
+      }
       return job.status === 'completed' ? job : null;
     case 'cancel':
       if (isJobOpen(job)) return { ...job, status: 'cancelled', cancelledAt: at };

@@ -46,7 +46,13 @@ export function setJobLine(
 ): Promise<Job> {
   return replanOpenJob(context, params, async (write, job) => {
     const { sizeId } = await getClientVehicle(write, job);
-    const [line] = await priceLines(write, [{ ...input, id: params.lineId }], sizeId);
+    // A line keeps its copied description and price unless `input` gives new ones.
+    const savedLine = job.lines.find(
+      ({ id, serviceItemId }) => id === params.lineId && serviceItemId === input.serviceItemId,
+    );
+    const { description = savedLine?.description, unitPrice = savedLine?.unitPrice } = input;
+    const lineInput = { ...input, id: params.lineId, description, unitPrice };
+    const [line] = await priceLines(write, [lineInput], sizeId);
     if (!line) throw new Error(`priceLines returned nothing for line ${params.lineId}.`);
     return withJobLine(job, line, sizeId, await loadCatalog(write, [line]));
   });

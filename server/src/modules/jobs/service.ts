@@ -17,7 +17,8 @@ import { priceLines } from '../services/lines.ts';
 import { changeStock } from '../stock/ledger.ts';
 import { insertTombstone } from '../sync/tombstones.ts';
 import { getClientVehicle } from '../vehicles/service.ts';
-import { getJobVisibility, getReadableJob } from './access.ts';
+import { canReadJob, getJobVisibility, getReadableJob, getWorkableJob } from './access.ts';
+import { resolveAssigneeId } from './assignees.ts';
 import { loadCatalog } from './catalog.ts';
 import { assembleJobs, loadJob } from './loadJobs.ts';
 import type { Job, JobPatch, NewJob } from './schemas.ts';
@@ -60,7 +61,13 @@ export async function insertJob(
   const { sizeId } = await getClientVehicle(write, input);
   const lines = await priceLines(write, input.lines, sizeId);
   const plan = createJobPlan(lines, sizeId, await loadCatalog(write, lines));
-  const job = { ...input, ...plan, status: 'scheduled' as const, laborRate: write.shop.laborRate };
+  const job = {
+    ...input,
+    ...plan,
+    assigneeId: await resolveAssigneeId(write, input.assigneeId),
+    status: 'scheduled' as const,
+    laborRate: write.shop.laborRate,
+  };
   const jobId = await insertRecord(write, jobs, job);
   await changeStock(write, getJobStockChanges(null, job), { reason: 'job', jobId });
   return jobId;
@@ -90,6 +97,7 @@ export async function updateJob(context: ShopContext, id: string, patch: JobPatc
     const edited = { ...job, ...changes };
     if (edited.discount !== job.discount) assertJobOpen(job);
     if (edited.assigneeId !== job.assigneeId) {
+      changes.assigneeId = await resolveAssigneeId(write, edited.assigneeId);
       await releaseAssignee(write, job);
       await recordClientActivity(write, 'job.assigned', job);
     }
@@ -107,19 +115,23 @@ export async function runJobAction(
   id: string,
   action: JobAction,
 ): Promise<Job> {
-  await writeShop(context, async (write) => {
-    const job = await getReadableJob(write, id);
+  // A repeated idempotency key skips the access check, so the response is for the key's own job.
+  const jobId = await writeShop(context, async (write) => {
+    const job = await getWorkableJob(write, id);
+    if (!canReadJob(write, job)) {
+      throw new Problem(409, 'job_reassigned', `Job ${id} is no longer assigned to the user.`);
+    }
     const nextJob = applyJobAction(job, action, write.editedAt);
     if (!nextJob) {
       const code = job.status === 'scheduled' ? 'job_not_started' : `job_${job.status}`;
       throw new Problem(409, code, `Cannot ${action} job ${id}, which is ${job.status}.`);
     }
-    if (nextJob !== job) {
-      const { status, startedAt, completedAt, cancelledAt } = nextJob;
-      await saveJob(write, job, { status, startedAt, completedAt, cancelledAt });
+    const { status, startedAt, completedAt, cancelledAt } = nextJob;
+    if (nextJob !== job) await saveJob(write, job, { status, startedAt, completedAt, cancelledAt });
+    if (status !== job.status) {
       await recordClientActivity(write, ACTIVITY_TYPE_BY_ACTION[action], job);
     }
     return id;
   });
-  return loadJob(context, id);
+  return loadJob(context, jobId);
 }
