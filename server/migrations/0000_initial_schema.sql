@@ -163,6 +163,7 @@ CREATE TABLE "photos" (
 	"id" uuid NOT NULL,
 	"job_id" uuid,
 	"storage_key" text NOT NULL,
+	"checksum" text NOT NULL,
 	"kind" text NOT NULL,
 	"user_id" uuid,
 	"taken_at" timestamp (3) with time zone NOT NULL,
