@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import type { Dependencies } from '../../context.ts';
 import type { Database } from '../../db/client.ts';
@@ -74,4 +74,18 @@ export async function findSession(
     tokenHash,
     memberships: rows.flatMap(({ shop, role }) => (shop && role ? { shop, role } : [])),
   };
+}
+
+export async function endSession({ db }: Dependencies, tokenHash: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+/** Ends every session of `userId` except the one with `keptTokenHash`. */
+export async function endOtherSessions(
+  { db }: Dependencies,
+  userId: string,
+  keptTokenHash?: string,
+): Promise<void> {
+  const isOther = keptTokenHash ? ne(sessions.tokenHash, keptTokenHash) : undefined;
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), isOther));
 }

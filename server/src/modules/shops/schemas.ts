@@ -28,6 +28,7 @@ export const shopSchema = z
   .object({
     id: idOutput,
     name: z.string(),
+    needsNameReview: z.boolean().describe('The name was derived from an email domain.'),
     currency: z.string(),
     unitSystem: z.enum(UNIT_SYSTEMS),
     timeZone: z.string(),
@@ -43,12 +44,13 @@ export const shopSchema = z
   })
   .meta({ id: 'Shop' });
 
-const shopSetupFields = {
-  name: nameInput,
+export const regionSchema = z.object({
   currency: z.string().refine((code) => currencies.has(code), 'Must be an ISO 4217 code'),
   unitSystem: z.enum(UNIT_SYSTEMS),
   timeZone: z.string().refine(isTimeZone, 'Must be an IANA time zone'),
-};
+});
+
+const shopSetupFields = { name: nameInput, ...regionSchema.shape };
 
 export const newShopSchema = z
   .object({ id: idInput.optional(), ...shopSetupFields })
@@ -71,5 +73,6 @@ export const shopPatchSchema = z
   .partial()
   .meta({ id: 'ShopPatch' });
 
+export type Region = z.infer<typeof regionSchema>;
 export type NewShop = z.infer<typeof newShopSchema>;
 export type ShopPatch = z.infer<typeof shopPatchSchema>;

@@ -32,7 +32,7 @@ export function assertCurrentShop(context: ShopContext, shopId: string): void {
 export async function createShop(
   dependencies: Dependencies,
   ownerId: string,
-  input: NewShop,
+  input: NewShop & { needsNameReview?: boolean },
 ): Promise<ShopRow> {
   const id = input.id ?? dependencies.createId();
   const createdAt = dependencies.getNow().toISOString();
@@ -56,9 +56,10 @@ export async function updateShop(
   assertCurrentShop(context, shopId);
   await writeShop(context, async (write) => {
     const changes = selectLatestEdits(write.shop.fieldEditedAt, patch, write.editedAt);
+    const needsNameReview = write.shop.needsNameReview && patch.name === undefined;
     await write.db
       .update(shops)
-      .set({ ...changes, settingsSeq: write.changeSeq })
+      .set({ ...changes, needsNameReview, settingsSeq: write.changeSeq })
       .where(eq(shops.id, shopId));
     const label = changes.name ?? write.shop.name;
     await recordActivity(write, { type: 'shop.updated', recordId: shopId, label });

@@ -1,4 +1,4 @@
-import { bigint, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../../db/columns.ts';
 import type { FieldEditTimes } from '../../db/fieldEdits.ts';
 import { DEFAULT_VEHICLE_SIZES, type VehicleSize } from '../../domain/services.ts';
@@ -8,6 +8,8 @@ import { users } from '../auth/tables.ts';
 export const shops = pgTable('shops', {
   id: uuid().primaryKey(),
   name: text().notNull(),
+  /** True while a club member's shop has the name derived from their email domain. */
+  needsNameReview: boolean().notNull().default(false),
   currency: text().notNull(),
   unitSystem: text({ enum: UNIT_SYSTEMS }).notNull(),
   timeZone: text().notNull(),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { ROLES } from '../../domain/permissions.ts';
+import { STAFF_ROLES } from '../../domain/team.ts';
+import { emailInput } from '../../http/inputSchemas.ts';
 import { recordFields } from '../../http/outputSchemas.ts';
 import { MEMBERSHIP_STATUSES } from './tables.ts';
 
@@ -16,4 +18,9 @@ export const memberSchema = z
     description: '`id` is the user id. `email` and `displayName` are null for a deleted account.',
   });
 
+export const invitationSchema = z
+  .object({ email: emailInput, role: z.enum(STAFF_ROLES) })
+  .meta({ id: 'NewInvitation' });
+
+export type NewInvitation = z.infer<typeof invitationSchema>;
 export type Member = z.infer<typeof memberSchema>;
