@@ -18,10 +18,29 @@ CREATE TABLE "activities" (
 	CONSTRAINT "activities_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "club_members" (
+	"email" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"failure_times" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -30,6 +49,8 @@ CREATE TABLE "users" (
 	"display_name" text NOT NULL,
 	"password_hash" text,
 	"is_club_member" boolean DEFAULT false NOT NULL,
+	"has_received_club_shop" boolean DEFAULT false NOT NULL,
+	"is_placeholder" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "email_taken" UNIQUE("email")
 );
@@ -217,6 +238,7 @@ CREATE TABLE "services" (
 CREATE TABLE "shops" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
+	"needs_name_review" boolean DEFAULT false NOT NULL,
 	"currency" text NOT NULL,
 	"unit_system" text NOT NULL,
 	"time_zone" text NOT NULL,
