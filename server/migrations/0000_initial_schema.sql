@@ -108,7 +108,13 @@ CREATE TABLE "inspections" (
 	"shop_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"job_id" uuid NOT NULL,
+	"marks" jsonb NOT NULL,
+	"notes" text NOT NULL,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	"signer_name" text,
+	"signature" jsonb,
 	"signed_at" timestamp (3) with time zone,
+	"emailed_at" timestamp (3) with time zone,
 	CONSTRAINT "inspections_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint
@@ -368,7 +374,7 @@ CREATE INDEX "comments_shop_id_job_id_index" ON "comments" USING btree ("shop_id
 CREATE INDEX "estimates_shop_id_change_seq_id_index" ON "estimates" USING btree ("shop_id","change_seq","id");--> statement-breakpoint
 CREATE INDEX "estimates_shop_id_created_at_id_index" ON "estimates" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "estimate_number_taken" ON "estimates" USING btree ("shop_id","number");--> statement-breakpoint
-CREATE INDEX "inspections_shop_id_job_id_index" ON "inspections" USING btree ("shop_id","job_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "job_already_inspected" ON "inspections" USING btree ("shop_id","job_id");--> statement-breakpoint
 CREATE INDEX "invoices_shop_id_job_id_index" ON "invoices" USING btree ("shop_id","job_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoice_number_taken" ON "invoices" USING btree ("shop_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "job_invoiced" ON "invoices" USING btree ("shop_id","job_id") WHERE "invoices"."voided_at" is null;--> statement-breakpoint
