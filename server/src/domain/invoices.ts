@@ -8,6 +8,14 @@ export interface InvoiceParty {
   address: string | null;
 }
 
+export interface InvoiceVehicle {
+  year: number | null;
+  make: string;
+  model: string;
+  color: string | null;
+  plate: string | null;
+}
+
 export interface InvoiceLine {
   description: string;
   qty: number;
@@ -19,11 +27,6 @@ export interface JobCharges {
   linePrices: { lineId: string; unitPrice: string }[];
   discount: string;
   taxRate: string;
-}
-
-/** Returns a label such as "INV-0042". */
-export function formatInvoiceNumber(invoiceNumber: number): string {
-  return `INV-${String(invoiceNumber).padStart(4, '0')}`;
 }
 
 /** Returns the invoice that is not void. A job has at most one. */

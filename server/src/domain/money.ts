@@ -18,3 +18,8 @@ export function getMinorUnitDigits(currency: string): number {
 export function roundMoney(amount: Decimal, currency: string): Big {
   return new Big(amount).round(getMinorUnitDigits(currency), Big.roundHalfUp);
 }
+
+/** Returns `amount` rounded to the minor unit of `currency`, with trailing zeros: "150.00". */
+export function toMoneyString(amount: Decimal, currency: string): string {
+  return roundMoney(amount, currency).toFixed(getMinorUnitDigits(currency));
+}

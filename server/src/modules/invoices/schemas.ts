@@ -9,6 +9,7 @@ import {
   percentInput,
 } from '../../http/inputSchemas.ts';
 import { dateOutput, decimalOutput, idOutput, instantOutput } from '../../http/outputSchemas.ts';
+import { vehicleDescriptionSchema } from '../vehicles/schemas.ts';
 
 const partySchema = z.object({
   name: z.string(),
@@ -28,11 +29,7 @@ export const invoiceSchema = z
     serviceDate: dateOutput,
     seller: partySchema,
     billTo: partySchema,
-    vehicle: z.object({
-      title: z.string(),
-      color: z.string().nullable(),
-      plate: z.string().nullable(),
-    }),
+    vehicle: vehicleDescriptionSchema.omit({ sizeId: true, notes: true }),
     currency: z.string(),
     lines: z.array(z.object({ description: z.string(), qty: z.int(), unitPrice: decimalOutput })),
     discount: decimalOutput,

@@ -11,7 +11,6 @@ import {
   type JobCharges,
 } from '../../domain/invoices.ts';
 import { calculateJobBalance } from '../../domain/payments.ts';
-import { getVehicleTitle } from '../../domain/vehicles.ts';
 import { Problem } from '../../http/problem.ts';
 import { recordClientActivity } from '../clients/service.ts';
 import { clients } from '../clients/tables.ts';
@@ -59,7 +58,7 @@ export async function issueInvoice(
     // The server's time, not the edit's, keeps the dates in the order of the numbers.
     const issuedAt = write.getNow().toISOString();
     const issueDate = getLocalDate(issuedAt, shop.timeZone);
-    const { color, plate } = job.vehicle;
+    const { year, make, model, color, plate } = job.vehicle;
     await write.db.insert(invoices).values({
       id,
       shopId: shop.id,
@@ -71,7 +70,7 @@ export async function issueInvoice(
       serviceDate: getLocalDate(job.completedAt, shop.timeZone),
       seller: toParty(shop),
       billTo: toParty(await getRow(write, clients, job.clientId)),
-      vehicle: { title: getVehicleTitle(job.vehicle), color, plate },
+      vehicle: { year, make, model, color, plate },
       currency: shop.currency,
       lines: job.lines.map(({ description, qty, unitPrice = '0' }) => ({
         description,

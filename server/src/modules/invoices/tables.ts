@@ -2,7 +2,7 @@ import { isNull } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../../db/columns.ts';
 import { defineShopKey, defineShopReference, shopColumns } from '../../db/shopTable.ts';
-import type { InvoiceLine, InvoiceParty } from '../../domain/invoices.ts';
+import type { InvoiceLine, InvoiceParty, InvoiceVehicle } from '../../domain/invoices.ts';
 import { jobs } from '../jobs/tables.ts';
 
 /** Everything but `sentAt` and `voidedAt` is frozen when the invoice is issued. */
@@ -19,9 +19,7 @@ export const invoices = pgTable(
     serviceDate: date().notNull(),
     seller: jsonb().$type<InvoiceParty>().notNull(),
     billTo: jsonb().$type<InvoiceParty>().notNull(),
-    vehicle: jsonb()
-      .$type<{ title: string; color: string | null; plate: string | null }>()
-      .notNull(),
+    vehicle: jsonb().$type<InvoiceVehicle>().notNull(),
     currency: text().notNull(),
     lines: jsonb().$type<InvoiceLine[]>().notNull(),
     discount: decimal().notNull(),

@@ -1,0 +1,32 @@
+import Big from 'big.js';
+import { getEstimateStatus, type EstimateStatus } from './estimates.ts';
+
+export interface WinRate {
+  acceptedCount: number;
+  declinedCount: number;
+  expiredCount: number;
+  awaitingCount: number;
+  /** The accepted share of those no longer awaiting a reply, or null when there are none. */
+  percent: Big | null;
+}
+
+/** `today` is the date in the shop's time zone. Drafts do not count. */
+export function calculateWinRate(
+  estimates: readonly { status: EstimateStatus; validUntil: string }[],
+  today: string,
+): WinRate {
+  const statuses = estimates.map((estimate) => getEstimateStatus(estimate, today));
+  const countStatus = (expected: EstimateStatus): number =>
+    statuses.filter((status) => status === expected).length;
+  const acceptedCount = countStatus('accepted');
+  const declinedCount = countStatus('declined');
+  const expiredCount = countStatus('expired');
+  const decidedCount = acceptedCount + declinedCount + expiredCount;
+  return {
+    acceptedCount,
+    declinedCount,
+    expiredCount,
+    awaitingCount: countStatus('sent'),
+    percent: decidedCount === 0 ? null : new Big(acceptedCount).times(100).div(decidedCount),
+  };
+}
