@@ -1,4 +1,4 @@
-import type { Point } from './vehicleAreas.ts';
+import { getAreaAt, VEHICLE_AREA_LABELS, type Point } from './vehicleAreas.ts';
 
 export const DAMAGE_KINDS = [
   'scratch',
@@ -69,4 +69,9 @@ export function createSignaturePath(signature: Signature): string {
     }),
   );
   return commands.join('');
+}
+
+/** Returns a title such as "Scratch · Left front door". */
+export function getMarkTitle(mark: DamageMark): string {
+  return `${DAMAGE_KIND_LABELS[mark.kind]} · ${VEHICLE_AREA_LABELS[getAreaAt(mark)]}`;
 }

@@ -14,8 +14,8 @@ export interface OutlinePath {
 }
 
 export interface OutlineView {
-  /** An SVG transform from the view's own coordinates to the drawing's. */
-  transform: string;
+  /** The affine transform from the view's own coordinates to the drawing's, in SVG's order. */
+  matrix: [number, number, number, number, number, number];
   paths: OutlinePath[];
 }
 
@@ -99,7 +99,7 @@ const TOP_PATHS: OutlinePath[] = [
 ];
 
 export const OUTLINE_VIEWS: OutlineView[] = [
-  { transform: 'matrix(0 1 -1 0 128 30)', paths: SIDE_PATHS },
-  { transform: 'translate(220 30)', paths: TOP_PATHS },
-  { transform: 'matrix(0 1 1 0 312 30)', paths: SIDE_PATHS },
+  { matrix: [0, 1, -1, 0, 128, 30], paths: SIDE_PATHS },
+  { matrix: [1, 0, 0, 1, 220, 30], paths: TOP_PATHS },
+  { matrix: [0, 1, 1, 0, 312, 30], paths: SIDE_PATHS },
 ];

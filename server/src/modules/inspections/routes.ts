@@ -1,6 +1,7 @@
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { defineRoute } from '../../http/route.ts';
 import { inspectionDraftSchema, inspectionSchema, signedInspectionSchema } from './schemas.ts';
+import { sendInspection } from './sendInspection.ts';
 import { saveInspectionDraft, signInspection } from './service.ts';
 
 const inspectionRoute = {
@@ -25,5 +26,12 @@ export const inspectionRoutes = [
     summary: 'Sign the inspection as the customer saw it; it cannot change afterwards',
     body: signedInspectionSchema,
     handler: ({ context, params, body }) => signInspection(context, params.id, body),
+  }),
+  defineRoute({
+    ...inspectionRoute,
+    method: 'post',
+    path: '/jobs/:id/inspection/send',
+    summary: 'Email the client a copy of the signed inspection',
+    handler: ({ context, params }) => sendInspection(context, params.id),
   }),
 ];
