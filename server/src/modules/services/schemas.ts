@@ -55,7 +55,13 @@ const serviceFields = {
   durationMin: durationMinInput,
   sopId: idInput.nullable(),
   recipeLines: createItemsInput(recipeLineInput, LIMITS.lineCount, 'too_many_lines'),
-  sizeOverrides: z.array(sizeOverrideInput).max(LIMITS.vehicleSizeCount),
+  sizeOverrides: z
+    .array(sizeOverrideInput)
+    .max(LIMITS.vehicleSizeCount)
+    .refine(
+      (overrides) => new Set(overrides.map(({ sizeId }) => sizeId)).size === overrides.length,
+      'Must not repeat a sizeId',
+    ),
   repeatIntervalDays: z.int().min(1).max(LIMITS.repeatIntervalDays).nullable(),
 };
 

@@ -6,6 +6,7 @@ import type { RecipeLine } from '../../domain/services.ts';
 import { recordActivity } from '../activity/service.ts';
 import { assertDilutionAllowed, lockProductUnits } from '../products/service.ts';
 import { products } from '../products/tables.ts';
+import { sops } from '../sops/tables.ts';
 import type { NewService, ServicePatch } from './schemas.ts';
 import { services, type ServiceRow } from './tables.ts';
 
@@ -20,11 +21,18 @@ async function linkRecipeProducts(write: Write, recipeLines: RecipeLine[]): Prom
   await lockProductUnits(write, productIds);
 }
 
+/** Returns null for an archived SOP, as if this write had arrived before the SOP's deletion. */
+async function getActiveSopId(write: Write, sopId: string): Promise<string | null> {
+  const sop = await getRow(write, sops, sopId);
+  return sop.archivedAt ? null : sopId;
+}
+
 export async function createService(context: ShopContext, input: NewService): Promise<ServiceRow> {
   const serviceId = await writeShop(context, async (write) => {
     const recipeLines = withIds(write, input.recipeLines);
     await linkRecipeProducts(write, recipeLines);
-    const id = await insertRecord(write, services, { ...input, recipeLines });
+    const sopId = input.sopId && (await getActiveSopId(write, input.sopId));
+    const id = await insertRecord(write, services, { ...input, sopId, recipeLines });
     await recordActivity(write, { type: 'service.created', recordId: id, label: input.name });
     return id;
   });
@@ -40,6 +48,7 @@ export async function updateService(
     const service = await getRow(write, services, id);
     const fields = {
       ...patch,
+      sopId: patch.sopId && (await getActiveSopId(write, patch.sopId)),
       recipeLines: patch.recipeLines && withIds(write, patch.recipeLines),
     };
     const changes = selectLatestEdits(service.fieldEditedAt, fields, write.editedAt);
