@@ -9,6 +9,8 @@ export interface PhotoImages {
 }
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+/** A progressive or interlaced image is decoded whole, at up to 8 bytes per pixel. */
+const MAX_PROGRESSIVE_PIXELS = 13_000_000;
 const MAX_DIMENSION = 2048;
 const THUMBNAIL_DIMENSION = 640;
 
@@ -20,20 +22,22 @@ function refuseInvalidImage(): never {
   throw new Problem(422, 'photo_invalid', 'photo is not a complete JPEG, PNG or WebP image.');
 }
 
-function assertAcceptable({ format, width, height }: Metadata): void {
+function assertAcceptable({ format, width, height, isProgressive }: Metadata): void {
   if (!ACCEPTED_FORMATS.includes(format)) refuseInvalidImage();
-  if (width * height > LIMITS.photoPixels) {
-    const detail = `photo has ${width}x${height} pixels; the limit is ${LIMITS.photoPixels}.`;
+  const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : LIMITS.photoPixels;
+  if (width * height > maxPixels) {
+    const detail = `photo has ${width}x${height} pixels; the limit is ${maxPixels}.`;
     throw new Problem(413, 'photo_too_many_pixels', detail);
   }
 }
 
 function encodeJpeg(input: string | Buffer, maxDimension: number): Promise<Buffer> {
-  // The default, `warning`, refuses the slightly nonstandard JPEGs of some phone cameras.
+  // failOn's default, `warning`, refuses the slightly nonstandard JPEGs of some phone cameras.
+  // optimiseCoding would hold the whole output in memory.
   return sharp(input, { failOn: 'error', autoOrient: true })
     .resize(maxDimension, maxDimension, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg()
+    .jpeg({ optimiseCoding: false })
     .toBuffer();
 }
 

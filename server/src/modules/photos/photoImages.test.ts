@@ -96,6 +96,16 @@ describe('a refused upload', () => {
     expect([status, body.code]).toEqual([413, 'photo_too_many_pixels']);
   });
 
+  it('gives photo_too_many_pixels for a progressive JPEG over 13 megapixels', async () => {
+    const image = await createImage({ width: 5000, height: 2601 })
+      .jpeg({ progressive: true })
+      .toBuffer();
+
+    const { body } = await uploadPhoto(api, { jobId }, image);
+
+    expect(body.code).toBe('photo_too_many_pixels');
+  });
+
   it('names the photo field when no file is attached', async () => {
     const { body } = await api.post('/photos').field({ jobId, kind: 'before', photo: 'text' });
 
