@@ -1,3 +1,6 @@
+import type Big from 'big.js';
+import { calculateTotals, type PricedDocument } from './totals.ts';
+
 export const MAX_PAYMENT_TERM_DAYS = 365;
 
 /** The shop or the client, as named on an invoice. */
@@ -34,6 +37,13 @@ export function findActiveInvoice<Invoice extends { voidedAt: string | null }>(
   invoices: readonly Invoice[] = [],
 ): Invoice | undefined {
   return invoices.find((invoice) => invoice.voidedAt === null);
+}
+
+/** Returns the total less the payments made before issue: negative if they exceeded it. */
+export function calculateInvoiceAmountDue(
+  invoice: PricedDocument & { currency: string; amountPaid: string },
+): Big {
+  return calculateTotals(invoice, invoice.currency).total.minus(invoice.amountPaid);
 }
 
 /** Returns the fields of a job with `lines` after `charges` are applied. */

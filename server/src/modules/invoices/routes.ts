@@ -1,8 +1,16 @@
 import { getRow } from '../../db/records.ts';
 import { idParamsSchema } from '../../http/inputSchemas.ts';
+import { createFileFormat } from '../../http/responseFormats.ts';
 import { defineRoute } from '../../http/route.ts';
 import { jobSchema } from '../jobs/schemas.ts';
-import { invoiceSchema, jobChargesSchema, newInvoiceSchema } from './schemas.ts';
+import { sendInvoice } from './invoiceEmail.ts';
+import { renderInvoicePdf } from './invoicePdf.ts';
+import {
+  invoiceRecipientSchema,
+  invoiceSchema,
+  jobChargesSchema,
+  newInvoiceSchema,
+} from './schemas.ts';
 import { correctJobCharges, issueInvoice, voidInvoice } from './service.ts';
 import { invoices } from './tables.ts';
 
@@ -43,5 +51,23 @@ export const invoiceRoutes = [
     summary: 'Void an invoice; it keeps its number, and its job can be invoiced again',
     response: invoiceSchema,
     handler: ({ context, params }) => voidInvoice(context, params.id),
+  }),
+  defineRoute({
+    ...billingRoute,
+    method: 'get',
+    path: '/invoices/:id/pdf',
+    summary: 'Download an invoice as it was issued',
+    response: createFileFormat('application/pdf'),
+    handler: async ({ context, params }) =>
+      renderInvoicePdf(await getRow(context, invoices, params.id)),
+  }),
+  defineRoute({
+    ...billingRoute,
+    method: 'post',
+    path: '/invoices/:id/send',
+    summary: 'Email an invoice with its PDF and the current balance',
+    body: invoiceRecipientSchema,
+    response: invoiceSchema,
+    handler: ({ context, params, body }) => sendInvoice(context, params.id, body.email),
   }),
 ];

@@ -1,0 +1,49 @@
+import { calculateInvoiceAmountDue } from '../../domain/invoices.ts';
+import { formatDate, formatDeduction, formatMoney } from '../../pdf/formats.ts';
+import type { PdfContent } from '../../pdf/pdfContent.ts';
+import { getPdfFileName, renderPdf } from '../../pdf/renderPdf.ts';
+import type { InvoiceRow } from './tables.ts';
+
+function getBadge(invoice: InvoiceRow): PdfContent['badge'] {
+  if (invoice.voidedAt) return { text: 'Void', tone: 'danger' };
+  return calculateInvoiceAmountDue(invoice).lte(0) ? { text: 'Paid', tone: 'success' } : undefined;
+}
+
+function getSettlement(invoice: InvoiceRow): PdfContent['settlement'] {
+  const { amountPaid, currency } = invoice;
+  if (amountPaid === '0') return undefined;
+  const amountDue = calculateInvoiceAmountDue(invoice);
+  return {
+    payments: [{ label: 'Payments received', value: formatDeduction(amountPaid, currency) }],
+    balance: {
+      label: amountDue.lt(0) ? 'Credit' : 'Amount due',
+      value: formatMoney(amountDue.abs(), currency),
+    },
+  };
+}
+
+/** Reads nothing but `invoice`, so the PDF shows what was frozen at issue. */
+export async function renderInvoicePdf(
+  invoice: InvoiceRow,
+): Promise<{ fileName: string; content: Buffer }> {
+  const { currency } = invoice;
+  const amountDue = calculateInvoiceAmountDue(invoice);
+  const isPayable = invoice.voidedAt === null && amountDue.gt(0);
+  const content: PdfContent = {
+    ...invoice,
+    kind: 'Invoice',
+    shop: { ...invoice.seller, currency },
+    client: invoice.billTo,
+    headline: {
+      label: isPayable ? `Due by ${formatDate(invoice.dueDate)}` : 'Amount due',
+      value: formatMoney(isPayable ? amountDue : '0', currency),
+    },
+    dates: [
+      { label: 'Issued', value: formatDate(invoice.issueDate) },
+      { label: 'Service date', value: formatDate(invoice.serviceDate) },
+    ],
+    badge: getBadge(invoice),
+    settlement: getSettlement(invoice),
+  };
+  return { fileName: getPdfFileName(content), content: await renderPdf(content) };
+}
