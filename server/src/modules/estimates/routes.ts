@@ -1,19 +1,17 @@
 import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { defineRecordRoutes } from '../../http/recordRoutes.ts';
+import { createFileFormat } from '../../http/responseFormats.ts';
 import { defineRoute } from '../../http/route.ts';
+import { downloadEstimatePdf } from './document.ts';
+import { renewEstimate, updateEstimate } from './edits.ts';
 import {
   acceptanceSchema,
   estimatePatchSchema,
   estimateSchema,
   newEstimateSchema,
 } from './schemas.ts';
-import {
-  archiveEstimate,
-  createEstimate,
-  getEstimate,
-  listEstimates,
-  updateEstimate,
-} from './service.ts';
+import { sendEstimate } from './send.ts';
+import { archiveEstimate, createEstimate, getEstimate, listEstimates } from './service.ts';
 import { acceptEstimate, declineEstimate, markEstimateSent } from './transitions.ts';
 
 const actionRoute = {
@@ -37,6 +35,27 @@ export const estimateRoutes = [
     create: createEstimate,
     update: updateEstimate,
     archive: archiveEstimate,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/estimates/:id/pdf',
+    summary: 'Download an estimate as a PDF',
+    permission: 'estimate:manage',
+    params: idParamsSchema,
+    response: createFileFormat('application/pdf'),
+    handler: ({ context, params }) => downloadEstimatePdf(context, params.id),
+  }),
+  defineRoute({
+    ...actionRoute,
+    path: '/estimates/:id/send',
+    summary: 'Email an estimate to the client, with its PDF and a link to reply',
+    handler: ({ context, params }) => sendEstimate(context, params.id),
+  }),
+  defineRoute({
+    ...actionRoute,
+    path: '/estimates/:id/renew',
+    summary: 'Return an expired estimate to draft, valid for 30 days from today',
+    handler: ({ context, params }) => renewEstimate(context, params.id),
   }),
   defineRoute({
     ...actionRoute,

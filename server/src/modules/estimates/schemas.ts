@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ESTIMATE_STATUSES } from '../../domain/estimates.ts';
+import { ESTIMATE_STATUSES, REPLY_DECISIONS } from '../../domain/estimates.ts';
 import {
   dateInput,
   decimalInput,
@@ -41,7 +41,7 @@ export const estimateSchema = z
     validUntil: dateOutput,
     sentAt: instantOutput.nullable(),
     clientReply: z
-      .object({ decision: z.enum(['accepted', 'declined']), note: z.string(), at: instantOutput })
+      .object({ decision: z.enum(REPLY_DECISIONS), note: z.string(), at: instantOutput })
       .nullable(),
     jobId: idOutput.nullable(),
   })

@@ -1,6 +1,5 @@
 import { eq, max } from 'drizzle-orm';
 import type { ShopContext, ShopScope, Write } from '../../context.ts';
-import { selectLatestEdits } from '../../db/fieldEdits.ts';
 import { listRecords, type Page } from '../../db/pages.ts';
 import { getRow, insertRecord, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
@@ -9,6 +8,7 @@ import {
   getDefaultValidUntil,
   getEstimateStatus,
   isEstimateClosed,
+  isPastValidity,
 } from '../../domain/estimates.ts';
 import { calculateTotals, type PricedDocument } from '../../domain/totals.ts';
 import type { PageQuery } from '../../http/inputSchemas.ts';
@@ -16,7 +16,7 @@ import { Problem } from '../../http/problem.ts';
 import { recordClientActivity } from '../clients/service.ts';
 import { priceLines } from '../services/lines.ts';
 import { getClientVehicle } from '../vehicles/service.ts';
-import type { EstimatePatch, NewEstimate } from './schemas.ts';
+import type { NewEstimate } from './schemas.ts';
 import { estimates, type EstimateRow } from './tables.ts';
 
 function withCurrentStatus({ getNow, shop }: ShopScope, estimate: EstimateRow): EstimateRow {
@@ -45,7 +45,15 @@ export function assertEstimateOpen(estimate: EstimateRow): void {
   }
 }
 
-function assertDiscountAllowed(scope: ShopScope, estimate: Required<PricedDocument>): void {
+/** Judges expiry at the time of the edit, so that an action taken offline in time holds. */
+export function assertNotExpired(scope: ShopScope, estimate: EstimateRow): void {
+  if (isPastValidity(estimate, getLocalDate(scope.editedAt, scope.shop.timeZone))) {
+    const detail = `Estimate ${estimate.id} was valid until ${estimate.validUntil}.`;
+    throw new Problem(409, 'estimate_expired', detail);
+  }
+}
+
+export function assertDiscountAllowed(scope: ShopScope, estimate: Required<PricedDocument>): void {
   const { subtotal } = calculateTotals(estimate, scope.shop.currency);
   if (subtotal.lt(estimate.discount)) {
     const detail = `discount ${estimate.discount} is over the subtotal ${subtotal.toFixed()}.`;
@@ -81,38 +89,6 @@ export async function createEstimate(
     return id;
   });
   return getEstimate(context, estimateId);
-}
-
-/** Edits an open estimate and returns it to draft, since the client has not seen the new terms. */
-export async function updateEstimate(
-  context: ShopContext,
-  id: string,
-  patch: EstimatePatch,
-): Promise<EstimateRow> {
-  await writeShop(context, async (write) => {
-    const estimate = await getRow(write, estimates, id);
-    assertEstimateOpen(estimate);
-    const {
-      fieldEditedAt,
-      lines: lineInputs,
-      ...fields
-    } = selectLatestEdits(estimate.fieldEditedAt, patch, write.editedAt);
-    if (!lineInputs && Object.keys(fields).length === 0) return id;
-
-    const { sizeId } = await getClientVehicle(write, { ...estimate, ...fields });
-    const lines = lineInputs ? await priceLines(write, lineInputs, sizeId) : estimate.lines;
-    assertDiscountAllowed(write, { ...estimate, ...fields, lines });
-    await updateRecord(write, estimates, id, {
-      ...fields,
-      lines,
-      fieldEditedAt,
-      status: 'draft',
-      sentAt: null,
-      clientReply: null,
-    });
-    return id;
-  });
-  return getEstimate(context, id);
 }
 
 export async function archiveEstimate(context: ShopContext, id: string): Promise<void> {

@@ -1,21 +1,17 @@
 import { date, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../../db/columns.ts';
 import { defineRecordKeys, defineShopReference, recordColumns } from '../../db/shopTable.ts';
-import { ESTIMATE_STATUSES, type EstimateLine } from '../../domain/estimates.ts';
+import { ESTIMATE_STATUSES, type ClientReply, type EstimateLine } from '../../domain/estimates.ts';
 import { clients } from '../clients/tables.ts';
 import { vehicles } from '../vehicles/tables.ts';
-
-export interface ClientReply {
-  decision: 'accepted' | 'declined';
-  note: string;
-  at: string;
-}
 
 export const estimates = pgTable(
   'estimates',
   {
     ...recordColumns,
     number: integer().notNull(),
+    /** Incremented by every edit. An emailed link opens only the revision that it was sent for. */
+    revision: integer().notNull().default(1),
     clientId: uuid().notNull(),
     vehicleId: uuid().notNull(),
     /** Never `expired`: `getEstimateStatus` derives that. */

@@ -1,22 +1,13 @@
-import type { ShopContext, ShopScope } from '../../context.ts';
+import type { ShopContext, Write } from '../../context.ts';
 import { getRow, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
-import { getLocalDate } from '../../domain/dates.ts';
 import { Problem } from '../../http/problem.ts';
 import { recordClientActivity } from '../clients/service.ts';
 import { clients } from '../clients/tables.ts';
 import { insertJob } from '../jobs/service.ts';
 import type { EstimateAcceptance } from './schemas.ts';
-import { assertEstimateOpen, getEstimate } from './service.ts';
+import { assertEstimateOpen, assertNotExpired, getEstimate } from './service.ts';
 import { estimates, type EstimateRow } from './tables.ts';
-
-/** Judges expiry at the time of the edit, so that an acceptance made offline in time holds. */
-function assertNotExpired(scope: ShopScope, estimate: EstimateRow): void {
-  if (estimate.validUntil < getLocalDate(scope.editedAt, scope.shop.timeZone)) {
-    const detail = `Estimate ${estimate.id} was valid until ${estimate.validUntil}.`;
-    throw new Problem(409, 'estimate_expired', detail);
-  }
-}
 
 function assertAwaitingReply(estimate: EstimateRow): void {
   assertEstimateOpen(estimate);
@@ -25,13 +16,19 @@ function assertAwaitingReply(estimate: EstimateRow): void {
   }
 }
 
+export async function saveAsSent(write: Write, estimate: EstimateRow): Promise<void> {
+  await updateRecord(write, estimates, estimate.id, { status: 'sent', sentAt: write.editedAt });
+  await recordClientActivity(write, 'estimate.sent', estimate);
+}
+
 export async function markEstimateSent(context: ShopContext, id: string): Promise<EstimateRow> {
   await writeShop(context, async (write) => {
     const estimate = await getRow(write, estimates, id);
     assertEstimateOpen(estimate);
     assertNotExpired(write, estimate);
-    await updateRecord(write, estimates, id, { status: 'sent', sentAt: write.editedAt });
-    await recordClientActivity(write, 'estimate.sent', estimate);
+    // Handed over offline, then edited on another phone: the client has not seen the new terms.
+    const isEditedSince = Object.values(estimate.fieldEditedAt).some((at) => at > write.editedAt);
+    if (!isEditedSince) await saveAsSent(write, estimate);
     return id;
   });
   return getEstimate(context, id);

@@ -1,0 +1,62 @@
+import type { ShopScope } from '../../context.ts';
+import { getRow } from '../../db/records.ts';
+import { getLocalDate } from '../../domain/dates.ts';
+import type { FileResult } from '../../http/responseFormats.ts';
+import { formatDate, formatTotal } from '../../pdf/formats.ts';
+import type { PdfContent } from '../../pdf/pdfContent.ts';
+import { getPdfFileName, renderPdf } from '../../pdf/renderPdf.ts';
+import { clients, type ClientRow } from '../clients/tables.ts';
+import type { ShopRow } from '../shops/tables.ts';
+import { vehicles, type VehicleRow } from '../vehicles/tables.ts';
+import { estimates, type EstimateRow } from './tables.ts';
+
+/** The records that the email, the PDF and the client's page show. None holds a cost. */
+export interface EstimateDocument {
+  shop: ShopRow;
+  estimate: EstimateRow;
+  client: ClientRow;
+  vehicle: VehicleRow;
+}
+
+export async function loadEstimateDocument(
+  scope: ShopScope,
+  id: string,
+): Promise<EstimateDocument> {
+  const estimate = await getRow(scope, estimates, id);
+  return {
+    shop: scope.shop,
+    estimate,
+    client: await getRow(scope, clients, estimate.clientId),
+    vehicle: await getRow(scope, vehicles, estimate.vehicleId),
+  };
+}
+
+export async function renderEstimatePdf(
+  { shop, estimate, client, vehicle }: EstimateDocument,
+  issuedAt: string,
+): Promise<{ fileName: string; content: Buffer }> {
+  const { number, lines, discount, taxRate, notes } = estimate;
+  const pdfContent: PdfContent = {
+    kind: 'Estimate',
+    number,
+    shop,
+    client,
+    vehicle,
+    headline: { label: 'Estimated total', value: formatTotal(estimate, shop.currency) },
+    dates: [
+      { label: 'Issued', value: formatDate(getLocalDate(issuedAt, shop.timeZone)) },
+      { label: 'Valid until', value: formatDate(estimate.validUntil) },
+    ],
+    lines,
+    discount,
+    taxRate,
+    notes,
+  };
+  return { fileName: getPdfFileName(pdfContent), content: await renderPdf(pdfContent) };
+}
+
+export async function downloadEstimatePdf(scope: ShopScope, id: string): Promise<FileResult> {
+  const document = await loadEstimateDocument(scope, id);
+  const { sentAt, updatedAt } = document.estimate;
+  return renderEstimatePdf(document, sentAt ?? updatedAt);
+}
