@@ -81,6 +81,16 @@ CREATE TABLE "comments" (
 	CONSTRAINT "comments_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "estimate_links" (
+	"shop_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"estimate_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	CONSTRAINT "estimate_links_shop_id_id_pk" PRIMARY KEY("shop_id","id"),
+	CONSTRAINT "estimate_links_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "estimates" (
 	"shop_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -90,6 +100,7 @@ CREATE TABLE "estimates" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"archived_at" timestamp (3) with time zone,
 	"number" integer NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
 	"client_id" uuid NOT NULL,
 	"vehicle_id" uuid NOT NULL,
 	"status" text NOT NULL,
@@ -338,6 +349,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "clients" ADD CONSTRAINT "clients_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_shop_id_job_id_jobs_shop_id_id_fk" FOREIGN KEY ("shop_id","job_id") REFERENCES "public"."jobs"("shop_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "estimate_links" ADD CONSTRAINT "estimate_links_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "estimate_links" ADD CONSTRAINT "estimate_links_shop_id_estimate_id_estimates_shop_id_id_fk" FOREIGN KEY ("shop_id","estimate_id") REFERENCES "public"."estimates"("shop_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_shop_id_client_id_clients_shop_id_id_fk" FOREIGN KEY ("shop_id","client_id") REFERENCES "public"."clients"("shop_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_shop_id_vehicle_id_vehicles_shop_id_id_fk" FOREIGN KEY ("shop_id","vehicle_id") REFERENCES "public"."vehicles"("shop_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -371,6 +384,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "clients_shop_id_change_seq_id_index" ON "clients" USING btree ("shop_id","change_seq","id");--> statement-breakpoint
 CREATE INDEX "clients_shop_id_created_at_id_index" ON "clients" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_shop_id_job_id_index" ON "comments" USING btree ("shop_id","job_id");--> statement-breakpoint
+CREATE INDEX "estimate_links_shop_id_estimate_id_index" ON "estimate_links" USING btree ("shop_id","estimate_id");--> statement-breakpoint
 CREATE INDEX "estimates_shop_id_change_seq_id_index" ON "estimates" USING btree ("shop_id","change_seq","id");--> statement-breakpoint
 CREATE INDEX "estimates_shop_id_created_at_id_index" ON "estimates" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "estimate_number_taken" ON "estimates" USING btree ("shop_id","number");--> statement-breakpoint
