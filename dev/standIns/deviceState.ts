@@ -38,16 +38,26 @@ const initialState: DeviceState = {
   token: null,
 };
 
-export function readState<Name extends keyof DeviceState>(name: Name): DeviceState[Name] {
-  const json = localStorage.getItem(`device.${name}`);
+export function getStorageKey(name: keyof DeviceState): string {
+  return `device.${name}`;
+}
+
+export function parseState<Name extends keyof DeviceState>(
+  name: Name,
+  json: string | null,
+): DeviceState[Name] {
   return json === null ? initialState[name] : JSON.parse(json);
+}
+
+export function readState<Name extends keyof DeviceState>(name: Name): DeviceState[Name] {
+  return parseState(name, localStorage.getItem(getStorageKey(name)));
 }
 
 export function writeState<Name extends keyof DeviceState>(
   name: Name,
   value: DeviceState[Name],
 ): void {
-  localStorage.setItem(`device.${name}`, JSON.stringify(value));
+  localStorage.setItem(getStorageKey(name), JSON.stringify(value));
 }
 
 /** Runs `action` unless the stored permission is `denied` or `blocked`. */

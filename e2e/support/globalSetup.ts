@@ -1,0 +1,3 @@
+import { exportPreview } from './previewExport.ts';
+
+export default exportPreview;
