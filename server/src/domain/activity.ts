@@ -2,6 +2,8 @@
 export const ACTIVITY_TYPES = [
   'shop.created',
   'shop.updated',
+  'shop.deletion_requested',
+  'shop.deletion_cancelled',
   'shop.starter_kit_added',
   'shop.inventory_imported',
   'shop.clients_imported',
@@ -9,6 +11,7 @@ export const ACTIVITY_TYPES = [
   'member.joined',
   'member.role_changed',
   'member.removed',
+  'member.left',
   'member.made_owner',
   'product.created',
   'product.updated',

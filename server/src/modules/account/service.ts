@@ -45,7 +45,9 @@ export async function writeUserShops(
     .select({ shop: shops })
     .from(memberships)
     .innerJoin(shops, eq(shops.id, memberships.shopId))
-    .where(eq(memberships.id, userId));
+    .where(eq(memberships.id, userId))
+    // A fixed order keeps two transactions from locking the same shops crosswise.
+    .orderBy(shops.id);
   for (const { shop } of rows) {
     await writeShop(createShopScope(dependencies, shop, userId), async (write) => {
       await apply(write);

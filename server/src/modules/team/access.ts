@@ -18,3 +18,8 @@ export async function getCurrentMember(scope: ShopScope, userId: string): Promis
   if (member.archivedAt) throw createNotFoundProblem(memberships, userId);
   return member;
 }
+
+export function assertNotOwner(member: Member): void {
+  if (member.role !== 'owner') return;
+  throw new Problem(409, 'user_owns_shop', `User ${member.id} owns shop ${member.shopId}.`);
+}
