@@ -1,6 +1,7 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { runMigrations } from 'graphile-worker';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 
@@ -21,6 +22,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl);
   try {
     await migrate(drizzle({ client: pool }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await runMigrations({ connectionString: databaseUrl });
   } finally {
     await pool.end();
   }

@@ -1,7 +1,8 @@
 /** Days between a shop's deletion request and its purge, during which the owner can cancel. */
 export const SHOP_PURGE_DELAY_DAYS = 7;
 
+export const SHOP_PURGE_DELAY_MS = SHOP_PURGE_DELAY_DAYS * 86_400_000;
+
 export function getPurgeTime(deletionRequestedAt: string): string {
-  const delayMs = SHOP_PURGE_DELAY_DAYS * 86_400_000;
-  return new Date(Date.parse(deletionRequestedAt) + delayMs).toISOString();
+  return new Date(Date.parse(deletionRequestedAt) + SHOP_PURGE_DELAY_MS).toISOString();
 }
