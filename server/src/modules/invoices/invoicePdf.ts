@@ -4,6 +4,13 @@ import type { PdfContent } from '../../pdf/pdfContent.ts';
 import { getPdfFileName, renderPdf } from '../../pdf/renderPdf.ts';
 import type { InvoiceRow } from './tables.ts';
 
+function getHeadline(invoice: InvoiceRow): PdfContent['headline'] {
+  const amountDue = calculateInvoiceAmountDue(invoice);
+  const value = formatMoney(amountDue.gt(0) ? amountDue : '0', invoice.currency);
+  if (invoice.voidedAt) return { label: 'Void, do not pay', value };
+  return { label: amountDue.gt(0) ? `Due by ${formatDate(invoice.dueDate)}` : 'Amount due', value };
+}
+
 function getBadge(invoice: InvoiceRow): PdfContent['badge'] {
   if (invoice.voidedAt) return { text: 'Void', tone: 'danger' };
   return calculateInvoiceAmountDue(invoice).lte(0) ? { text: 'Paid', tone: 'success' } : undefined;
@@ -27,17 +34,12 @@ export async function renderInvoicePdf(
   invoice: InvoiceRow,
 ): Promise<{ fileName: string; content: Buffer }> {
   const { currency } = invoice;
-  const amountDue = calculateInvoiceAmountDue(invoice);
-  const isPayable = invoice.voidedAt === null && amountDue.gt(0);
   const content: PdfContent = {
     ...invoice,
     kind: 'Invoice',
     shop: { ...invoice.seller, currency },
     client: invoice.billTo,
-    headline: {
-      label: isPayable ? `Due by ${formatDate(invoice.dueDate)}` : 'Amount due',
-      value: formatMoney(isPayable ? amountDue : '0', currency),
-    },
+    headline: getHeadline(invoice),
     dates: [
       { label: 'Issued', value: formatDate(invoice.issueDate) },
       { label: 'Service date', value: formatDate(invoice.serviceDate) },
