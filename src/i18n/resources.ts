@@ -11,6 +11,7 @@ import { imports } from './en/imports';
 import { inspections } from './en/inspections';
 import { inventory } from './en/inventory';
 import { jobs } from './en/jobs';
+import { navigation } from './en/navigation';
 import { onboarding } from './en/onboarding';
 import { photos } from './en/photos';
 import { reports } from './en/reports';
@@ -34,6 +35,7 @@ export const resources = {
     inspections,
     inventory,
     jobs,
+    navigation,
     onboarding,
     photos,
     reports,

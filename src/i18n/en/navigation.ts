@@ -1,0 +1,25 @@
+export const navigation = {
+  tabs: {
+    HomeTab: 'Home',
+    JobsTab: 'Jobs',
+    ClientsTab: 'Clients',
+    SopsTab: 'SOPs',
+    InventoryTab: 'Inventory',
+    More: 'More',
+  },
+  groups: { sales: 'Sales', workshop: 'Workshop', shop: 'Shop' },
+  destinations: {
+    estimates: 'Estimates',
+    unpaid: 'Unpaid',
+    dueVehicles: 'Due for service',
+    reports: 'Reports',
+    services: 'Services',
+    sops: 'SOPs',
+    calculator: 'Calculator',
+    reorder: 'Reorder list',
+    team: 'Team',
+    activity: 'Activity',
+    sync: 'Sync',
+    settings: 'Settings',
+  },
+} as const;

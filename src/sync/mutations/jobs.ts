@@ -1,0 +1,111 @@
+import type { EstimateLine } from '@domain/estimates';
+import { withJobLine, withoutJobLine, withUsage } from '@domain/jobPlan';
+import { applyJobAction, withStepCheck, type JobAction } from '@domain/jobs';
+import { createRequest } from '@/backend/request';
+import { i18n } from '@/i18n/i18n';
+import { defineMutation } from '../mutation';
+import { addJob, changeJob, getJobName, type JobFields, type NewJob } from './jobChanges';
+import { formatContent, type Edit } from './recordEdits';
+
+export const jobMutations = {
+  createJob: defineMutation<NewJob>({
+    createRequest: (body) => createRequest('post', '/jobs', { body }),
+    apply: (job, context) =>
+      addJob({ ...job, estimateId: null, taxRate: context.shop.taxRate }, context),
+    describe: (job, { replica }) => ({
+      title: i18n.t('sync:mutations.createJob', {
+        name: replica.clients.get(job.clientId)?.name ?? '',
+      }),
+      content: formatContent(job),
+    }),
+    getCreatedIds: ({ id }) => [id],
+  }),
+
+  updateJob: defineMutation<Edit<JobFields>>({
+    createRequest: ({ id, changes }) =>
+      createRequest('patch', '/jobs/{id}', { params: { id }, body: changes }),
+    apply: ({ id, changes }, context) => changeJob(id, context, () => changes),
+    describe: ({ id, changes }, context) => ({
+      title: i18n.t('sync:mutations.updateJob', getJobName(id, context)),
+      content: formatContent(changes),
+    }),
+  }),
+
+  runJobAction: defineMutation<{ id: string; action: JobAction }>({
+    createRequest: ({ id, action }) =>
+      createRequest('post', `/jobs/{id}/${action}`, { params: { id } }),
+    apply: ({ id, action }, context) =>
+      changeJob(id, context, (job) => applyJobAction(job, action, context.editedAt)),
+    describe: ({ id, action }, context) => ({
+      title: i18n.t(`sync:mutations.${action}Job`, getJobName(id, context)),
+    }),
+  }),
+
+  setStepCheck: defineMutation<{ jobId: string; sopStepId: string; isDone: boolean }>({
+    createRequest: ({ jobId: id, sopStepId, isDone }) =>
+      createRequest('put', '/jobs/{id}/step-checks/{sopStepId}', {
+        params: { id, sopStepId },
+        body: { isDone },
+      }),
+    apply: ({ jobId, sopStepId, isDone }, context) =>
+      changeJob(jobId, context, (job) => {
+        const check = { sopStepId, doneBy: context.userId, doneAt: context.editedAt };
+        return { stepChecks: withStepCheck(job.stepChecks, check, isDone) };
+      }),
+    describe({ jobId, sopStepId, isDone }, context) {
+      const steps = context.replica.jobs.get(jobId)?.sops.flatMap((sop) => sop.steps);
+      return {
+        title: i18n.t(
+          `sync:mutations.${isDone ? 'tickStep' : 'untickStep'}`,
+          getJobName(jobId, context),
+        ),
+        content: steps?.find((step) => step.id === sopStepId)?.text,
+      };
+    },
+  }),
+
+  setUsage: defineMutation<{ jobId: string; productId: string; concentrateUsed: string }>({
+    createRequest: ({ jobId: id, productId, concentrateUsed }) =>
+      createRequest('put', '/jobs/{id}/usage/{productId}', {
+        params: { id, productId },
+        body: { concentrateUsed },
+      }),
+    apply: (usage, context) =>
+      changeJob(usage.jobId, context, (job) => ({
+        usages: withUsage(job.usages, usage, context.replica.products),
+      })),
+    describe({ jobId, productId, concentrateUsed }, context) {
+      const product = context.replica.products.get(productId);
+      return {
+        title: i18n.t('sync:mutations.setUsage', getJobName(jobId, context)),
+        content: formatContent({ name: product?.name, concentrateUsed, unit: product?.unit }),
+      };
+    },
+  }),
+
+  setJobLine: defineMutation<{ jobId: string; line: EstimateLine }>({
+    createRequest: ({ jobId: id, line }) =>
+      createRequest('put', '/jobs/{id}/lines/{lineId}', {
+        params: { id, lineId: line.id },
+        body: line,
+      }),
+    apply: ({ jobId, line }, context) =>
+      changeJob(jobId, context, (job) =>
+        withJobLine(job, line, job.vehicle.sizeId, context.replica),
+      ),
+    describe: ({ jobId, line }, context) => ({
+      title: i18n.t('sync:mutations.setJobLine', getJobName(jobId, context)),
+      content: formatContent(line),
+    }),
+  }),
+
+  deleteJobLine: defineMutation<{ jobId: string; lineId: string }>({
+    createRequest: ({ jobId: id, lineId }) =>
+      createRequest('delete', '/jobs/{id}/lines/{lineId}', { params: { id, lineId } }),
+    apply: ({ jobId, lineId }, context) =>
+      changeJob(jobId, context, (job) => withoutJobLine(job, lineId, context.replica)),
+    describe: ({ jobId }, context) => ({
+      title: i18n.t('sync:mutations.deleteJobLine', getJobName(jobId, context)),
+    }),
+  }),
+};
