@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { SessionState } from '@/session/sessionStore';
+import { useRuntime } from './useRuntime';
+
+export function useSession(): SessionState {
+  return useStore(useRuntime().session.store);
+}

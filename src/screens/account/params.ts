@@ -1,0 +1,4 @@
+export type AccountParams = {
+  Settings: undefined;
+  ShopSettings: undefined;
+};

@@ -1,0 +1,3 @@
+export type ActivityParams = {
+  Activity: undefined;
+};

@@ -1,0 +1,3 @@
+export type CalculatorParams = {
+  Calculator: { productId?: string };
+};

@@ -1,0 +1,4 @@
+export type ClientParams = {
+  ClientDetail: { clientId: string };
+  ClientEdit: { clientId?: string };
+};

@@ -1,0 +1,3 @@
+export type ImportParams = {
+  CsvImport: { kind: 'inventory' | 'clients' };
+};

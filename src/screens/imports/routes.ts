@@ -1,0 +1,3 @@
+import type { StackScreen } from '@/navigation/types';
+
+export const importScreens: StackScreen[] = [];

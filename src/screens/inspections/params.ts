@@ -1,0 +1,3 @@
+export type InspectionParams = {
+  Inspection: { jobId: string };
+};

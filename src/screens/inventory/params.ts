@@ -1,0 +1,5 @@
+export type InventoryParams = {
+  ProductDetail: { productId: string };
+  ProductEdit: { productId?: string };
+  Reorder: undefined;
+};

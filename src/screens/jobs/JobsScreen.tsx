@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+
+export function JobsScreen(): ReactElement {
+  const { t } = useTranslation('navigation');
+  return (
+    <Screen title={t('tabs.JobsTab')} hasLargeTitle>
+      {null}
+    </Screen>
+  );
+}

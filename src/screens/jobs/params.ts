@@ -1,0 +1,4 @@
+export type JobParams = {
+  JobDetail: { jobId: string };
+  JobCreate: { clientId?: string; vehicleId?: string; serviceItemIds?: string[] };
+};

@@ -1,0 +1,4 @@
+export type ReportParams = {
+  Reports: undefined;
+  DueVehicles: undefined;
+};

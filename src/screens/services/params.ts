@@ -1,0 +1,4 @@
+export type ServiceParams = {
+  Services: undefined;
+  ServiceEdit: { serviceId?: string };
+};

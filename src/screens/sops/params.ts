@@ -1,0 +1,5 @@
+export type SopParams = {
+  Sops: undefined;
+  SopDetail: { sopId: string };
+  SopEdit: { sopId?: string };
+};
