@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, TestInfo } from '@playwright/test';
 import type { Account, Member } from '../../dev/api/accounts.ts';
 import type { DemoShop } from '../../dev/demo/demoShop.ts';
 import { loadDemoShop } from '../../dev/demo/loadDemoShop.ts';
@@ -40,7 +40,9 @@ const timeZone = findMorningTimeZone();
 /** Each scenario file has its own backend, so one file's writes never reach another's pictures. */
 let fileState: FileState | undefined;
 
-async function getFileState(file: string): Promise<FileState> {
+async function getFileState({ titlePath }: TestInfo): Promise<FileState> {
+  // `TestInfo.file` names this module, which declares the test. The title starts with the scenario's file.
+  const [file = ''] = titlePath;
   if (fileState?.file !== file) {
     await fileState?.backend.stop();
     fileState = { file, backend: await startTestBackend() };
@@ -50,7 +52,7 @@ async function getFileState(file: string): Promise<FileState> {
 
 const test = appTest.extend<object, { backendCleanup: void }>({
   timezoneId: timeZone,
-  backend: async ({}, provide, { file }) => provide((await getFileState(file)).backend),
+  backend: async ({}, provide, testInfo) => provide((await getFileState(testInfo)).backend),
   backendCleanup: [
     async ({}, provide) => {
       await provide();
@@ -76,14 +78,14 @@ export function defineScenario(
   scenario: Scenario,
   run: (context: ScenarioContext) => Promise<void>,
 ): void {
-  test(scenario.name, async ({ backend, openApp }, { file }) => {
-    const state = await getFileState(file);
+  test(scenario.name, async ({ backend, openApp }, testInfo) => {
+    const state = await getFileState(testInfo);
     const team =
       scenario.shop === 'demo'
         ? (state.demo ??= await loadDemoShop(backend, timeZone))
         : { owner: await createOwner(backend, { timeZone }) };
     const page = await openApp(await getAccount(scenario, backend, team));
-    const capture = (name: string): Promise<void> => captureScreen(page, file, name);
+    const capture = (name: string): Promise<void> => captureScreen(page, state.file, name);
     await run({ page, capture, backend, openApp, owner: team.owner, api: team.owner.api });
   });
 }
