@@ -20,7 +20,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   '’': "'",
 };
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
