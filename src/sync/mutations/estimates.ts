@@ -1,17 +1,34 @@
+import { getLocalDate } from '@domain/dates';
+import {
+  DRAFT_STATE,
+  getDefaultValidUntil,
+  isEstimateClosed,
+  isPastValidity,
+} from '@domain/estimates';
 import { createRequest } from '@/backend/request';
 import type { Estimate, Schemas } from '@/backend/types';
 import { i18n } from '@/i18n/i18n';
 import { defineMutation, type MutationContext } from '../mutation';
+import type { RecordChanges } from '../replica';
 import { addJob } from './jobChanges';
 import { createRecordFields, formatContent, patchRecord, type Edit, type New } from './recordEdits';
 
 export type EstimateFields = Pick<Estimate, keyof Schemas['EstimatePatch']>;
 
-const DRAFT_STATE = { status: 'draft', sentAt: null, clientReply: null } as const;
-
 function getClientName(estimateId: string, { replica }: MutationContext): { name: string } {
   const estimate = replica.estimates.get(estimateId);
   return { name: (estimate && replica.clients.get(estimate.clientId)?.name) ?? '' };
+}
+
+/** The server refuses to change a closed estimate, as when another phone accepted it first. */
+function changeOpenEstimate(
+  id: string,
+  { replica, editedAt }: MutationContext,
+  changes: Partial<Estimate>,
+): RecordChanges {
+  const estimate = replica.estimates.get(id);
+  if (!estimate || isEstimateClosed(estimate)) return {};
+  return { estimates: [{ ...estimate, ...changes, updatedAt: editedAt }] };
 }
 
 export const estimateMutations = {
@@ -34,9 +51,8 @@ export const estimateMutations = {
   updateEstimate: defineMutation<Edit<EstimateFields>>({
     createRequest: ({ id, changes }) =>
       createRequest('patch', '/estimates/{id}', { params: { id }, body: changes }),
-    apply: ({ id, changes }, { replica }) => ({
-      estimates: patchRecord(replica.estimates, id, { ...changes, ...DRAFT_STATE }),
-    }),
+    apply: ({ id, changes }, context) =>
+      changeOpenEstimate(id, context, { ...changes, ...DRAFT_STATE }),
     describe: ({ id, changes }, context) => ({
       title: i18n.t('sync:mutations.updateEstimate', getClientName(id, context)),
       content: formatContent(changes),
@@ -55,19 +71,30 @@ export const estimateMutations = {
 
   markEstimateSent: defineMutation<{ id: string }>({
     createRequest: (params) => createRequest('post', '/estimates/{id}/mark-sent', { params }),
-    apply: ({ id }, { replica, editedAt }) => ({
-      estimates: patchRecord(replica.estimates, id, { status: 'sent', sentAt: editedAt }),
-    }),
+    apply: ({ id }, context) =>
+      changeOpenEstimate(id, context, { status: 'sent', sentAt: context.editedAt }),
     describe: ({ id }, context) => ({
       title: i18n.t('sync:mutations.markEstimateSent', getClientName(id, context)),
     }),
   }),
 
+  renewEstimate: defineMutation<{ id: string }>({
+    createRequest: (params) => createRequest('post', '/estimates/{id}/renew', { params }),
+    apply({ id }, context) {
+      const estimate = context.replica.estimates.get(id);
+      const today = getLocalDate(context.editedAt, context.shop.timeZone);
+      if (!estimate || !isPastValidity(estimate, today)) return {};
+      const validUntil = getDefaultValidUntil(today);
+      return changeOpenEstimate(id, context, { ...DRAFT_STATE, validUntil });
+    },
+    describe: ({ id }, context) => ({
+      title: i18n.t('estimates:mutations.renewEstimate', getClientName(id, context)),
+    }),
+  }),
+
   declineEstimate: defineMutation<{ id: string }>({
     createRequest: (params) => createRequest('post', '/estimates/{id}/decline', { params }),
-    apply: ({ id }, { replica, editedAt }) => ({
-      estimates: patchRecord(replica.estimates, id, { status: 'declined', updatedAt: editedAt }),
-    }),
+    apply: ({ id }, context) => changeOpenEstimate(id, context, { status: 'declined' }),
     describe: ({ id }, context) => ({
       title: i18n.t('sync:mutations.declineEstimate', getClientName(id, context)),
     }),
@@ -78,7 +105,7 @@ export const estimateMutations = {
       createRequest('post', '/estimates/{id}/accept', { params: { id }, body }),
     apply({ id, jobId, scheduledAt, assigneeId }, context) {
       const estimate = context.replica.estimates.get(id);
-      if (!estimate || estimate.jobId) return {};
+      if (!estimate || isEstimateClosed(estimate)) return {};
       const { clientId, vehicleId, lines, discount, taxRate } = estimate;
       const address = context.replica.clients.get(clientId)?.address ?? null;
       const terms = { clientId, vehicleId, lines, discount, taxRate };

@@ -1,0 +1,82 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import type { Estimate } from '@/backend/types';
+import { createSearchIndex } from '@/components/list/searchIndex';
+import { useIsLoading, useReplica } from '@/hooks/useReplica';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useStorageQuery } from '@/hooks/useStorageQuery';
+import { useToday } from '@/hooks/useToday';
+import {
+  filterByStatus,
+  getSearchText,
+  listSummaries,
+  type EstimateSummary,
+  type StatusFilter,
+} from './estimateList.view';
+import { selectClosedSummaries } from './selectClosedSummaries';
+
+const PAGE_SIZE = 30;
+
+interface EstimateList {
+  summaries: readonly EstimateSummary[];
+  /** The summaries that match the query, of any status. */
+  matches: readonly EstimateSummary[];
+  /** The loaded pages of the matches that have the chosen status. */
+  estimates: Estimate[];
+  isLoading: boolean;
+  loadMore(): void;
+}
+
+function useMatches(summaries: EstimateSummary[], query: string): readonly EstimateSummary[] {
+  const clients = useReplica((replica) => replica.clients);
+  const vehicles = useReplica((replica) => replica.vehicles);
+  const isSearching = query.trim() !== '';
+  const index = useMemo(
+    () =>
+      isSearching
+        ? createSearchIndex(summaries, (summary) => getSearchText(summary, { clients, vehicles }))
+        : null,
+    [isSearching, summaries, clients, vehicles],
+  );
+  return useMemo(() => index?.search(query) ?? summaries, [index, query, summaries]);
+}
+
+/** Searches every estimate of the shop, and loads whole records only for the pages shown. */
+export function useEstimateList(query: string, filter: StatusFilter): EstimateList {
+  const { sync } = useRuntime();
+  const { showBoundary } = useErrorBoundary();
+  const today = useToday();
+  const estimatesById = useReplica((replica) => replica.estimates);
+  const isDownloading = useIsLoading('estimates');
+  const closedSummaries = useStorageQuery(selectClosedSummaries);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+
+  const summaries = useMemo(
+    () => listSummaries(estimatesById, closedSummaries ?? [], today),
+    [estimatesById, closedSummaries, today],
+  );
+  const matches = useMatches(summaries, query);
+  const visibleIds = useMemo(
+    () =>
+      filterByStatus(matches, filter)
+        .slice(0, limit)
+        .map(({ id }) => id),
+    [matches, filter, limit],
+  );
+
+  useEffect(() => {
+    sync.loadRecords('estimates', visibleIds).catch(showBoundary);
+  }, [sync, visibleIds, showBoundary]);
+
+  const estimates = visibleIds.flatMap((id) => estimatesById.get(id) ?? []);
+  return {
+    summaries,
+    matches,
+    estimates,
+    isLoading:
+      estimates.length === 0 && (isDownloading || !closedSummaries || visibleIds.length > 0),
+    loadMore() {
+      if (visibleIds.length === limit) setLimit(limit + PAGE_SIZE);
+    },
+  };
+}
