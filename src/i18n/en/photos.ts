@@ -1,1 +1,43 @@
-export const photos = {} as const;
+export const photos = {
+  title: 'Photos',
+  kinds: { before: 'Before', after: 'After' },
+  photoLabel: '{{kind}} photo {{number}}',
+  empty: { before: 'Show how it came in', after: 'Show the finished work' },
+  takePhoto: 'Take photo',
+  choosePhotos: 'Choose from library',
+  takeKind: { before: 'Take a before photo', after: 'Take an after photo' },
+  chooseKind: { before: 'Choose before photos', after: 'Choose after photos' },
+  cameraDenied: 'Glossbay may not use the camera. You can still choose from your library.',
+  captureFailed: 'A photo could not be added. Check the phone’s free space and try again.',
+  recovered: 'The photo you were adding was saved to its job.',
+  unavailable: 'Not downloaded yet',
+  uploadStates: { pending: 'Pending', rejected: 'Not saved' },
+  pendingMessage: 'Safe on this phone. It uploads when you have signal.',
+  viewer: {
+    position: '{{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+  },
+  compare: {
+    open: 'Compare',
+    title: 'Before and after',
+    hint: 'Drag to compare',
+    slider: 'Share of the before photo',
+  },
+  discard: {
+    action: 'Discard photo',
+    title: 'Discard this photo?',
+    message: 'It was not uploaded, so it will be gone for good.',
+    confirm: 'Discard',
+  },
+  delete: {
+    action: 'Delete photo',
+    title: 'Delete this photo?',
+    message: 'It is removed from the job for the whole team.',
+  },
+  errors: {
+    photo_invalid: 'The file is not a photo, or it is damaged.',
+    photo_too_large: 'The photo is larger than 15 MB.',
+    photo_too_many_pixels: 'The photo’s resolution is too high.',
+  },
+} as const;
