@@ -1,0 +1,132 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { EstimateLine } from '@domain/estimates';
+import { LIMITS } from '@domain/limits';
+import { Button } from '@/components/common/Button';
+import { Row } from '@/components/common/Row';
+import { Sheet } from '@/components/common/Sheet';
+import { DecimalField } from '@/components/forms/DecimalField';
+import { Field } from '@/components/forms/Field';
+import { createIntegerSchema, createMoneySchema } from '@/components/forms/numberSchemas';
+import { Stepper } from '@/components/forms/Stepper';
+import { TextField } from '@/components/forms/TextField';
+import { nameSchema } from '@/components/forms/textSchemas';
+import { useConfirm } from '@/components/common/useConfirm';
+import { useFormat } from '@/i18n/useFormat';
+
+type LineFields = Pick<EstimateLine, 'description' | 'qty' | 'unitPrice'>;
+type LineValues = Record<keyof LineFields, string>;
+
+function QuantityField({
+  control,
+}: {
+  control: Control<LineValues, unknown, LineFields>;
+}): ReactElement {
+  const { t } = useTranslation('services');
+  const { field, fieldState } = useController({ control, name: 'qty' });
+  return (
+    <Field label={t('lines.quantity')} error={fieldState.error?.message}>
+      <Stepper
+        label={t('lines.quantity')}
+        value={field.value}
+        onChange={field.onChange}
+        min={1}
+        max={LIMITS.lineQty}
+        isInvalid={fieldState.invalid}
+      />
+    </Field>
+  );
+}
+
+interface LineSheetProps {
+  /** A new custom line has a blank `description` and `unitPrice`. */
+  line: EstimateLine;
+  /** The service's current price for the vehicle, shown beside an override. */
+  listPrice?: string;
+  onSave: (line: EstimateLine) => void;
+  /** Omitted for a new line. */
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+/** Open while mounted. */
+export function LineSheet({
+  line,
+  listPrice,
+  onSave,
+  onRemove,
+  onClose,
+}: LineSheetProps): ReactElement {
+  const { t } = useTranslation(['services', 'common']);
+  const format = useFormat();
+  const confirm = useConfirm();
+  const schema = z.object({
+    description: nameSchema,
+    qty: createIntegerSchema({ min: 1, max: LIMITS.lineQty }),
+    unitPrice: createMoneySchema(format.settings.currency),
+  });
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      description: line.description,
+      qty: String(line.qty),
+      unitPrice: line.unitPrice,
+    },
+  });
+
+  async function closeUnlessKept(): Promise<void> {
+    const shouldClose =
+      !isDirty ||
+      (await confirm({
+        title: t('common:discard.title'),
+        message: t('common:discard.message'),
+        confirmLabel: t('common:discard.confirm'),
+        cancelLabel: t('common:discard.cancel'),
+        isDestructive: true,
+      }));
+    if (shouldClose) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={closeUnlessKept}
+      title={line.serviceItemId ? line.description : t('lines.customTitle')}
+      action={{
+        label: t(onRemove ? 'common:actions.done' : 'common:actions.add'),
+        onPress: handleSubmit((fields) => onSave({ ...line, ...fields })),
+      }}
+    >
+      {!line.serviceItemId && (
+        <TextField
+          control={control}
+          name="description"
+          label={t('lines.description')}
+          placeholder={t('lines.descriptionPlaceholder')}
+        />
+      )}
+      <Row align="flex-start">
+        <QuantityField control={control} />
+        <DecimalField
+          control={control}
+          name="unitPrice"
+          label={t('lines.unitPrice')}
+          hint={listPrice && t('lines.listPrice', { price: format.money(listPrice) })}
+          prefix={format.currencySymbol}
+          flex={1}
+        />
+      </Row>
+      {onRemove && (
+        <Button variant="danger" icon={Trash} label={t('lines.remove')} onPress={onRemove} />
+      )}
+    </Sheet>
+  );
+}
