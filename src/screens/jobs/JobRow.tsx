@@ -1,0 +1,106 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { calculateTotals } from '@domain/totals';
+import { getVehicleTitle } from '@domain/vehicles';
+import type { Job } from '@/backend/types';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { usePermission } from '@/hooks/useMembership';
+import { useRecord } from '@/hooks/useReplica';
+import { useToday } from '@/hooks/useToday';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Theme } from '@/theme/theme';
+import { useStyles } from '@/theme/useStyles';
+import { getChecklistProgress, getMemberName, getServicesSummary, joinDetails } from './job.view';
+import { JobStatusPill } from './JobStatusPill';
+import { getTimeColumn } from './list/jobList.view';
+
+interface JobRowProps {
+  job: Job;
+  /** `plain` has no card of its own, for a divided `SectionCard`. */
+  variant?: 'card' | 'plain';
+  /** Leaves out the date, under a heading that gives it. */
+  isTimeOnly?: boolean;
+}
+
+/** Opens the job when pressed. */
+export function JobRow({ job, variant = 'card', isTimeOnly = false }: JobRowProps): ReactElement {
+  const { t } = useTranslation('jobs');
+  const format = useFormat();
+  const styles = useStyles(createStyles);
+  const navigation = useAppNavigation();
+  const canReadMoney = usePermission('money:read');
+  const assignee = useRecord('members', job.assigneeId);
+  const timeColumn = getTimeColumn(job, format, { today: useToday(), isTimeOnly });
+  const { doneCount, stepCount } = getChecklistProgress(job);
+
+  const row = (
+    <Touchable onPress={() => navigation.push('JobDetail', { jobId: job.id })} style={styles.row}>
+      <Stack gap="none" align="center" justify="center" style={styles.time}>
+        <Text variant="bodyStrong" align="center" isTabular>
+          {timeColumn.title}
+        </Text>
+        {timeColumn.caption ? <Text variant="label">{timeColumn.caption}</Text> : null}
+      </Stack>
+      <Stack flex={1} gap="xs">
+        <Row gap="sm" justify="space-between" align="flex-start">
+          <Text variant="rowTitle" numberOfLines={2}>
+            {getVehicleTitle(job.vehicle)}
+          </Text>
+          {canReadMoney && (
+            <Text variant="rowTitle" isTabular style={styles.total}>
+              {format.money(calculateTotals(job, format.settings.currency).total)}
+            </Text>
+          )}
+        </Row>
+        <Text variant="secondary" color="body" numberOfLines={2}>
+          {joinDetails([job.client.name, getServicesSummary(job)])}
+        </Text>
+        <Row gap="xs">
+          <Icon icon={UserRound} size={14} />
+          <Text variant="secondary" numberOfLines={1} style={styles.assignee}>
+            {job.assigneeId ? getMemberName(assignee) : t('unassigned')}
+          </Text>
+          <JobStatusPill job={job} />
+        </Row>
+        {job.status === 'in_progress' && stepCount > 0 && (
+          <Row gap="sm">
+            <Stack flex={1}>
+              <ProgressBar label={t('checklist.progress')} progress={doneCount / stepCount} />
+            </Stack>
+            <Text variant="label" isTabular>
+              {t('checklist.fraction', { doneCount, stepCount })}
+            </Text>
+          </Row>
+        )}
+      </Stack>
+    </Touchable>
+  );
+  return variant === 'plain' ? row : <Card padding="none">{row}</Card>;
+}
+
+const createStyles = ({ colors, spacing }: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      gap: spacing.md,
+      paddingVertical: spacing.md,
+      paddingRight: spacing.lg,
+    },
+    time: {
+      minWidth: 76,
+      paddingHorizontal: spacing.sm,
+      borderRightWidth: 1,
+      borderRightColor: colors.border,
+    },
+    total: { flexShrink: 0 },
+    assignee: { flex: 1 },
+  });

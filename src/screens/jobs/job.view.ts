@@ -1,0 +1,37 @@
+import type { Job, Member } from '@/backend/types';
+import type { Coordinates } from '@/device/adapters';
+import { i18n } from '@/i18n/i18n';
+
+export interface ChecklistProgress {
+  doneCount: number;
+  stepCount: number;
+}
+
+/** Counts the steps of `sops`. A tick that outlived its SOP's line is ignored. */
+export function getChecklistProgress({
+  sops,
+  stepChecks,
+}: Pick<Job, 'sops' | 'stepChecks'>): ChecklistProgress {
+  const doneStepIds = new Set(stepChecks.map((check) => check.sopStepId));
+  const steps = sops.flatMap((sop) => sop.steps);
+  return {
+    doneCount: steps.filter((step) => doneStepIds.has(step.id)).length,
+    stepCount: steps.length,
+  };
+}
+
+export function getServicesSummary({ lines }: Pick<Job, 'lines'>): string {
+  return lines.map((line) => line.description).join(', ') || i18n.t('jobs:noServices');
+}
+
+export function getMemberName(member: Member | undefined): string {
+  return member?.displayName || member?.email || i18n.t('jobs:formerMember');
+}
+
+export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function getJobPin({ lat, lng }: Pick<Job, 'lat' | 'lng'>): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
