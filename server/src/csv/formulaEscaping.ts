@@ -1,5 +1,5 @@
 // Text that already looks escaped is escaped once more, so that unescaping is an exact inverse.
-const FORMULA_PATTERN = /^'*[=+\-@\t\r＝＋－＠]/;
+const FORMULA_PATTERN = /^'*[=+\-@\t\r\n＝＋－＠]/;
 
 /** Prefixes an apostrophe to `text` if a spreadsheet would evaluate it as a formula. */
 export function escapeFormula(text: string): string {

@@ -1,0 +1,91 @@
+import { LIMITS } from '../domain/limits.ts';
+import { Problem } from '../http/problem.ts';
+import { decodeCsv } from './decodeCsv.ts';
+import { findHeader, type CsvHeader, type Headings } from './findHeader.ts';
+import { unescapeFormula } from './formulaEscaping.ts';
+import { parseRecords, type CsvRecord } from './parseRecords.ts';
+
+export interface TableRow<Field extends string> {
+  lineNumber: number;
+  /** A blank cell and a missing column are both absent. */
+  cells: Partial<Record<Field, string>>;
+  /** True when an unquoted delimiter may have moved the cells into the wrong columns. */
+  hasExtraCells: boolean;
+}
+
+export interface Table<Field extends string> {
+  delimiter: string;
+  rows: TableRow<Field>[];
+  ignoredColumns: string[];
+}
+
+export interface TableFormat<Field extends string> {
+  fields: Headings<Field>;
+  /** A file needs a column for at least one of these. */
+  keyFields: Field[];
+}
+
+function createEmptyFileProblem(): Problem {
+  return new Problem(422, 'csv_empty', 'The file has no data rows.');
+}
+
+function isRepeatedHeader(record: CsvRecord, header: CsvRecord): boolean {
+  return header.cells.every((heading, index) => heading === record.cells[index]);
+}
+
+async function readDataRecords(text: string, header: CsvHeader<string>): Promise<CsvRecord[]> {
+  const records: CsvRecord[] = [];
+  const options = { delimiter: header.delimiter, fromLineNumber: header.lineNumber };
+  await parseRecords(text, options, (record) => {
+    if (isRepeatedHeader(record, header)) return;
+    if (records.length === LIMITS.csvRowCount) {
+      const detail = `The file has more than ${LIMITS.csvRowCount} data rows.`;
+      throw new Problem(422, 'csv_too_many_rows', detail);
+    }
+    records.push(record);
+  });
+  return records;
+}
+
+function createRows<Field extends string>(
+  records: CsvRecord[],
+  header: CsvHeader<Field>,
+): TableRow<Field>[] {
+  // Some programs end every data row, but not the header, with a delimiter.
+  const shortestLength = Math.min(...records.map((record) => record.cells.length));
+  const maxLength = Math.max(header.cells.length, shortestLength);
+  return records.map((record) => {
+    const cells: TableRow<Field>['cells'] = {};
+    for (const [field, columnIndex] of header.columnIndexes) {
+      const cell = record.cells[columnIndex];
+      if (cell) cells[field] = unescapeFormula(cell);
+    }
+    const hasExtraCells =
+      record.cells.length > maxLength || record.cells.slice(header.cells.length).some(Boolean);
+    return { lineNumber: record.lineNumber, cells, hasExtraCells };
+  });
+}
+
+/** Reads a CSV file by its headings. Throws a problem that names the cause if it is unreadable. */
+export async function readTable<Field extends string>(
+  bytes: Buffer,
+  { fields, keyFields }: TableFormat<Field>,
+): Promise<Table<Field>> {
+  const text = decodeCsv(bytes);
+  if (!/[^\s,;]/.test(text)) throw createEmptyFileProblem();
+
+  const header = await findHeader(text, fields);
+  if (!header || !keyFields.some((field) => header.columnIndexes.has(field))) {
+    const detail = `No header row has one of the columns ${keyFields.join(', ')}.`;
+    throw new Problem(422, 'csv_header_missing', detail);
+  }
+  const records = await readDataRecords(text, header);
+  if (records.length === 0) throw createEmptyFileProblem();
+
+  const usedIndexes = new Set(header.columnIndexes.values());
+  return {
+    delimiter: header.delimiter,
+    rows: createRows(records, header),
+    ignoredColumns: header.cells.filter((heading, index) => heading && !usedIndexes.has(index)),
+  };
+}
