@@ -1,0 +1,57 @@
+import { getTableColumns, sql, type SQL, type SQLChunk } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Write } from '../../context.ts';
+import type { RecordTable, Row } from '../../db/records.ts';
+
+type Field<Table extends RecordTable> = keyof Row<Table> & string;
+
+function joinList(chunks: SQLChunk[]): SQL {
+  return sql.join(chunks, sql`, `);
+}
+
+/** Returns `records` as a row source named `source`. They are bound as one JSON parameter. */
+function createRowSource(table: RecordTable, fields: readonly string[], records: object[]): SQL {
+  const columnDefinitions = Object.entries(getTableColumns(table))
+    .filter(([field]) => field === 'id' || fields.includes(field))
+    .map(([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`);
+  return sql`json_to_recordset(${JSON.stringify(records)}) as source (${joinList(columnDefinitions)})`;
+}
+
+function listColumns(fields: readonly string[]): SQL {
+  return joinList(fields.map((field) => sql.identifier(toSnakeCase(field))));
+}
+
+function listSourceValues(fields: readonly string[]): SQL {
+  return joinList(fields.map((field) => sql`source.${sql.identifier(field)}`));
+}
+
+/** Inserts the `fields` of `records` in one statement, stamped for sync. */
+export async function bulkInsertRecords<Table extends RecordTable, Key extends Field<Table>>(
+  write: Write,
+  table: Table,
+  fields: readonly Key[],
+  records: (Pick<Row<Table>, Key> & { id: string })[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const { shop, changeSeq, editedAt } = write;
+  await write.db.execute(sql`
+    insert into ${table} (shop_id, change_seq, created_at, updated_at, id, ${listColumns(fields)})
+    select ${shop.id}, ${changeSeq}, ${editedAt}, ${editedAt}, source.id, ${listSourceValues(fields)}
+    from ${createRowSource(table, fields, records)}`);
+}
+
+/** Overwrites the `fields` of `records` in one statement, stamped for sync. */
+export async function bulkUpdateRecords<Table extends RecordTable, Key extends Field<Table>>(
+  write: Write,
+  table: Table,
+  fields: readonly Key[],
+  records: (Pick<Row<Table>, Key> & { id: string })[],
+): Promise<void> {
+  if (records.length === 0) return;
+  await write.db.execute(sql`
+    update ${table}
+    set (change_seq, updated_at, ${listColumns(fields)}) =
+      (${write.changeSeq}, ${write.getNow().toISOString()}, ${listSourceValues(fields)})
+    from ${createRowSource(table, fields, records)}
+    where ${table.shopId} = ${write.shop.id} and ${table.id} = source.id`);
+}
