@@ -1,3 +1,20 @@
-import type { Route } from '../../http/route.ts';
+import { enforceRateLimit } from '../../http/rateLimit.ts';
+import { createFileFormat } from '../../http/responseFormats.ts';
+import { defineRoute, type Route } from '../../http/route.ts';
+import { createShopArchive } from './service.ts';
 
-export const dataExportRoutes: Route[] = [];
+const EXPORT_LIMIT = { name: 'data-export', requestCount: 5, durationSeconds: 600 };
+
+export const dataExportRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/data-export',
+    summary: "Download all of the shop's records and photos as a ZIP archive",
+    permission: 'shop:own',
+    response: createFileFormat('application/zip'),
+    async handler({ context }) {
+      await enforceRateLimit(context, EXPORT_LIMIT, context.shop.id);
+      return { content: await createShopArchive(context), fileName: 'glossbay-export.zip' };
+    },
+  }),
+];
