@@ -1,6 +1,6 @@
 import { useContext, useState } from 'react';
 import type { ApiClient } from '@/backend/client';
-import { ApiError, ConnectionError } from '@/backend/errors';
+import { ignoreRequestError } from '@/backend/errors';
 import { showToast } from '@/components/common/showToast';
 import { getCodeMessage, getErrorMessage } from '@/i18n/errorMessages';
 import type { SyncEngine } from '@/sync/syncEngine';
@@ -29,13 +29,6 @@ async function drainQueue(sync: SyncEngine): Promise<boolean> {
   return countRejections(sync) <= rejectionCount;
 }
 
-/** The action has succeeded, so a failed pull is left to the sync loop's retries. */
-async function pullResult(sync: SyncEngine): Promise<void> {
-  await sync.syncRecords().catch((error: unknown) => {
-    if (!(error instanceof ApiError || error instanceof ConnectionError)) throw error;
-  });
-}
-
 /**
  * Runs an action that needs a connection, such as sending an email. In an open shop it drains the
  * queue first, so that the server acts on what the user sees, and pulls the result afterwards.
@@ -54,7 +47,9 @@ export function useServerAction(): ServerAction {
           return { isOk: false };
         }
         const value = await action(api);
-        if (shopId === session.store.getState().shopId) await pullResult(sync);
+        // The action has succeeded, so a failed pull is left to the sync loop's retries.
+        if (shopId === session.store.getState().shopId)
+          await sync.syncRecords().catch(ignoreRequestError);
         return { isOk: true, value };
       } catch (error) {
         onError(getErrorMessage(error), error);

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { ApiError, ConnectionError } from '@/backend/errors';
+import { ApiError, isRequestError } from '@/backend/errors';
 import type { Unsubscribe } from '@/device/adapters';
 import { loadLargeCollections, loadRecords, loadWorkingSet } from './loadReplica';
 import type { Mutation } from './mutation';
@@ -84,8 +84,7 @@ export async function createSyncEngine(
       await sync();
       return true;
     } catch (error) {
-      const isExpected = error instanceof ApiError || error instanceof ConnectionError;
-      if (!isExpected && error instanceof Error) device.crashReports.recordCrash(error);
+      if (!isRequestError(error) && error instanceof Error) device.crashReports.recordCrash(error);
       return false;
     }
   }
