@@ -1,1 +1,7 @@
-export const inventory = {} as const;
+export const inventory = {
+  picker: {
+    title: 'Choose a product',
+    create: 'New product',
+    empty: 'Products in your inventory appear here.',
+  },
+} as const;

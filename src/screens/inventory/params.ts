@@ -1,5 +1,6 @@
 export type InventoryParams = {
   ProductDetail: { productId: string };
-  ProductEdit: { productId?: string };
+  /** `name` prefills a new product. */
+  ProductEdit: { productId?: string; name?: string };
   Reorder: undefined;
 };

@@ -1,0 +1,85 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { calculateAvailableQty } from '@domain/stock';
+import type { Product } from '@/backend/types';
+import { PickerSheet, type PickerOption } from '@/components/common/PickerSheet';
+import { usePermission } from '@/hooks/useMembership';
+import { useActiveRecords } from '@/hooks/useReplica';
+import type { Formatter } from '@/i18n/formatter';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { getProductAppearance } from './productAppearance';
+import { sortProducts } from './sortProducts';
+
+interface ProductPickerSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onSelect: (product: Product) => void;
+  /** The id of the product that is marked as chosen. */
+  value?: string | null;
+  excludedIds?: readonly string[];
+  /** Leaves out products that are counted by the piece. */
+  isLiquidOnly?: boolean;
+}
+
+function createOption(product: Product, format: Formatter): PickerOption {
+  return {
+    ...getProductAppearance(product),
+    value: product.id,
+    label: product.name,
+    description: [product.brand, product.category].filter(Boolean).join(' · '),
+    keywords: product.sku ?? undefined,
+    // A getter, so that only the visible rows pay for the unit conversion and number format.
+    get figure() {
+      return format.quantity(calculateAvailableQty(product), product.unit, 1);
+    },
+  };
+}
+
+function OpenProductPickerSheet({
+  onClose,
+  onSelect,
+  value,
+  excludedIds,
+  isLiquidOnly,
+}: ProductPickerSheetProps): ReactElement {
+  const { t } = useTranslation('inventory');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const canManage = usePermission('product:manage');
+  const products = useActiveRecords('products');
+  const options = useMemo(
+    () =>
+      sortProducts(products)
+        .filter(({ id, unit }) => !excludedIds?.includes(id) && !(isLiquidOnly && unit === 'each'))
+        .map((product) => createOption(product, format)),
+    [products, excludedIds, isLiquidOnly, format],
+  );
+
+  function selectProduct(productId: string): void {
+    const product = products.find(({ id }) => id === productId);
+    if (product) onSelect(product);
+  }
+
+  function openEditor(name: string): void {
+    navigation.navigate('ProductEdit', { name });
+  }
+
+  return (
+    <PickerSheet
+      isOpen
+      onClose={onClose}
+      title={t('picker.title')}
+      options={options}
+      value={value}
+      onSelect={selectProduct}
+      createAction={canManage ? { label: t('picker.create'), onPress: openEditor } : undefined}
+      emptyMessage={t('picker.empty')}
+    />
+  );
+}
+
+/** Lists the active products with their available quantities. Closes itself on a choice. */
+export function ProductPickerSheet(props: ProductPickerSheetProps): ReactElement | null {
+  return props.isOpen ? <OpenProductPickerSheet {...props} /> : null;
+}
