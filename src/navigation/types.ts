@@ -22,7 +22,7 @@ export type TabParams = {
   JobsTab: undefined;
   ClientsTab: undefined;
   SopsTab: undefined;
-  InventoryTab: undefined;
+  InventoryTab: { filter: 'low' } | undefined;
 };
 
 export type StackParams = { Tabs: NavigatorScreenParams<TabParams> } & AccountParams &
