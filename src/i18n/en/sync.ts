@@ -1,5 +1,26 @@
 export const sync = {
   title: 'Sync',
+  status: {
+    upToDate: 'Everything is saved',
+    waiting_one: '{{count}} change waiting',
+    waiting_other: '{{count}} changes waiting',
+    notSaved: 'Needs your attention',
+    offline: 'Offline',
+    lastSynced: 'Last synced: {{time}}',
+    neverSynced: 'Not synced yet',
+    offlineHint: 'Keep working. Your changes are safe on this phone and send when you have signal.',
+    syncNow: 'Sync now',
+  },
+  waiting: 'Waiting to send',
+  nothingWaiting: 'Nothing is waiting',
+  nothingWaitingMessage: 'Changes you make with no signal are listed here until they are sent.',
+  notSaved: {
+    title: 'Not saved',
+    retry: 'Try again',
+    dismiss: 'Dismiss',
+    dismissTitle: 'Dismiss this change?',
+    dismissMessage: 'It was never saved, and what you entered will be removed from this phone.',
+  },
   banner: {
     offline: 'Offline',
     offlineWithChanges_one: 'Offline · {{count}} change waiting',

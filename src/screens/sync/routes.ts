@@ -1,3 +1,6 @@
 import type { StackScreen } from '@/navigation/types';
+import { SyncScreen } from './SyncScreen';
 
-export const syncScreens: StackScreen[] = [];
+export const syncScreens: StackScreen[] = [
+  { name: 'Sync', component: SyncScreen, permission: 'shop:read' },
+];

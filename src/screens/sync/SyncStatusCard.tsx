@@ -1,0 +1,80 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTransition, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useNow } from '@/hooks/useNow';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useSyncState } from '@/hooks/useReplica';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { getCodeMessage } from '@/i18n/errorMessages';
+import { useFormat } from '@/i18n/useFormat';
+import { LAST_SYNCED_AT } from '@/sync/syncStore';
+
+const APPEARANCE_BY_STATUS = {
+  offline: { icon: WifiOff, tone: 'warning' },
+  notSaved: { icon: CloudAlert, tone: 'danger' },
+  waiting: { icon: CloudUpload, tone: 'info' },
+  upToDate: { icon: CloudCheck, tone: 'success' },
+} as const;
+
+interface SyncStatusCardProps {
+  pendingCount: number;
+  rejectedCount: number;
+}
+
+function getStatus(
+  isOffline: boolean,
+  counts: SyncStatusCardProps,
+): keyof typeof APPEARANCE_BY_STATUS {
+  if (isOffline) return 'offline';
+  if (counts.rejectedCount > 0) return 'notSaved';
+  return counts.pendingCount > 0 ? 'waiting' : 'upToDate';
+}
+
+export function SyncStatusCard(counts: SyncStatusCardProps): ReactElement {
+  const { t } = useTranslation('sync');
+  const format = useFormat();
+  const now = useNow();
+  const refresh = useRefresh();
+  const [isSyncing, startSyncing] = useTransition();
+  const [lastSyncedAt] = useStoredValue(LAST_SYNCED_AT);
+  const errorCode = useSyncState((state) => state.errorCode);
+  const status = getStatus(useIsOffline(), counts);
+  const hint =
+    status === 'offline' ? t('status.offlineHint') : errorCode && getCodeMessage(errorCode);
+  return (
+    <Card gap="lg">
+      <Row>
+        <IconTile {...APPEARANCE_BY_STATUS[status]} />
+        <Stack flex={1} gap="xxs">
+          <Text variant="sectionTitle">
+            {t(`status.${status}`, { count: counts.pendingCount })}
+          </Text>
+          <Text variant="secondary">
+            {lastSyncedAt
+              ? t('status.lastSynced', { time: format.timeAgo(lastSyncedAt, now) })
+              : t('status.neverSynced')}
+          </Text>
+        </Stack>
+      </Row>
+      {hint ? <Text>{hint}</Text> : null}
+      <Button
+        variant="secondary"
+        icon={RefreshCw}
+        label={t('status.syncNow')}
+        isLoading={isSyncing}
+        onPress={() => startSyncing(refresh)}
+      />
+    </Card>
+  );
+}
