@@ -1,3 +1,12 @@
 import type { StackScreen } from '@/navigation/types';
+import { JobDetailScreen } from './detail/JobDetailScreen';
+import { JobCreateScreen } from './editors/JobCreateScreen';
+import { JobEditScreen } from './editors/JobEditScreen';
+import { JobSiteScreen } from './editors/JobSiteScreen';
 
-export const jobScreens: StackScreen[] = [];
+export const jobScreens: StackScreen[] = [
+  { name: 'JobDetail', component: JobDetailScreen, permission: 'job:work' },
+  { name: 'JobCreate', component: JobCreateScreen, permission: 'job:manage' },
+  { name: 'JobEdit', component: JobEditScreen, permission: 'job:manage' },
+  { name: 'JobSite', component: JobSiteScreen, permission: 'job:manage' },
+];

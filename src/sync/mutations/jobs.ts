@@ -108,4 +108,20 @@ export const jobMutations = {
       title: i18n.t('sync:mutations.deleteJobLine', getJobName(jobId, context)),
     }),
   }),
+
+  createComment: defineMutation<{ jobId: string; id: string; text: string }>({
+    createRequest: ({ jobId, ...body }) =>
+      createRequest('post', '/jobs/{id}/comments', { params: { id: jobId }, body }),
+    apply: ({ jobId, id, text }, context) =>
+      changeJob(jobId, context, (job) => ({
+        comments: [
+          ...job.comments.filter((comment) => comment.id !== id),
+          { id, text, userId: context.userId, at: context.editedAt },
+        ],
+      })),
+    describe: ({ jobId, text }, context) => ({
+      title: i18n.t('jobs:comments.mutation', getJobName(jobId, context)),
+      content: text,
+    }),
+  }),
 };

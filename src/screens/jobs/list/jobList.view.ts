@@ -1,10 +1,8 @@
 import { addDaysToDate } from '@domain/dates';
-import { getVehicleTitle } from '@domain/vehicles';
 import type { Job } from '@/backend/types';
 import type { ListSection } from '@/components/list/ListScreen';
 import type { Formatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
-import { getServicesSummary } from '../job.view';
 import { isJobOverdue } from '../schedule/schedule.model';
 
 export type JobListEntry = Job | ListSection;
@@ -32,19 +30,26 @@ export function groupJobsByDate(jobs: readonly Job[], format: Formatter): Map<st
   return jobsByDate;
 }
 
+export function createDayEntries(
+  date: string,
+  jobs: readonly Job[],
+  format: Formatter,
+): JobListEntry[] {
+  return createSection(format.relativeDay(date), jobs);
+}
+
 /** Puts a heading over each day of `jobs`, which are sorted by time, with overdue jobs first. */
 export function createAgendaEntries(
   jobs: readonly Job[],
+  today: string,
   format: Formatter,
-  now: Date,
 ): JobListEntry[] {
-  const today = format.toLocalDate(now);
   const isOverdue = (job: Job): boolean => isJobOverdue(job, today, format.settings.timeZone);
   const otherJobs = jobs.filter((job) => !isOverdue(job));
   return [
     ...createSection(i18n.t('jobs:overdue'), jobs.filter(isOverdue)),
     ...[...groupJobsByDate(otherJobs, format)].flatMap(([date, dayJobs]) =>
-      createSection(format.relativeDay(date, now), dayJobs),
+      createDayEntries(date, dayJobs, format),
     ),
   ];
 }
@@ -80,9 +85,4 @@ export function getWeekDates(today: string, weekOffset: number): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
     addDaysToDate(today, weekOffset * DAYS_PER_WEEK + index),
   );
-}
-
-export function getJobSearchText(job: Job): string {
-  const { client, vehicle } = job;
-  return [client.name, getVehicleTitle(vehicle), vehicle.plate, getServicesSummary(job)].join(' ');
 }

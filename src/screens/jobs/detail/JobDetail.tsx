@@ -1,0 +1,84 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import { Fragment, memo, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isJobOpen } from '@domain/jobs';
+import type { Job } from '@/backend/types';
+import { Button } from '@/components/common/Button';
+import { Screen } from '@/components/layout/Screen';
+import { useDevice } from '@/device/DeviceContext';
+import { usePermission } from '@/hooks/useMembership';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { JobPhotosSection } from '@/screens/photos/JobPhotosSection';
+import { getServicesSummary, joinDetails } from '../job.view';
+import { formatTimeRange } from '../schedule/schedule.model';
+import { ChecklistSection } from './checklist/ChecklistSection';
+import { CommentsSection } from './CommentsSection';
+import { SECTIONS_BY_STATUS, type JobSectionName } from './jobDetail.view';
+import { JobFooter } from './JobFooter';
+import { JobHeaderCard } from './JobHeaderCard';
+import { JobMenu } from './JobMenu';
+import { ScheduleSection } from './ScheduleSection';
+import { ServicesSection } from './ServicesSection';
+import { SiteSection } from './SiteSection';
+import { UsageSection } from './usage/UsageSection';
+import { useUsageBuffer } from './usage/useUsageBuffer';
+
+/** `job.stepChecks` is empty here: see `useChecklistProgress` and `StepRow`. */
+export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const refresh = useRefresh();
+  const { feedback } = useDevice();
+  const canManage = usePermission('job:manage');
+  const usageBuffer = useUsageBuffer(job.id);
+  const isInProgress = job.status === 'in_progress';
+
+  useEffect(
+    () => (isInProgress ? feedback.keepScreenAwake() : undefined),
+    [isInProgress, feedback],
+  );
+
+  const sections: Record<JobSectionName, ReactNode> = {
+    schedule: <ScheduleSection job={job} />,
+    site: <SiteSection job={job} />,
+    services: <ServicesSection job={job} />,
+    checklist: <ChecklistSection job={job} />,
+    inspection: null,
+    photos: <JobPhotosSection job={job} />,
+    usage: <UsageSection job={job} buffer={usageBuffer} />,
+    comments: <CommentsSection job={job} />,
+    billing: null,
+  };
+
+  function renderFooter(): ReactNode {
+    if (isJobOpen(job)) return <JobFooter job={job} buffer={usageBuffer} />;
+    if (!canManage) return null;
+    return (
+      <Button
+        variant="secondary"
+        icon={Repeat}
+        label={t('detail.bookAgain')}
+        onPress={() => navigation.push('JobCreate', { sourceJobId: job.id })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={getServicesSummary(job)}
+      subtitle={joinDetails([format.relativeDay(job.scheduledAt), formatTimeRange(job, format)])}
+      onBack={navigation.goBack}
+      headerActions={canManage && <JobMenu job={job} />}
+      onRefresh={refresh}
+      footer={renderFooter()}
+    >
+      <JobHeaderCard job={job} />
+      {SECTIONS_BY_STATUS[job.status].map((name) => (
+        <Fragment key={name}>{sections[name]}</Fragment>
+      ))}
+    </Screen>
+  );
+});

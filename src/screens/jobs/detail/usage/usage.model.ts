@@ -1,0 +1,86 @@
+import Big from 'big.js';
+import { sumDecimals, toQuantityString } from '@domain/decimal';
+import { calculateConcentrateAmount } from '@domain/dilution';
+import type { JobLine, JobUsage } from '@domain/jobs';
+import { convertQuantity, getDisplayUnit, type ProductUnit, type UnitSystem } from '@domain/units';
+import type { Product } from '@/backend/types';
+
+export type UsageMode = 'concentrate' | 'mixed';
+
+/** How the number that the user enters relates to the stored amount of concentrate. */
+export interface UsageScale {
+  storedUnit: ProductUnit;
+  displayUnit: ProductUnit;
+  /** 0 when the user enters concentrate. */
+  dilutionN: Big;
+}
+
+const DISPLAY_DECIMALS = 2;
+
+/** The stepper's step by unit, for concentrate and for a mix. */
+const STEPS = {
+  oz: { concentrate: '0.5', mixed: '4' },
+  ml: { concentrate: '10', mixed: '100' },
+  each: { concentrate: '1', mixed: '1' },
+} as const;
+
+/**
+ * Returns the N of the 1:N ratio at which the job mixes `product`. Several ratios give their
+ * overall ratio, and an unplanned product gives its default.
+ */
+export function getUsageDilutionN(lines: readonly JobLine[], product: Product): Big {
+  const mixes = lines.flatMap(({ qty, recipeLines }) =>
+    recipeLines
+      .filter(({ productId }) => productId === product.id)
+      .map(({ rtuAmount, dilutionN }) => ({ volume: new Big(rtuAmount).times(qty), dilutionN })),
+  );
+  const concentrateAmount = sumDecimals(
+    mixes.map(({ volume, dilutionN }) => calculateConcentrateAmount(volume, dilutionN)),
+  );
+  if (concentrateAmount.eq(0)) return new Big(product.defaultDilutionN ?? 0);
+  const mixVolume = sumDecimals(mixes.map(({ volume }) => volume));
+  return new Big(toQuantityString(mixVolume.div(concentrateAmount).minus(1)));
+}
+
+export function createUsageScale(
+  storedUnit: ProductUnit,
+  unitSystem: UnitSystem,
+  dilutionN: Big,
+): UsageScale {
+  return { storedUnit, displayUnit: getDisplayUnit(storedUnit, unitSystem), dilutionN };
+}
+
+export function toDisplayAmount(concentrateAmount: string, scale: UsageScale): string {
+  const mixVolume = scale.dilutionN.plus(1).times(concentrateAmount);
+  return convertQuantity(mixVolume, scale.storedUnit, scale.displayUnit)
+    .round(DISPLAY_DECIMALS, Big.roundHalfUp)
+    .toFixed();
+}
+
+export function toConcentrateAmount(displayAmount: string, scale: UsageScale): string {
+  const mixVolume = convertQuantity(displayAmount, scale.displayUnit, scale.storedUnit);
+  return toQuantityString(calculateConcentrateAmount(mixVolume, scale.dilutionN));
+}
+
+export function getUsageStep({ displayUnit, dilutionN }: UsageScale): string {
+  return STEPS[displayUnit][dilutionN.eq(0) ? 'concentrate' : 'mixed'];
+}
+
+export interface Deduction {
+  product: Product;
+  concentrateUsed: string;
+  /** True when the job uses more than is on hand. */
+  isShort: boolean;
+}
+
+/** Returns what completing a job takes from stock. */
+export function getDeductions(
+  usages: readonly JobUsage[],
+  products: ReadonlyMap<string, Product>,
+): Deduction[] {
+  return usages.flatMap(({ productId, concentrateUsed }) => {
+    const product = products.get(productId);
+    if (!product || new Big(concentrateUsed).eq(0)) return [];
+    return { product, concentrateUsed, isShort: new Big(concentrateUsed).gt(product.qtyOnHand) };
+  });
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import type { EstimateLine } from '@domain/estimates';
+import { getServiceTerms } from '@domain/services';
+import type { Job, Vehicle } from '@/backend/types';
+import type { Formatter } from '@/i18n/formatter';
+import { i18n } from '@/i18n/i18n';
+import { getActiveRecords, type Replica } from '@/sync/replica';
+import type { JobParams } from '../params';
+import { createDefaultSchedule, type Schedule } from '../schedule/schedule.model';
+import { addressSchema, linesSchema, notesSchema } from './jobFields.model';
+
+const OPENING_TIME = '09:00';
+
+function createChoiceSchema(message: string): z.ZodType<string, string | null> {
+  return z.string().nullable().pipe(z.string(message));
+}
+
+export const newJobSchema = z.object({
+  clientId: createChoiceSchema(i18n.t('jobs:form.clientRequired')),
+  vehicleId: createChoiceSchema(i18n.t('jobs:form.vehicleRequired')),
+  /** The vehicle size that `lines` are priced for. It stays while no vehicle is chosen. */
+  sizeId: z.string().nullable(),
+  lines: linesSchema,
+  schedule: z.custom<Schedule>(),
+  address: addressSchema,
+  notes: notesSchema,
+});
+
+export type NewJobForm = z.input<typeof newJobSchema>;
+export type NewJobValues = z.output<typeof newJobSchema>;
+
+interface FormSources {
+  replica: Replica;
+  format: Formatter;
+  now: Date;
+  createId(): string;
+}
+
+type RequestedLine = Pick<EstimateLine, 'serviceItemId' | 'qty'> & Partial<EstimateLine>;
+
+/** Takes today's name and price for a service, and leaves out a deleted one. */
+function createLines(
+  requestedLines: readonly RequestedLine[],
+  sizeId: string | null,
+  { replica, createId }: FormSources,
+): EstimateLine[] {
+  return requestedLines.flatMap(({ serviceItemId, qty, description = '', unitPrice = '0' }) => {
+    const line = { id: createId(), serviceItemId, qty, description, unitPrice };
+    if (serviceItemId === null) return line;
+    const service = replica.services.get(serviceItemId);
+    if (!service || service.archivedAt) return [];
+    return {
+      ...line,
+      description: service.name,
+      unitPrice: getServiceTerms(service, sizeId).price,
+    };
+  });
+}
+
+/** Returns the vehicle `vehicleId`, or the only vehicle of `clientId`, unless it was deleted. */
+function findVehicle(
+  { clientId, vehicleId }: Partial<Pick<Job, 'clientId' | 'vehicleId'>>,
+  replica: Replica,
+): Vehicle | undefined {
+  const vehicles = getActiveRecords(replica.vehicles).filter((vehicle) =>
+    vehicleId ? vehicle.id === vehicleId : vehicle.clientId === clientId,
+  );
+  return vehicles.length === 1 ? vehicles[0] : undefined;
+}
+
+function createSchedule(date: string | undefined, { format, now }: FormSources): Schedule {
+  if (!date || date === format.toLocalDate(now)) return createDefaultSchedule(now);
+  return { scheduledAt: format.toInstant(date, OPENING_TIME), assigneeId: null };
+}
+
+export function createNewJobForm(params: JobParams['JobCreate'], sources: FormSources): NewJobForm {
+  const { replica } = sources;
+  const sourceJob = replica.jobs.get(params.sourceJobId ?? '');
+  const origin = sourceJob ?? params;
+  const vehicle = findVehicle(origin, replica);
+  const originClient = replica.clients.get(vehicle?.clientId ?? origin.clientId ?? '');
+  const client = originClient?.archivedAt ? undefined : originClient;
+  const sizeId = vehicle?.sizeId ?? null;
+  const requestedLines =
+    sourceJob?.lines ?? params.serviceItemIds?.map((serviceItemId) => ({ serviceItemId, qty: 1 }));
+  return {
+    clientId: client?.id ?? null,
+    vehicleId: vehicle?.id ?? null,
+    sizeId,
+    lines: createLines(requestedLines ?? [], sizeId, sources),
+    schedule: createSchedule(params.date, sources),
+    address: (client && (sourceJob ?? client).address) ?? '',
+    notes: '',
+  };
+}
