@@ -81,6 +81,8 @@ export const clients = {
     lastVisit: 'Last on {{date}}',
     emptyTitle: 'No completed jobs yet',
     emptyMessage: 'Each finished job shows here with its photos.',
+    beforePhoto: 'Before photo',
+    afterPhoto: 'After photo',
     morePhotos: '+{{count}}',
   },
   upcomingJobs: 'Upcoming jobs',

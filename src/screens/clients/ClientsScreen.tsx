@@ -1,12 +1,64 @@
-import type { ReactElement } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/layout/Screen';
+import type { Client } from '@/backend/types';
+import { ListScreen } from '@/components/list/ListScreen';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useIsLoading } from '@/hooks/useReplica';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ClientActionSheet } from './ClientActionSheet';
+import { createClientIndex } from './clientList.model';
+import { ClientRow } from './ClientRow';
+import { useClientEntries } from './useClientEntries';
 
 export function ClientsScreen(): ReactElement {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation('clients');
+  const navigation = useAppNavigation();
+  const refresh = useRefresh();
+  const isLoading = useIsLoading('clients');
+  const entries = useClientEntries();
+  const [query, setQuery] = useState('');
+  const [actionsClient, setActionsClient] = useState<Client | null>(null);
+  const deferredQuery = useDeferredValue(query);
+  const index = useMemo(() => createClientIndex(entries), [entries]);
+  const matches = useMemo(() => index.search(deferredQuery), [index, deferredQuery]);
+  const addAction = {
+    label: t('client.add'),
+    onPress: () => navigation.navigate('ClientEdit', {}),
+  };
+
   return (
-    <Screen title={t('tabs.ClientsTab')} hasLargeTitle>
-      {null}
-    </Screen>
+    <ListScreen
+      title={t('list.title')}
+      subtitle={isLoading ? undefined : t('list.count', { count: entries.length })}
+      search={{ value: query, onChangeText: setQuery, placeholder: t('list.search') }}
+      items={matches}
+      getKey={({ client }) => client.id}
+      renderItem={({ client, vehicles }) => (
+        <ClientRow
+          client={client}
+          vehicles={vehicles}
+          onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+          onLongPress={() => setActionsClient(client)}
+        />
+      )}
+      isLoading={isLoading}
+      emptyState={{
+        icon: Users,
+        title: t('list.emptyTitle'),
+        message: t('list.emptyMessage'),
+        action: addAction,
+        secondaryAction: {
+          label: t('list.import'),
+          onPress: () => navigation.navigate('CsvImport', { kind: 'clients' }),
+        },
+      }}
+      fab={addAction}
+      onRefresh={refresh}
+    >
+      {actionsClient && (
+        <ClientActionSheet client={actionsClient} onClose={() => setActionsClient(null)} />
+      )}
+    </ListScreen>
   );
 }
