@@ -87,9 +87,14 @@ function drawMarkRow(pdf: Pdf, mark: InspectionReport['marks'][number], index: n
   const page = getContentColumn(pdf);
   const indent = 2 * BADGE_RADIUS + ROW_GAP;
   const column = { x: page.x + indent, width: page.width - indent };
+  const isPhotoMissing = mark.photos.length < mark.photoKeys.length;
   const blocks = [
     ...createLines([getMarkTitle(mark)], 'strong'),
     ...createLines([mark.note.replace(/\s+/g, ' ')], 'body'),
+    ...createLines(
+      [isPhotoMissing ? 'Not every photo was available for this copy.' : null],
+      'caption',
+    ),
   ];
   const textHeight = blocks.reduce((total, block) => total + measureHeight(pdf, block, column), 0);
   const photosHeight = mark.photos.length > 0 ? PHOTO_HEIGHT + 4 : 0;

@@ -65,6 +65,13 @@ describe('POST /jobs/:id/inspection/send', () => {
     expect(countImages((await sendCopy()).pdf)).toBe(1);
   });
 
+  it('says so in the copy when a photo is still pending', async () => {
+    const marks = [{ ...scratchMark, photoKeys: [randomUUID()] }];
+    const { sendCopy } = await createSignedInspection({ marks });
+
+    expect(await readPdfText((await sendCopy()).pdf)).toContain('Not every photo was available');
+  });
+
   it('leaves out a photo that is not a damage photo of the job', async () => {
     const photoKey = randomUUID();
     const marks = [{ ...scratchMark, photoKeys: [photoKey] }];
