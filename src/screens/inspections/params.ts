@@ -1,3 +1,4 @@
 export type InspectionParams = {
   Inspection: { jobId: string };
+  InspectionSign: { jobId: string };
 };
