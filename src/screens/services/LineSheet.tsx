@@ -8,14 +8,13 @@ import type { EstimateLine } from '@domain/estimates';
 import { LIMITS } from '@domain/limits';
 import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
-import { Sheet } from '@/components/common/Sheet';
 import { DecimalField } from '@/components/forms/DecimalField';
 import { Field } from '@/components/forms/Field';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { createIntegerSchema, createMoneySchema } from '@/components/forms/numberSchemas';
 import { Stepper } from '@/components/forms/Stepper';
 import { TextField } from '@/components/forms/TextField';
 import { nameSchema } from '@/components/forms/textSchemas';
-import { useConfirm } from '@/components/common/useConfirm';
 import { useFormat } from '@/i18n/useFormat';
 
 type LineFields = Pick<EstimateLine, 'description' | 'qty' | 'unitPrice'>;
@@ -63,17 +62,12 @@ export function LineSheet({
 }: LineSheetProps): ReactElement {
   const { t } = useTranslation(['services', 'common']);
   const format = useFormat();
-  const confirm = useConfirm();
   const schema = z.object({
     description: nameSchema,
     qty: createIntegerSchema({ min: 1, max: LIMITS.lineQty }),
     unitPrice: createMoneySchema(format.settings.currency),
   });
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       description: line.description,
@@ -82,28 +76,13 @@ export function LineSheet({
     },
   });
 
-  async function closeUnlessKept(): Promise<void> {
-    const shouldClose =
-      !isDirty ||
-      (await confirm({
-        title: t('common:discard.title'),
-        message: t('common:discard.message'),
-        confirmLabel: t('common:discard.confirm'),
-        cancelLabel: t('common:discard.cancel'),
-        isDestructive: true,
-      }));
-    if (shouldClose) onClose();
-  }
-
   return (
-    <Sheet
-      isOpen
-      onClose={closeUnlessKept}
+    <FormSheet
       title={line.serviceItemId ? line.description : t('lines.customTitle')}
-      action={{
-        label: t(onRemove ? 'common:actions.done' : 'common:actions.add'),
-        onPress: handleSubmit((fields) => onSave({ ...line, ...fields })),
-      }}
+      saveLabel={t(onRemove ? 'common:actions.done' : 'common:actions.add')}
+      formState={formState}
+      onSave={handleSubmit((fields) => onSave({ ...line, ...fields }))}
+      onClose={onClose}
     >
       {!line.serviceItemId && (
         <TextField
@@ -127,6 +106,6 @@ export function LineSheet({
       {onRemove && (
         <Button variant="danger" icon={Trash} label={t('lines.remove')} onPress={onRemove} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

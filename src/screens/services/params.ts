@@ -1,4 +1,5 @@
 export type ServiceParams = {
   Services: undefined;
-  ServiceEdit: { serviceId?: string };
+  /** Edits `serviceId`, or else creates a service: blank, or a copy of `copyOfId`. */
+  ServiceEdit: { serviceId?: string; copyOfId?: string };
 };

@@ -1,0 +1,37 @@
+import type { Schemas } from '../dev/api/apiClient.ts';
+import { expect, test } from './support/fixtures.ts';
+import { createProduct } from './support/records.ts';
+
+test('acceptance check 5: a 150 service with 32 oz at 1:10 shows cost 1.45 and margin 99.0%', async ({
+  owner,
+  api,
+  openApp,
+}) => {
+  await createProduct(api, { containerSize: '128', costPerContainer: '64' });
+  const page = await openApp(owner);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Services/ })
+    .click();
+  await page.getByRole('button', { name: 'Add service' }).click();
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Full Detail');
+  await page.getByRole('textbox', { name: 'Price' }).fill('150');
+  await page.getByRole('button', { name: 'Add product' }).click();
+  await page.getByRole('button', { name: /^All Purpose Cleaner/ }).click();
+  await page.getByRole('textbox', { name: 'Ready to use' }).fill('32');
+  await page.getByRole('textbox', { name: 'Dilution' }).fill('10');
+
+  await expect(page.getByRole('group', { name: 'Product cost, $1.45' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Margin, 99.0%' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /^Full Detail/ })).toHaveText(
+    /\$150\.00.*Cost \$1\.45.*Margin 99\.0%/,
+  );
+  await expect
+    .poll(() => api.list<Schemas['Service']>('/services'))
+    .toMatchObject([{ price: '150', recipeLines: [{ rtuAmount: '32', dilutionN: '10' }] }]);
+});
