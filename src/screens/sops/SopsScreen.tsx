@@ -1,12 +1,75 @@
-import type { ReactElement } from 'react';
+import { useRoute } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/layout/Screen';
+import type { Sop } from '@/backend/types';
+import { ListRow } from '@/components/list/ListRow';
+import { ListScreen } from '@/components/list/ListScreen';
+import { createSearchIndex } from '@/components/list/searchIndex';
+import { usePermission } from '@/hooks/useMembership';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useActiveRecords, useIsLoading } from '@/hooks/useReplica';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { getDecorativeTone } from '@/theme/tones';
+import { getSopSearchText, groupSops, sumStepMinutes } from './sop.model';
+import { SopActionSheet } from './SopActionSheet';
 
 export function SopsScreen(): ReactElement {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation('sops');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const isTab = useRoute().name === 'SopsTab';
+  const canManage = usePermission('sop:manage');
+  const sops = useActiveRecords('sops');
+  const isLoading = useIsLoading('sops');
+  const refresh = useRefresh();
+  const [query, setQuery] = useState('');
+  const [menuSop, setMenuSop] = useState<Sop | null>(null);
+  const searchIndex = useMemo(() => createSearchIndex(sops, getSopSearchText), [sops]);
+  const addAction = canManage
+    ? { label: t('add'), onPress: () => navigation.navigate('SopEdit', {}) }
+    : undefined;
+
+  function renderSop(sop: Sop): ReactElement {
+    const minutes = sumStepMinutes(sop);
+    const details = [
+      t('stepCount', { count: sop.steps.length }),
+      minutes > 0 && format.duration(minutes),
+    ];
+    return (
+      <ListRow
+        icon={ListChecks}
+        tone={getDecorativeTone(sop.category)}
+        title={sop.title}
+        subtitle={details.filter(Boolean).join(' · ')}
+        hasChevron
+        onPress={() => navigation.navigate('SopDetail', { sopId: sop.id })}
+        onLongPress={canManage ? () => setMenuSop(sop) : undefined}
+      />
+    );
+  }
+
   return (
-    <Screen title={t('tabs.SopsTab')} hasLargeTitle>
-      {null}
-    </Screen>
+    <ListScreen<Sop>
+      title={t('title')}
+      subtitle={t('count', { count: sops.length })}
+      onBack={isTab ? undefined : navigation.goBack}
+      search={{ value: query, onChangeText: setQuery, placeholder: t('search') }}
+      items={groupSops(searchIndex.search(query))}
+      getKey={(sop) => sop.id}
+      renderItem={renderSop}
+      isLoading={isLoading}
+      onRefresh={refresh}
+      emptyState={{
+        icon: ListChecks,
+        title: t('emptyTitle'),
+        message: t(canManage ? 'emptyMessage' : 'emptyReadOnlyMessage'),
+        action: addAction,
+      }}
+      fab={addAction}
+    >
+      {menuSop && <SopActionSheet sop={menuSop} onClose={() => setMenuSop(null)} />}
+    </ListScreen>
   );
 }

@@ -1,0 +1,111 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import { DecimalField } from '@/components/forms/DecimalField';
+import { Field } from '@/components/forms/Field';
+import { TextField } from '@/components/forms/TextField';
+import type { PhotoSource } from '@/screens/photos/photoCapture';
+import { PhotoSourceSheet } from '@/screens/photos/PhotoSourceSheet';
+import { StoredPhoto } from '@/screens/photos/StoredPhoto';
+import type { PhotoCapture } from '@/screens/photos/usePhotoCapture';
+import type { Theme } from '@/theme/theme';
+import { useStyles } from '@/theme/useStyles';
+import type { SopControl } from '../sop.model';
+
+interface StepFieldsProps {
+  control: SopControl;
+  index: number;
+  capture: PhotoCapture;
+  onRemove: () => void;
+}
+
+export function StepFields({ control, index, capture, onRemove }: StepFieldsProps): ReactElement {
+  const { t } = useTranslation('sops');
+  const styles = useStyles(createStyles);
+  const { field: photoField } = useController({ control, name: `steps.${index}.photoKey` });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const number = index + 1;
+  const removePhotoAction = {
+    label: t('editor.removePhoto'),
+    icon: Trash,
+    isDestructive: true,
+    onPress: () => photoField.onChange(null),
+  };
+
+  async function replacePhoto(source: PhotoSource): Promise<void> {
+    const [storageKey] = await capture.addPhotos(source, null);
+    if (storageKey) photoField.onChange(storageKey);
+  }
+
+  return (
+    <Stack padding="lg">
+      <TextField
+        control={control}
+        name={`steps.${index}.text`}
+        label={t('stepLabel', { number })}
+        placeholder={t('editor.stepPlaceholder')}
+        multiline
+        style={styles.text}
+      />
+      <Row align="flex-start">
+        <DecimalField
+          control={control}
+          name={`steps.${index}.minutes`}
+          label={t('editor.minutes')}
+          aria-label={t('editor.minutesLabel', { number })}
+          icon={Timer}
+          suffix={t('editor.minutesSuffix')}
+          inputMode="numeric"
+          flex={1}
+        />
+        <Field label={t('editor.photo')} flex={1}>
+          <Row justify="space-between">
+            {photoField.value ? (
+              <StoredPhoto
+                storageKey={photoField.value}
+                label={t('stepPhotoLabel', { number })}
+                isCompact
+                onPress={() => setIsSheetOpen(true)}
+                style={styles.photo}
+              />
+            ) : (
+              <IconButton
+                variant="tinted"
+                icon={Camera}
+                label={t('editor.addPhoto', { number })}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            )}
+            <IconButton
+              variant="plain"
+              icon={Trash}
+              label={t('editor.removeStep', { number })}
+              onPress={onRemove}
+            />
+          </Row>
+        </Field>
+      </Row>
+      <PhotoSourceSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('stepPhotoLabel', { number })}
+        isCameraDenied={capture.isCameraDenied}
+        onSelect={replacePhoto}
+        otherActions={photoField.value ? [removePhotoAction] : []}
+      />
+    </Stack>
+  );
+}
+
+const createStyles = ({ sizes }: Theme) =>
+  StyleSheet.create({
+    text: { minHeight: sizes.touchTarget * 1.5 },
+    photo: { height: sizes.touchTarget },
+  });
