@@ -1,0 +1,135 @@
+import { Mutex } from 'async-mutex';
+import { getLocalDate } from '@domain/dates';
+import { calculateAmountOwed } from '@domain/payments';
+import { calculateTotals } from '@domain/totals';
+import type { SqlValue } from '@/storage/database';
+import type { Statement, Storage } from '@/storage/storage';
+import { JOB_PAGE_SIZE, selectStoredJobs, type BilledJob, type JobHistory } from './storedJobs';
+
+/**
+ * `completed_jobs` is a cache with one small row for each completed job in `records`, so that no
+ * query parses every job's JSON. Triggers give a stored job a blank row with a new `revision`, and
+ * `queryCompletedJobs` fills blank rows by the domain's rules. `settings` holds the currency and
+ * the time zone that a row was filled with.
+ */
+const CREATE_INDEX = [
+  `CREATE TABLE IF NOT EXISTS completed_jobs (
+     revision INTEGER PRIMARY KEY AUTOINCREMENT,
+     job_id TEXT NOT NULL UNIQUE,
+     settings TEXT,
+     completed_at TEXT,
+     completed_date TEXT,
+     client_id TEXT,
+     vehicle_id TEXT,
+     revenue TEXT,
+     amount_owed TEXT,
+     service_ids TEXT,
+     invoice_numbers TEXT
+   )`,
+  `CREATE TRIGGER IF NOT EXISTS index_completed_job AFTER INSERT ON records
+   WHEN new.collection = 'jobs' AND new.status = 'completed'
+   BEGIN INSERT OR REPLACE INTO completed_jobs (job_id) VALUES (new.id); END`,
+  `CREATE TRIGGER IF NOT EXISTS unindex_completed_job AFTER DELETE ON records
+   WHEN old.collection = 'jobs'
+   BEGIN DELETE FROM completed_jobs WHERE job_id = old.id; END`,
+  `INSERT INTO completed_jobs (job_id) SELECT id FROM records
+   WHERE NOT EXISTS (SELECT 1 FROM completed_jobs) AND collection = 'jobs' AND status = 'completed'`,
+];
+
+const FILL_ROWS = `
+  UPDATE completed_jobs SET
+    settings = ?,
+    completed_at = value ->> 'completedAt',
+    completed_date = value ->> 'completedDate',
+    client_id = value ->> 'clientId',
+    vehicle_id = value ->> 'vehicleId',
+    revenue = value ->> 'revenue',
+    amount_owed = value ->> 'amountOwed',
+    service_ids = value -> 'serviceIds',
+    invoice_numbers = value -> 'invoiceNumbers'
+  FROM json_each(?) WHERE revision = value ->> 'revision'`;
+
+export interface JobSummary {
+  completedAt: string;
+  /** In the shop's time zone. */
+  completedDate: string;
+  clientId: string;
+  vehicleId: string;
+  revenue: string;
+  amountOwed: string;
+  serviceIds: string[];
+  invoiceNumbers: number[];
+}
+
+/** Returns what the index holds about `job`, or null when the job is not completed. */
+function summarizeJob(job: BilledJob, shop: JobHistory['shop']): JobSummary | null {
+  if (job.completedAt === null) return null;
+  return {
+    completedAt: job.completedAt,
+    completedDate: getLocalDate(job.completedAt, shop.timeZone),
+    clientId: job.clientId,
+    vehicleId: job.vehicleId,
+    revenue: calculateTotals(job, shop.currency).netTotal.toFixed(),
+    amountOwed: calculateAmountOwed(job, shop.currency).toFixed(),
+    serviceIds: job.lines.flatMap((line) => line.serviceItemId ?? []),
+    invoiceNumbers: (job.invoices ?? []).map((invoice) => invoice.number),
+  };
+}
+
+/** Returns the completed jobs among the pending ones, each with what the index would hold. */
+export function summarizePendingJobs(history: JobHistory): (JobSummary & { job: BilledJob })[] {
+  return history.pendingJobs.flatMap((job) => {
+    const summary = summarizeJob(job, history.shop);
+    return summary ? { ...summary, job } : [];
+  });
+}
+
+/** Fills one page of rows after `lastRevision`. Returns its last revision, or null at the end. */
+async function fillPage(
+  { storage, shop }: JobHistory,
+  lastRevision: number,
+): Promise<number | null> {
+  const settings = `${shop.currency} ${shop.timeZone}`;
+  const rows = await storage.query<{ revision: number; jobId: string }>(
+    `SELECT revision, job_id AS jobId FROM completed_jobs
+     WHERE revision > ? AND settings IS NOT ? ORDER BY revision LIMIT ?`,
+    [lastRevision, settings, JOB_PAGE_SIZE],
+  );
+  const lastRow = rows.at(-1);
+  if (!lastRow) return null;
+
+  // A job that a pull replaces meanwhile has a new revision, so this write misses it.
+  const revisionsByJobId = new Map(rows.map(({ jobId, revision }) => [jobId, revision]));
+  const jobs = await selectStoredJobs(storage, [...revisionsByJobId.keys()]);
+  const values = jobs.map((job) => ({
+    ...summarizeJob(job, shop),
+    revision: revisionsByJobId.get(job.id),
+  }));
+  await storage.write([{ sql: FILL_ROWS, params: [settings, JSON.stringify(values)] }]);
+  return lastRow.revision;
+}
+
+const mutexesByStorage = new WeakMap<Storage, Mutex>();
+const indexedStorages = new WeakSet<Storage>();
+
+/** Brings `completed_jobs` up to date, then runs a query on it. */
+export function queryCompletedJobs<Row>(
+  history: JobHistory,
+  sql: string,
+  params: SqlValue[],
+): Promise<Row[]> {
+  const { storage } = history;
+  const mutex = mutexesByStorage.get(storage) ?? new Mutex();
+  mutexesByStorage.set(storage, mutex);
+  return mutex.runExclusive(async () => {
+    if (!indexedStorages.has(storage)) {
+      await storage.write(
+        CREATE_INDEX.map((statement): Statement => ({ sql: statement, params: [] })),
+      );
+      indexedStorages.add(storage);
+    }
+    let lastRevision: number | null = 0;
+    while (lastRevision !== null) lastRevision = await fillPage(history, lastRevision);
+    return storage.query<Row>(sql, params);
+  });
+}

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { useMembership } from '@/hooks/useMembership';
+import { useSyncState } from '@/hooks/useReplica';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { JobHistory } from './storedJobs';
+
+export type JobHistoryQuery<Result> = (history: JobHistory, signal: AbortSignal) => Promise<Result>;
+
+export interface JobHistoryAnswer<Result> {
+  /** Undefined until the first query ends. It stays while the next one runs. */
+  result: Result | undefined;
+  /** True while `result` is missing or came from an earlier `query`. */
+  isLoading: boolean;
+}
+
+/** Runs `query`, which must be a stable function, after each pull or mutation that changes a job. */
+export function useJobHistoryQuery<Result>(
+  query: JobHistoryQuery<Result>,
+): JobHistoryAnswer<Result> {
+  const { storage } = useRuntime();
+  const { showBoundary } = useErrorBoundary();
+  const { currency, timeZone } = useMembership().shop;
+  const historyVersion = useSyncState((state) => state.historyVersion);
+  const jobs = useSyncState((state) => state.replica.jobs);
+  const confirmedJobs = useSyncState((state) => state.confirmed.jobs);
+  const [answer, setAnswer] = useState<{ query: unknown; result: Result }>();
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const pendingJobs = [...jobs.values()].filter((job) => job !== confirmedJobs.get(job.id));
+    query({ storage, shop: { currency, timeZone }, pendingJobs }, signal).then((result) => {
+      if (!signal.aborted) setAnswer({ query, result });
+    }, showBoundary);
+    return () => controller.abort();
+  }, [query, storage, currency, timeZone, historyVersion, jobs, confirmedJobs, showBoundary]);
+
+  return { result: answer?.result, isLoading: answer?.query !== query };
+}

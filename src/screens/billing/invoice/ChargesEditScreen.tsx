@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Percent from 'lucide-react-native/icons/percent';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { applyJobCharges, type JobCharges } from '@domain/invoices';
+import { calculateTotals } from '@domain/totals';
+import type { Job } from '@/backend/types';
+import { DetailRow } from '@/components/common/DetailRow';
+import { Row } from '@/components/common/Row';
+import { SectionCard } from '@/components/common/SectionCard';
+import { showToast } from '@/components/common/showToast';
+import { DecimalField } from '@/components/forms/DecimalField';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useMutate } from '@/hooks/useMutate';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { describeJob } from '../billing.view';
+import { JobRoute } from '../JobRoute';
+import { createChargesSchema, toChargesForm } from './charges.model';
+
+function ChargesForm({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation(['billing', 'common']);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const mutate = useMutate();
+  const { currency } = format.settings;
+  const schema = createChargesSchema(job, currency);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: toChargesForm(job, currency),
+  });
+  const markSaved = useDiscardGuard(formState.isDirty);
+  const validCharges = schema.safeParse(useWatch({ control })).data;
+  const totals =
+    validCharges && calculateTotals(applyJobCharges(job.lines, validCharges), currency);
+
+  async function saveCharges(charges: JobCharges): Promise<void> {
+    if (formState.isDirty) {
+      if (!(await mutate('correctJobCharges', { jobId: job.id, charges }))) return;
+      showToast(t('charges.saved'));
+    }
+    markSaved();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('job.correctCharges')}
+      subtitle={describeJob(job)}
+      onClose={navigation.goBack}
+      onSave={handleSubmit(saveCharges)}
+      isSaving={formState.isSubmitting}
+      footer={
+        <DetailRow
+          variant="total"
+          label={t('charges.newTotal')}
+          value={totals ? format.money(totals.total) : t('common:format.noValue')}
+        />
+      }
+    >
+      <SectionCard title={t('charges.prices')} icon={ReceiptText}>
+        {job.lines.map((line, index) => (
+          <DecimalField
+            key={line.id}
+            control={control}
+            name={`linePrices.${index}.unitPrice`}
+            label={line.description}
+            hint={line.qty > 1 ? t('charges.unitPriceHint', { qty: line.qty }) : undefined}
+            prefix={format.currencySymbol}
+          />
+        ))}
+      </SectionCard>
+      <SectionCard title={t('charges.adjustments')} icon={Percent}>
+        <Row align="flex-start">
+          <DecimalField
+            control={control}
+            name="discount"
+            label={t('totals.discount')}
+            prefix={format.currencySymbol}
+            flex={1}
+          />
+          <DecimalField
+            control={control}
+            name="taxRate"
+            label={t('charges.taxRate')}
+            suffix="%"
+            flex={1}
+          />
+        </Row>
+      </SectionCard>
+    </FormScreen>
+  );
+}
+
+export function ChargesEditScreen(): ReactElement {
+  const { t } = useTranslation('billing');
+  return <JobRoute title={t('job.correctCharges')} content={ChargesForm} />;
+}

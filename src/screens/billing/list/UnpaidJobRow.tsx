@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findActiveInvoice } from '@domain/invoices';
+import { getVehicleTitle } from '@domain/vehicles';
+import { ListRow } from '@/components/list/ListRow';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { BillingStatusPill } from '../BillingStatusPill';
+import type { BilledJob } from '../history/storedJobs';
+import { useBillingState } from '../useBillingState';
+
+interface UnpaidJobRowProps {
+  job: BilledJob;
+  /** `plain` is for the client's own screen, so it leaves out their name. */
+  variant?: 'card' | 'plain';
+}
+
+export function UnpaidJobRow({ job, variant = 'card' }: UnpaidJobRowProps): ReactElement {
+  const { t } = useTranslation('billing');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { balance, status } = useBillingState(job);
+  const invoice = findActiveInvoice(job.invoices);
+  const vehicleTitle = getVehicleTitle(job.vehicle);
+  const details = [
+    job.completedAt && format.date(job.completedAt, 'monthAndDay'),
+    invoice ? t('invoice.numbered', { number: invoice.number }) : t('list.notInvoiced'),
+  ].join(' · ');
+  const isCard = variant === 'card';
+
+  return (
+    <ListRow
+      variant={variant}
+      avatarName={isCard ? job.client.name : undefined}
+      title={isCard ? job.client.name : vehicleTitle}
+      subtitle={isCard ? `${vehicleTitle}\n${details}` : details}
+      figure={format.money(balance)}
+      pill={<BillingStatusPill status={status} />}
+      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useCallback, useMemo } from 'react';
+import { useReplica, useSyncState } from '@/hooks/useReplica';
+import { useToday } from '@/hooks/useToday';
+import type { JobHistory } from '../billing/history/storedJobs';
+import { useJobHistoryQuery } from '../billing/history/useJobHistoryQuery';
+import { getDueVehicles, listLastServices, type DueVehicle } from './due/dueVehicles.model';
+
+/** Returns the vehicles that are due, upcoming or lapsed, in that order; undefined while loading. */
+export function useDueVehicles(): DueVehicle[] | undefined {
+  const today = useToday();
+  const isLoaded = useSyncState((state) => state.isLoaded);
+  const services = useReplica((replica) => replica.services);
+  const vehicles = useReplica((replica) => replica.vehicles);
+  const clients = useReplica((replica) => replica.clients);
+  const jobs = useReplica((replica) => replica.jobs);
+
+  const { result: lastServices } = useJobHistoryQuery(
+    useCallback(
+      (history: JobHistory) => {
+        const repeatingServices = [...services.values()].filter(
+          (service) => service.repeatIntervalDays,
+        );
+        return listLastServices(
+          history,
+          repeatingServices.map((service) => service.id),
+        );
+      },
+      [services],
+    ),
+  );
+
+  return useMemo(
+    () =>
+      lastServices && isLoaded
+        ? getDueVehicles(lastServices, { services, vehicles, clients, jobs }, today)
+        : undefined,
+    [lastServices, isLoaded, services, vehicles, clients, jobs, today],
+  );
+}
