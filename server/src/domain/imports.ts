@@ -18,6 +18,13 @@ export const PRODUCT_IMPORT_FIELDS = [
 ] as const;
 export type ProductImportField = (typeof PRODUCT_IMPORT_FIELDS)[number];
 
+export const REQUIRED_PRODUCT_FIELDS = [
+  'name',
+  'containerSize',
+  'unit',
+  'costPerContainer',
+] as const;
+
 export const CLIENT_IMPORT_FIELDS = ['name', 'email', 'phone', 'address', 'preferences'] as const;
 export type ClientImportField = (typeof CLIENT_IMPORT_FIELDS)[number];
 

@@ -1,3 +1,5 @@
+import type { ImportKind } from '@domain/imports';
+
 export type ImportParams = {
-  CsvImport: { kind: 'inventory' | 'clients' };
+  CsvImport: { kind: ImportKind };
 };

@@ -62,7 +62,7 @@ export const importSummarySchema = z
 
 export const confirmOptionsSchema = z
   .object({
-    useFileQuantities: z.boolean().default(false).describe('Applies every `staleQuantity`.'),
+    shouldApplyFileQty: z.boolean().default(false).describe('Applies every `staleQuantity`.'),
   })
   .prefault({});
 

@@ -116,7 +116,9 @@ describe('a quantity from a recent export or import', () => {
   it("is applied when the user takes the file's value", async () => {
     const { api, product, csv } = await exportThenUse('40');
 
-    await confirmPreview(api, await previewCsv(api, csv), 'inventory', { useFileQuantities: true });
+    await confirmPreview(api, await previewCsv(api, csv), 'inventory', {
+      shouldApplyFileQty: true,
+    });
 
     expect(await getQtyOnHand(api, product)).toBe('256');
   });

@@ -31,10 +31,10 @@ function createPendingRow(row: PlannedRow): PendingRow {
   };
 }
 
-function rematchRow(row: PendingRow, index: ProductIndex, useFileQuantities: boolean): MatchedRow {
+function rematchRow(row: PendingRow, index: ProductIndex, shouldApplyFileQty: boolean): MatchedRow {
   const { lineNumber, match, staleQty } = row;
   const values =
-    useFileQuantities && staleQty ? { ...row.values, qtyOnHand: staleQty } : row.values;
+    shouldApplyFileQty && staleQty ? { ...row.values, qtyOnHand: staleQty } : row.values;
   if (!match) {
     const { product, errors } = matchProduct(index, values);
     return { lineNumber, product, values: { ...values, sku: product?.sku ?? values.sku }, errors };
@@ -74,10 +74,10 @@ export const inventoryImporter: Importer<PendingRow> = {
     };
   },
 
-  async applyRows(write, pendingRows, { useFileQuantities, previewedAt }) {
+  async applyRows(write, pendingRows, { shouldApplyFileQty, previewedAt }) {
     const index = await loadProductIndex(write);
     const plannedRows = await planRows(
-      await mapInBatches(pendingRows, (row) => rematchRow(row, index, useFileQuantities)),
+      await mapInBatches(pendingRows, (row) => rematchRow(row, index, shouldApplyFileQty)),
     );
     const validRows = plannedRows
       .filter(isValidRow)

@@ -1,4 +1,4 @@
-import { PRODUCT_IMPORT_FIELDS } from '../../../domain/imports.ts';
+import { PRODUCT_IMPORT_FIELDS, REQUIRED_PRODUCT_FIELDS } from '../../../domain/imports.ts';
 import { getProductIdentityKey } from '../../../domain/products.ts';
 import { describeChanges, selectChangedValues } from '../changes.ts';
 import { mapInBatches } from '../mapInBatches.ts';
@@ -14,7 +14,6 @@ export interface PlannedRow extends MatchedRow {
   staleQty?: string;
 }
 
-const REQUIRED_FIELDS = ['name', 'containerSize', 'unit', 'costPerContainer'] as const;
 const QUANTITY_FIELDS = ['containerSize', 'qtyOnHand', 'reorderLevel'] as const;
 
 export function isUnitChange({ product, values }: MatchedRow): boolean {
@@ -24,7 +23,7 @@ export function isUnitChange({ product, values }: MatchedRow): boolean {
 function findRecordErrors(row: MatchedRow): RowError[] {
   if (!row.product) {
     const isAmbiguous = row.errors.some((error) => error.code === 'ambiguous_product');
-    return isAmbiguous ? [] : findMissingFields(row, REQUIRED_FIELDS);
+    return isAmbiguous ? [] : findMissingFields(row, REQUIRED_PRODUCT_FIELDS);
   }
   if (!isUnitChange(row)) return [];
   return row.product.isUnitLocked
