@@ -1,1 +1,41 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  title: 'Set up your shop',
+  progress: '{{doneCount}} of {{stepCount}} done',
+  dismiss: 'Hide the checklist',
+  dismissTitle: 'Hide the checklist?',
+  dismissMessage: 'You can still add products, services and clients from their own screens.',
+  dismissConfirm: 'Hide',
+  done: '{{title}}, done',
+  steps: {
+    name: { title: 'Check your shop’s name', hint: 'We named it {{shopName}}' },
+    products: { title: 'Add your products', hint: 'Type them in or import a spreadsheet' },
+    services: { title: 'Add a service', hint: 'Its price, and what it uses' },
+    clients: { title: 'Add a client', hint: 'With their vehicle' },
+    estimates: { title: 'Send an estimate', hint: 'It becomes a job when accepted' },
+  },
+  nameReview: {
+    title: 'Is your shop called {{shopName}}?',
+    subtitle: 'We took the name from your email address. Clients see it on estimates.',
+    keep: 'Keep this name',
+    change: 'Change the name',
+  },
+  kit: {
+    offer: 'Use the starter kit',
+    offerHint: 'Products, SOPs and services, ready to edit',
+    title: 'Starter kit',
+    subtitle: 'A working menu in one tap. Edit or delete any of it.',
+    services: 'Services with recipes',
+    servicesHint: 'From a maintenance wash to ceramic coating',
+    sops: 'Step-by-step SOPs',
+    sopsHint: 'A checklist for each service',
+    products: 'Generic products in {{unit}}',
+    productsHint: 'With no stock on hand until you count it',
+    examplePrices:
+      'Prices, costs and dilutions are examples. Check them against your menu and your labels.',
+    noPrices:
+      'Prices and costs start at 0 for you to fill in. Check each dilution against its label.',
+    offline: 'The starter kit needs a connection. Try again when you have signal.',
+    add: 'Add starter kit',
+    added: 'Starter kit added',
+  },
+} as const;
