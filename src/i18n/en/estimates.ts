@@ -21,7 +21,6 @@ export const estimates = {
     sentOn: 'Sent {{date}}',
     validUntil: 'Valid until {{date}}',
     expiredOn: 'Expired {{date}}',
-    job: 'Job',
   },
   missing: {
     title: 'This estimate is gone',
@@ -52,11 +51,12 @@ export const estimates = {
     accept: 'Mark accepted',
     schedule: 'Schedule job',
     decline: 'Mark declined',
-    renew: 'Renew for 30 days',
+    renew: 'Renew',
     openJob: 'Open job',
     edit: 'Edit',
     duplicate: 'Duplicate',
     sharePdf: 'Share PDF',
+    working: 'One moment…',
   },
   send: {
     title: 'Email this estimate?',
@@ -80,7 +80,7 @@ export const estimates = {
     message:
       'The estimate closes and the client can no longer accept it. You can still duplicate it.',
   },
-  renew: { done: 'Renewed. It is a draft until you send it again.' },
+  renew: { done: 'Renewed for 30 days. It is a draft until you send it.' },
   delete: {
     action: 'Delete estimate',
     title: 'Delete this estimate?',
@@ -90,7 +90,6 @@ export const estimates = {
   },
   form: {
     editTitle: 'Edit estimate',
-    customer: 'Client and vehicle',
     pricing: 'Discount and tax',
     terms: 'Terms',
     taxRate: 'Tax rate',

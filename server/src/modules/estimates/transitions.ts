@@ -26,9 +26,10 @@ export async function markEstimateSent(context: ShopContext, id: string): Promis
     const estimate = await getRow(write, estimates, id);
     assertEstimateOpen(estimate);
     assertNotExpired(write, estimate);
-    // Handed over offline, then edited on another phone: the client has not seen the new terms.
+    // Handed over offline, then edited on another phone: the new terms stay a draft.
     const isEditedSince = Object.values(estimate.fieldEditedAt).some((at) => at > write.editedAt);
-    if (!isEditedSince) await saveAsSent(write, estimate);
+    if (isEditedSince) await recordClientActivity(write, 'estimate.sent', estimate);
+    else await saveAsSent(write, estimate);
     return id;
   });
   return getEstimate(context, id);

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/common/Banner';
+import { useFormat } from '@/i18n/useFormat';
+import type { Shortage } from './estimateCosts.model';
+
+export function ShortageBanner({ shortages }: { shortages: Shortage[] }): ReactElement | null {
+  const { t } = useTranslation('estimates');
+  const format = useFormat();
+  if (shortages.length === 0) return null;
+
+  const messages = shortages.map(({ product, neededQty, availableQty }) =>
+    t('shortage.product', {
+      name: product.name,
+      needed: format.quantity(neededQty, product.unit),
+      available: format.quantity(availableQty.lt(0) ? '0' : availableQty, product.unit),
+    }),
+  );
+  return <Banner tone="warning" title={t('shortage.title')} message={messages.join('\n')} />;
+}

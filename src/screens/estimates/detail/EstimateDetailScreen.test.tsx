@@ -1,0 +1,92 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import type { Estimate } from '@/backend/types';
+import { buildProblemReply, buildSyncPage, type FakeApi } from '@test/createTestRuntime';
+import {
+  buildClient,
+  buildEstimate,
+  buildProduct,
+  buildService,
+  buildVehicle,
+} from '@test/records';
+import { renderScreen } from '@test/renderScreen';
+import { EstimateDetailScreen } from './EstimateDetailScreen';
+
+const client = buildClient();
+const vehicle = buildVehicle({ clientId: client.id });
+const product = buildProduct();
+const service = buildService({
+  recipeLines: [{ id: 'recipe', productId: product.id, rtuAmount: '22', dilutionN: '10' }],
+});
+
+function renderDetail(fields: Partial<Estimate>, fakeApi?: FakeApi) {
+  const estimate = buildEstimate({
+    clientId: client.id,
+    vehicleId: vehicle.id,
+    lines: [{ id: 'line', serviceItemId: service.id, description: 'Wash', qty: 1, unitPrice: '9' }],
+    ...fields,
+  });
+  return renderScreen(EstimateDetailScreen, {
+    params: { estimateId: estimate.id },
+    records: {
+      clients: [client],
+      vehicles: [vehicle],
+      products: [product],
+      services: [service],
+      estimates: [estimate],
+    },
+    fakeApi,
+  });
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('EstimateDetailScreen', () => {
+  it('creates the job and reserves its stock before the server answers', async () => {
+    const { getReplica } = await renderDetail({ status: 'sent' });
+
+    await pressButton('Mark accepted');
+    await pressButton('Accept and schedule');
+
+    await screen.findByRole('button', { name: 'Open job' });
+    expect([...getReplica().jobs.values()]).toMatchObject([{ status: 'scheduled' }]);
+    expect(getReplica().products.get(product.id)?.qtyReserved).toBe('2');
+  });
+
+  it('says that a draft is still a draft when the email fails', async () => {
+    await renderDetail({ status: 'draft' }, ({ url }) =>
+      url === '/sync' ? { data: buildSyncPage() } : buildProblemReply(502, 'email_failed'),
+    );
+
+    await pressButton('Send by email');
+    await pressButton('Send');
+
+    expect(await screen.findByText('Not sent. This is still a draft')).toBeOnTheScreen();
+  });
+
+  it('makes a draft acceptable once it is given in person', async () => {
+    await renderDetail({ status: 'draft' });
+
+    await pressButton('Given in person');
+
+    expect(await screen.findByRole('button', { name: 'Mark accepted' })).toBeOnTheScreen();
+  });
+
+  it('returns an expired estimate to draft when it is renewed', async () => {
+    await renderDetail({ status: 'sent', validUntil: '2020-01-01' });
+
+    await pressButton('Renew');
+
+    expect(await screen.findByRole('button', { name: 'Send by email' })).toBeOnTheScreen();
+  });
+
+  it('deletes the estimate after a confirmation', async () => {
+    const { getMutations } = await renderDetail({ status: 'draft' });
+
+    await pressButton('Delete estimate');
+    await pressButton('Delete');
+
+    expect(getMutations()).toMatchObject([{ type: 'deleteEstimate' }]);
+  });
+});

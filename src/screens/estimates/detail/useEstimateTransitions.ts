@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import type { Estimate } from '@/backend/types';
+import { showToast } from '@/components/common/showToast';
+import { useConfirm } from '@/components/common/useConfirm';
+import { useDevice } from '@/device/DeviceContext';
+import { useMutate } from '@/hooks/useMutate';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Schedule } from '../../jobs/schedule/schedule.model';
+
+export interface EstimateTransitions {
+  markGiven(): Promise<void>;
+  accept(schedule: Schedule): Promise<void>;
+  decline(): Promise<void>;
+  renew(): Promise<void>;
+  deleteEstimate(): Promise<void>;
+}
+
+/** The actions on an estimate that queue, and so work offline. */
+export function useEstimateTransitions({ id, jobId }: Estimate): EstimateTransitions {
+  const { t } = useTranslation(['estimates', 'common']);
+  const { createId } = useDevice();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const mutate = useMutate();
+
+  return {
+    async markGiven() {
+      if (await mutate('markEstimateSent', { id })) showToast(t('given.done'), 'success');
+    },
+
+    async accept(schedule) {
+      const isSaved = await mutate('acceptEstimate', { id, jobId: createId(), ...schedule });
+      if (isSaved) showToast(t('accept.done'), 'success');
+    },
+
+    async decline() {
+      const isConfirmed = await confirm({
+        title: t('decline.title'),
+        message: t('decline.message'),
+        confirmLabel: t('actions.decline'),
+        isDestructive: true,
+      });
+      if (isConfirmed) await mutate('declineEstimate', { id });
+    },
+
+    async renew() {
+      if (await mutate('renewEstimate', { id })) showToast(t('renew.done'), 'success');
+    },
+
+    async deleteEstimate() {
+      const isConfirmed = await confirm({
+        title: t('delete.title'),
+        message: t(jobId ? 'delete.messageWithJob' : 'delete.message'),
+        confirmLabel: t('common:actions.delete'),
+        isDestructive: true,
+      });
+      if (isConfirmed && (await mutate('deleteEstimate', { id }))) {
+        navigation.goBack();
+        showToast(t('delete.done'), 'success');
+      }
+    },
+  };
+}

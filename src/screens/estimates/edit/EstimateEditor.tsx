@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { calculateTotals } from '@domain/totals';
+import type { Estimate } from '@/backend/types';
+import { Banner } from '@/components/common/Banner';
+import { Divider } from '@/components/common/Divider';
+import { SectionCard } from '@/components/common/SectionCard';
+import { showToast } from '@/components/common/showToast';
+import { DateField } from '@/components/forms/DateField';
+import { DecimalField } from '@/components/forms/DecimalField';
+import { TextField } from '@/components/forms/TextField';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { useToday } from '@/hooks/useToday';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { MarginFooter } from '../../services/MarginFooter';
+import { DiscountField } from '../DiscountField';
+import { ShortageBanner } from '../ShortageBanner';
+import { TotalsRows } from '../TotalsRows';
+import { useEstimateCosts } from '../useEstimateCosts';
+import { createEstimateSchema, getLiveTerms, type EstimateForm } from './estimateForm.model';
+import { useSaveEstimate } from './useSaveEstimate';
+import { WorkSections } from './WorkSections';
+
+interface EstimateEditorProps {
+  /** Absent for a new estimate. */
+  estimate?: Estimate;
+  defaultValues: EstimateForm;
+}
+
+export function EstimateEditor({ estimate, defaultValues }: EstimateEditorProps): ReactElement {
+  const { t } = useTranslation('estimates');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createEstimateSchema(format, today)),
+    defaultValues,
+  });
+  const saveEstimate = useSaveEstimate(estimate, formState.isDirty);
+
+  const [lines, discount, taxRate, sizeId] = useWatch({
+    control,
+    name: ['lines', 'discount', 'taxRate', 'sizeId'],
+  });
+  const terms = getLiveTerms({ lines, discount, taxRate }, format);
+  const { subtotal, netTotal, total } = calculateTotals(terms, format.settings.currency);
+  const { productCost, shortages } = useEstimateCosts(lines, sizeId);
+
+  return (
+    <FormScreen
+      title={t(estimate ? 'form.editTitle' : 'new')}
+      onClose={navigation.goBack}
+      onSave={handleSubmit(saveEstimate, () => showToast(t('form.invalid'), 'error'))}
+      isSaving={formState.isSubmitting}
+      footer={<MarginFooter total={total} netTotal={netTotal} productCost={productCost} />}
+    >
+      {estimate?.status === 'sent' && <Banner message={t('form.sentWarning')} />}
+      <WorkSections control={control} />
+      <ShortageBanner shortages={shortages} />
+
+      <SectionCard title={t('form.pricing')} icon={Tag}>
+        <Controller
+          control={control}
+          name="discount"
+          render={({ field }) => (
+            <DiscountField
+              ref={field.ref}
+              value={field.value}
+              onChange={field.onChange}
+              subtotal={subtotal}
+            />
+          )}
+        />
+        <DecimalField
+          control={control}
+          name="taxRate"
+          label={t('form.taxRate')}
+          placeholder="0"
+          suffix="%"
+          isOptional
+        />
+        <Divider />
+        <TotalsRows terms={terms} />
+      </SectionCard>
+
+      <SectionCard title={t('form.terms')} icon={NotebookPen}>
+        <DateField control={control} name="validUntil" label={t('form.validUntil')} />
+        <TextField
+          control={control}
+          name="notes"
+          label={t('notes')}
+          hint={t('form.notesHint')}
+          multiline
+          isOptional
+        />
+      </SectionCard>
+    </FormScreen>
+  );
+}
