@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { hasPermission } from '@domain/permissions';
 import { ScreenBannerContext } from '@/components/layout/ScreenBannerContext';
 import { useMembership } from '@/hooks/useMembership';
+import { usePhotoPrefetch } from '@/screens/photos/usePhotoPrefetch';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { STACK_SCREENS } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
@@ -12,11 +13,18 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 const syncBanner = <SyncBanner />;
 
+/** A component of its own, so that the hook's updates after each sync render no screen. */
+function PhotoPrefetcher(): null {
+  usePhotoPrefetch();
+  return null;
+}
+
 export function ShopNavigator(): ReactElement {
   const { role } = useMembership();
   const screens = STACK_SCREENS.filter(({ permission }) => hasPermission(role, permission));
   return (
     <ScreenBannerContext value={syncBanner}>
+      <PhotoPrefetcher />
       <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screens.map(({ name, component }) => (

@@ -18,6 +18,7 @@ export interface ScreenProps {
   onBack?: () => void;
   onClose?: () => void;
   headerActions?: ReactNode;
+  background?: ReactNode;
   footer?: ReactNode;
   fab?: FabProps;
   onRefresh?: () => Promise<unknown>;
@@ -33,6 +34,7 @@ export function Screen({
   onBack,
   onClose,
   headerActions,
+  background,
   footer,
   fab,
   onRefresh,
@@ -47,6 +49,7 @@ export function Screen({
 
   return (
     <ScreenFrame
+      background={background}
       header={
         <ScreenHeader
           title={title}

@@ -6,11 +6,13 @@ import { ScreenBannerContext } from './ScreenBannerContext';
 
 interface ScreenFrameProps {
   header: ReactNode;
+  /** Drawn behind the header and the content. */
+  background?: ReactNode;
   children: ReactNode;
 }
 
 /** What all layouts share: the background, the top and side insets, and the status banner. */
-export function ScreenFrame({ header, children }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({ header, background, children }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
@@ -24,6 +26,7 @@ export function ScreenFrame({ header, children }: ScreenFrameProps): ReactElemen
         paddingRight: insets.right,
       }}
     >
+      {background}
       {header}
       {banner}
       {children}

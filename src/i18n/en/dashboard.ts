@@ -1,1 +1,39 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  title: 'Dashboard',
+  shopSettings: '{{name}}, settings',
+  stats: {
+    jobsToday: 'Jobs today',
+    inProgress: '{{count}} in progress',
+    overdue: '{{count}} overdue',
+    noneStarted: 'None started',
+    nothingBooked: 'Nothing to do',
+    lowStock: 'Low stock',
+    toReorder: 'Time to reorder',
+    nothingLow: 'Nothing is low',
+    awaitingReply: 'Awaiting reply',
+    quoted: '{{amount}} quoted',
+    noEstimates: 'No open estimates',
+  },
+  actions: {
+    estimate: 'Estimate',
+    job: 'Book job',
+    client: 'Add client',
+    calculator: 'Calculator',
+    team: 'Team',
+    activity: 'Activity',
+  },
+  today: {
+    title: 'Today',
+    empty: 'No jobs today',
+    emptyMessage: 'Book a job, or accept an estimate to fill the day.',
+    emptyDetailerMessage: 'Jobs assigned to you show up here.',
+    book: 'Book a job',
+  },
+  upcoming: { title: 'Upcoming', empty: 'No upcoming jobs' },
+  replies: { title: 'Clients replied' },
+  estimates: {
+    title: 'Estimates awaiting reply',
+    empty: 'No estimates awaiting reply',
+    create: 'Write an estimate',
+  },
+} as const;

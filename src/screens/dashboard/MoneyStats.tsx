@@ -1,0 +1,36 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sumDecimals } from '@domain/decimal';
+import { calculateTotals } from '@domain/totals';
+import type { Estimate } from '@/backend/types';
+import { Row } from '@/components/common/Row';
+import { StatCard } from '@/components/common/StatCard';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+export function MoneyStats({ awaitingReply }: { awaitingReply: Estimate[] }): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { currency } = format.settings;
+  const quotedTotal = sumDecimals(
+    awaitingReply.map((estimate) => calculateTotals(estimate, currency).total),
+  );
+  return (
+    <Row>
+      <StatCard
+        icon={FileText}
+        tone="info"
+        label={t('stats.awaitingReply')}
+        value={String(awaitingReply.length)}
+        caption={
+          awaitingReply.length > 0
+            ? t('stats.quoted', { amount: format.money(quotedTotal) })
+            : t('stats.noEstimates')
+        }
+        onPress={() => navigation.navigate('Estimates', { status: 'sent' })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,67 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isLowStock } from '@domain/stock';
+import { Row } from '@/components/common/Row';
+import { StatCard } from '@/components/common/StatCard';
+import { useActiveRecords, useIsLoading } from '@/hooks/useReplica';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Agenda } from './dashboard.view';
+
+function JobsTodayStat({ agenda }: { agenda: Agenda }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const navigation = useAppNavigation();
+  const { todayJobs, inProgressCount, overdueCount } = agenda;
+
+  function getCaption(): string {
+    if (overdueCount > 0) return t('stats.overdue', { count: overdueCount });
+    if (inProgressCount > 0) return t('stats.inProgress', { count: inProgressCount });
+    return todayJobs.length > 0 ? t('stats.noneStarted') : t('stats.nothingBooked');
+  }
+
+  return (
+    <StatCard
+      icon={CalendarCheck}
+      label={t('stats.jobsToday')}
+      value={String(todayJobs.length)}
+      caption={getCaption()}
+      onPress={() => navigation.navigate('Tabs', { screen: 'JobsTab' })}
+    />
+  );
+}
+
+function LowStockStat(): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const navigation = useAppNavigation();
+  const products = useActiveRecords('products');
+  const isLoading = useIsLoading('products');
+  const count = useMemo(() => products.filter(isLowStock).length, [products]);
+  const caption = count > 0 ? t('stats.toReorder') : t('stats.nothingLow');
+  return (
+    <StatCard
+      icon={PackageOpen}
+      tone="danger"
+      label={t('stats.lowStock')}
+      value={isLoading ? t('common:format.noValue') : String(count)}
+      valueTone={count > 0 ? 'danger' : undefined}
+      caption={isLoading ? t('common:loading') : caption}
+      onPress={() =>
+        navigation.navigate('Tabs', {
+          screen: 'InventoryTab',
+          params: count > 0 ? { filter: 'low' } : undefined,
+        })
+      }
+    />
+  );
+}
+
+/** The figures that every role sees. */
+export function WorkStats({ agenda }: { agenda: Agenda }): ReactElement {
+  return (
+    <Row>
+      <JobsTodayStat agenda={agenda} />
+      <LowStockStat />
+    </Row>
+  );
+}
