@@ -7,6 +7,7 @@ export const clients = {
     emptyTitle: 'No clients yet',
     emptyMessage:
       'Add the people you detail for, with their vehicles and how they like things done.',
+    spreadsheet: 'Import and export',
     import: 'Import a spreadsheet',
     vehicleCount: '{{count}} vehicles',
   },
@@ -29,7 +30,6 @@ export const clients = {
     details: 'For the job',
     since: 'Client since {{date}}',
     noContact: 'No phone, email or address yet.',
-    saved: 'Client saved',
     delete: 'Delete client',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:

@@ -3,7 +3,6 @@ import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionCard } from '@/components/common/SectionCard';
-import { showToast } from '@/components/common/showToast';
 import { TextField } from '@/components/forms/TextField';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useDevice } from '@/device/DeviceContext';
@@ -35,7 +34,6 @@ export function ClientEditScreen(): ReactElement {
       : await mutate('createClient', { id, ...fields });
     if (!isSaved) return;
     markSaved();
-    showToast(t('client.saved'));
     if (original) navigation.goBack();
     else navigation.replace('ClientDetail', { clientId: id });
   }

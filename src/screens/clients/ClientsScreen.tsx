@@ -1,11 +1,15 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Client } from '@/backend/types';
+import { ActionSheet } from '@/components/common/ActionSheet';
+import { IconButton } from '@/components/common/IconButton';
 import { ListScreen } from '@/components/list/ListScreen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useIsLoading } from '@/hooks/useReplica';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCsvActions } from '@/screens/imports/useCsvActions';
 import { ClientActionSheet } from './ClientActionSheet';
 import { createClientIndex } from './clientList.model';
 import { ClientRow } from './ClientRow';
@@ -17,6 +21,8 @@ export function ClientsScreen(): ReactElement {
   const refresh = useRefresh();
   const isLoading = useIsLoading('clients');
   const entries = useClientEntries();
+  const csv = useCsvActions('clients');
+  const [isCsvSheetOpen, setIsCsvSheetOpen] = useState(false);
   const [query, setQuery] = useState('');
   const [actionsClient, setActionsClient] = useState<Client | null>(null);
   const deferredQuery = useDeferredValue(query);
@@ -31,6 +37,13 @@ export function ClientsScreen(): ReactElement {
     <ListScreen
       title={t('list.title')}
       subtitle={isLoading ? undefined : t('list.count', { count: entries.length })}
+      headerActions={
+        <IconButton
+          icon={FileSpreadsheet}
+          label={t('list.spreadsheet')}
+          onPress={() => setIsCsvSheetOpen(true)}
+        />
+      }
       search={{ value: query, onChangeText: setQuery, placeholder: t('list.search') }}
       items={matches}
       getKey={({ client }) => client.id}
@@ -48,10 +61,7 @@ export function ClientsScreen(): ReactElement {
         title: t('list.emptyTitle'),
         message: t('list.emptyMessage'),
         action: addAction,
-        secondaryAction: {
-          label: t('list.import'),
-          onPress: () => navigation.navigate('CsvImport', { kind: 'clients' }),
-        },
+        secondaryAction: { label: t('list.import'), onPress: csv.openImport },
       }}
       fab={addAction}
       onRefresh={refresh}
@@ -59,6 +69,12 @@ export function ClientsScreen(): ReactElement {
       {actionsClient && (
         <ClientActionSheet client={actionsClient} onClose={() => setActionsClient(null)} />
       )}
+      <ActionSheet
+        isOpen={isCsvSheetOpen}
+        onClose={() => setIsCsvSheetOpen(false)}
+        title={t('list.spreadsheet')}
+        actions={csv.actions}
+      />
     </ListScreen>
   );
 }

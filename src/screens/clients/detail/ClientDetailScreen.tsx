@@ -11,6 +11,8 @@ import { Screen } from '@/components/layout/Screen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useActiveRecords, useRecord } from '@/hooks/useReplica';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
+import { EraseClientButton } from '@/screens/account/EraseClientButton';
+import { ClientBalanceSection } from '@/screens/billing/ClientBalanceSection';
 import { DeleteRecordButton } from '../DeleteRecordButton';
 import { useVisits } from '../history/useVisits';
 import { VisitStats } from '../history/VisitStats';
@@ -59,10 +61,12 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
       ) : null}
       {isActive && <VehiclesSection clientId={clientId} vehicles={vehicles} />}
       <UpcomingJobsSection clientId={clientId} />
+      <ClientBalanceSection clientId={clientId} />
       <EstimatesSection clientId={clientId} />
       <HistorySection clientId={clientId} visits={visits} />
       <ContactSection client={client} />
       {isActive && <DeleteRecordButton kind="client" id={clientId} name={client.name} />}
+      <EraseClientButton client={client} />
     </Screen>
   );
 }

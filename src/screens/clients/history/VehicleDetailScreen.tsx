@@ -11,6 +11,7 @@ import { Stack } from '@/components/common/Stack';
 import { useMembership } from '@/hooks/useMembership';
 import { useRecord } from '@/hooks/useReplica';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
+import { useTheme } from '@/theme/useTheme';
 import { DeleteRecordButton } from '../DeleteRecordButton';
 import { MissingRecordScreen } from '../MissingRecordScreen';
 import { NewWorkButtons } from '../NewWorkButtons';
@@ -37,15 +38,16 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
 function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation('clients');
   const navigation = useAppNavigation();
+  const { spacing } = useTheme();
   const client = useRecord('clients', vehicle.clientId);
   const visits = useVisits(vehicle.clientId)?.filter((visit) => visit.vehicleId === vehicle.id);
-  const title = getVehicleTitle(vehicle);
+  const yearAndMake = getVehicleTitle({ ...vehicle, model: '' });
   const params = { clientId: vehicle.clientId, vehicleId: vehicle.id };
   const isActive = vehicle.archivedAt === null;
   return (
     <VisitList
-      title={title}
-      subtitle={client?.name}
+      title={vehicle.model}
+      subtitle={[yearAndMake, client?.name].filter(Boolean).join(' · ')}
       visits={visits}
       hasVehicleTitles={false}
       headerActions={
@@ -64,7 +66,13 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactElement {
           <SectionHeader title={t('history.title')} />
         </Stack>
       }
-      listFooter={isActive && <DeleteRecordButton kind="vehicle" id={vehicle.id} name={title} />}
+      listFooter={
+        isActive && (
+          <Stack style={{ paddingTop: spacing.lg }}>
+            <DeleteRecordButton kind="vehicle" id={vehicle.id} name={getVehicleTitle(vehicle)} />
+          </Stack>
+        )
+      }
       footer={isActive && <NewWorkButtons {...params} />}
     />
   );
