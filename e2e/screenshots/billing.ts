@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+import { defineScenario } from '../support/scenario.ts';
+
+async function openBilling(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Unpaid' }).click();
+  await page.getByText(/owed on/).waitFor();
+}
+
+defineScenario({ name: 'invoices', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openBilling(page);
+  await capture('unpaid');
+  await page.getByRole('radio', { name: 'Invoices' }).click();
+  await capture('invoices');
+  await page.getByRole('button', { name: /Invoice #.*David Chen/ }).click();
+  await capture('invoice');
+  await page.getByRole('button', { name: 'Email' }).click();
+  await capture('invoice-email');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Record payment' }).click();
+  await capture('payment');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Void invoice' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Void invoice' }).click();
+  await page.getByText('This invoice is void').scrollIntoViewIfNeeded();
+  await capture('invoice-void');
+  await page.getByRole('button', { name: 'Reissue invoice' }).click();
+  await capture('invoice-issue');
+  await page.getByRole('button', { name: 'Correct charges' }).click();
+  await capture('charges');
+});
+
+defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await openBilling(page);
+  await capture('unpaid-empty');
+  await page.getByRole('radio', { name: 'Invoices' }).click();
+  await capture('invoices-empty');
+});

@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test';
+import { defineScenario } from '../support/scenario.ts';
+
+async function openDestination(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+defineScenario({ name: 'reports', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openDestination(page, 'Reports');
+  await page.getByText('Stock value').waitFor();
+  await capture('month');
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await page.getByRole('button', { name: 'Previous period' }).click();
+  await capture('week');
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await page.getByRole('button', { name: 'Previous period' }).click();
+  await capture('year');
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await capture('custom');
+  await page.getByText('By service').evaluate((element) => element.scrollIntoView());
+  await capture('services');
+  await page.getByText('Most-used products').evaluate((element) => element.scrollIntoView());
+  await capture('products');
+  await page.getByRole('button', { name: 'Export' }).click();
+  await capture('export');
+});
+
+defineScenario({ name: 'due', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openDestination(page, 'Due for service');
+  await page.getByText(/vehicles? due now/).waitFor();
+  await capture('due');
+});
+
+defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await openDestination(page, 'Reports');
+  await capture('empty');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openDestination(page, 'Due for service');
+  await capture('due-empty');
+});
