@@ -40,6 +40,10 @@ export interface DamageMark extends Point {
   photoKeys: string[];
 }
 
+/** What the customer signs, in the app and on their copy. */
+export const INSPECTION_AGREEMENT =
+  'I agree that this shows the condition of my vehicle before any work.';
+
 export const SIGNATURE_SIZE = { width: 600, height: 320 } as const;
 
 /** Pen strokes, each a list of integer points within `SIGNATURE_SIZE`. */

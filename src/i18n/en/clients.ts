@@ -23,7 +23,7 @@ export const clients = {
     email: 'Email',
     emailHint: 'Estimates, inspections and invoices go here.',
     address: 'Address',
-    addressHint: 'Offered as the job site when you book them.',
+    addressHint: 'For mobile work. Map opens it in your maps app.',
     preferences: 'Preferences',
     preferencesHint: 'Detailers see this on every job.',
     preferencesPlaceholder: 'No fragrance, matte finish on the trim…',

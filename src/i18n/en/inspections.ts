@@ -1,3 +1,5 @@
+import { INSPECTION_AGREEMENT } from '@domain/inspections';
+
 export const inspections = {
   title: 'Check-in inspection',
   missingJob: 'This job is no longer on this phone',
@@ -49,7 +51,7 @@ export const inspections = {
     signature: 'Signature',
     instructions: 'Please check what we noted, then sign at the bottom.',
     agreementTitle: 'Your agreement',
-    agreement: 'I agree that this shows the condition of my vehicle before any work.',
+    agreement: INSPECTION_AGREEMENT,
     name: 'Customer’s name',
     pad: 'Signature pad',
     prompt: 'Sign above the line',

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import {
   getMarkTitle,
+  INSPECTION_AGREEMENT,
   INSPECTION_LIMITS,
   type DamageMark,
   type Signature,
@@ -77,7 +78,7 @@ function drawSummary(pdf: Pdf, report: InspectionReport): void {
   ];
   let y = drawBlocks(pdf, clientBlocks, column, top) + SECTION_GAP;
   y = drawBlocks(pdf, vehicleBlocks, column, y) + SECTION_GAP;
-  y = drawBlocks(pdf, [createLabel('Agreed and signed by')], column, y);
+  y = drawBlocks(pdf, [createLabel('Signature'), createParagraph(INSPECTION_AGREEMENT)], column, y);
   y = drawSignature(pdf, report.signature, column, y);
   drawRule(pdf, column, y, COLORS.heading);
   pdf.y = Math.max(drawBlocks(pdf, signerBlocks, column, y + 6), outlineBottom);
