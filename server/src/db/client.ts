@@ -14,8 +14,8 @@ export function createPool(databaseUrl: string): pg.Pool {
   return new pg.Pool({ connectionString: databaseUrl, max: 10, connectionTimeoutMillis: 10_000 });
 }
 
-export function createDatabase(pool: pg.Pool): Database {
-  return drizzle({ client: pool, casing: 'snake_case' });
+export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+  return drizzle({ client, casing: 'snake_case' });
 }
 
 export async function migrateDatabase(databaseUrl: string): Promise<void> {

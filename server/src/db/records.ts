@@ -3,6 +3,7 @@ import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { ShopScope, Write } from '../context.ts';
 import { Problem } from '../http/problem.ts';
 import type { RecordColumns, ShopColumns } from './shopTable.ts';
+import { getStatement, toParameters, toPlaceholders } from './statements.ts';
 
 export type ShopTable = PgTable & ShopColumns;
 export type RecordTable = PgTable & RecordColumns;
@@ -16,6 +17,16 @@ export type NewRecord<Table extends RecordTable> = Omit<Table['$inferInsert'], S
 /** Binds `ids` as one array parameter, so that their number is unlimited. */
 export function isAnyOf(column: AnyPgColumn, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
+/** Matches the statement's `shopId` parameter. */
+export function isInShop(table: ShopTable): SQL {
+  return eq(table.shopId, sql.placeholder('shopId'));
+}
+
+/** Matches the statement's `shopId` and `id` parameters. */
+function isRowInShop(table: ShopTable): SQL | undefined {
+  return and(isInShop(table), eq(table.id, sql.placeholder('id')));
 }
 
 /** Selects the rows of `table` in the scope's shop. Archived records are included. */
@@ -33,12 +44,30 @@ export async function selectRows<Table extends ShopTable>(
   return options.limit === undefined ? query : query.limit(options.limit);
 }
 
-export async function selectRowsById<Table extends ShopTable>(
+/** Selects the shop's rows in which the id column `column` has one of `ids`. */
+export async function selectRowsByColumn<Table extends ShopTable>(
+  { db, shop }: ShopScope,
+  table: Table,
+  column: AnyPgColumn,
+  ids: readonly string[],
+): Promise<Row<Table>[]> {
+  if (ids.length === 0) return [];
+  const source: ShopTable = table;
+  const statement = getStatement(db, `select ${getTableName(table)} by any ${column.name}`, () =>
+    db
+      .select()
+      .from(source)
+      .where(and(isInShop(table), sql`${column} = any(${sql.placeholder('ids')}::uuid[])`)),
+  );
+  return statement.execute({ shopId: shop.id, ids });
+}
+
+export function selectRowsById<Table extends ShopTable>(
   scope: ShopScope,
   table: Table,
   ids: readonly string[],
 ): Promise<Row<Table>[]> {
-  return ids.length === 0 ? [] : selectRows(scope, table, { where: isAnyOf(table.id, ids) });
+  return selectRowsByColumn(scope, table, table.id, ids);
 }
 
 export function createNotFoundProblem(table: PgTable, id: string): Problem {
@@ -50,7 +79,12 @@ export async function getRow<Table extends ShopTable>(
   table: Table,
   id: string,
 ): Promise<Row<Table>> {
-  const [row] = await selectRows(scope, table, { where: eq(table.id, id) });
+  const { db, shop } = scope;
+  const source: ShopTable = table;
+  const statement = getStatement(db, `select ${getTableName(table)} by id`, () =>
+    db.select().from(source).where(isRowInShop(table)),
+  );
+  const [row] = await statement.execute({ shopId: shop.id, id });
   if (!row) throw createNotFoundProblem(table, id);
   return row;
 }
@@ -68,24 +102,40 @@ export async function getRowMap<Table extends ShopTable>(
   return rowsById;
 }
 
+/** Inserts one row into a table of the shop. */
+export async function insertRow<Table extends PgTable>(
+  { db, shop }: ShopScope,
+  table: Table,
+  values: Omit<Table['$inferInsert'], 'shopId'>,
+): Promise<void> {
+  const target: PgTable = table;
+  const parameters = toParameters(table, { ...values, shopId: shop.id });
+  const key = `insert ${getTableName(table)} ${Object.keys(parameters).sort()}`;
+  await getStatement(db, key, () => db.insert(target).values(toPlaceholders(parameters))).execute(
+    parameters,
+  );
+}
+
 /** Inserts a record, stamped for sync, and returns its id. */
 export async function insertRecord<Table extends RecordTable>(
   write: Write,
   table: Table,
   values: NewRecord<Table>,
 ): Promise<string> {
-  const target: RecordTable = table;
+  const { changeSeq, editedAt } = write;
   const id = values.id ?? write.createId();
-  const { shop, changeSeq, editedAt } = write;
-  await write.db.insert(target).values({
+  await insertRow<RecordTable>(write, table, {
     ...values,
     id,
-    shopId: shop.id,
     changeSeq,
     createdAt: editedAt,
     updatedAt: editedAt,
   });
   return id;
+}
+
+function getStamp(write: Write): { changeSeq: number; updatedAt: string } {
+  return { changeSeq: write.changeSeq, updatedAt: write.getNow().toISOString() };
 }
 
 /** Updates the shop's records that match `where` and stamps them for sync. */
@@ -98,7 +148,7 @@ export async function updateRecords<Table extends RecordTable>(
   const target: RecordTable = table;
   await write.db
     .update(target)
-    .set({ ...values, changeSeq: write.changeSeq, updatedAt: write.getNow().toISOString() })
+    .set({ ...values, ...getStamp(write) })
     .where(and(eq(table.shopId, write.shop.id), where));
 }
 
@@ -109,7 +159,14 @@ export async function updateRecord<Table extends RecordTable>(
   id: string,
   values: Partial<NewRecord<Table>> = {},
 ): Promise<void> {
-  await updateRecords(write, table, eq(table.id, id), values);
+  const { db, shop } = write;
+  const target: RecordTable = table;
+  const parameters = toParameters(table, { ...values, ...getStamp(write) });
+  const key = `update ${getTableName(table)} ${Object.keys(parameters).sort()}`;
+  const statement = getStatement(db, key, () =>
+    db.update(target).set(toPlaceholders(parameters)).where(isRowInShop(table)),
+  );
+  await statement.execute({ ...parameters, shopId: shop.id, id });
 }
 
 /** Gives an id to each child item, such as a step or a line, that came without one. */

@@ -3,7 +3,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { ShopScope, Write } from '../context.ts';
 import { Problem } from '../http/problem.ts';
 import { shops } from '../modules/shops/tables.ts';
+import { insertRow } from './records.ts';
+import { getStatement } from './statements.ts';
 import { idempotencyKeys } from './tables.ts';
+import { runTransaction } from './transaction.ts';
 
 const mutexesByShopId = new Map<string, Mutex>();
 
@@ -25,20 +28,23 @@ async function applyOnce<Context extends ShopScope>(
   const { db, shop, userId, idempotencyKey: key } = write;
   if (key === null || userId === null) return apply(write);
 
-  const [previousWrite] = await db
-    .select()
-    .from(idempotencyKeys)
-    .where(
-      and(
-        eq(idempotencyKeys.shopId, shop.id),
-        eq(idempotencyKeys.userId, userId),
-        eq(idempotencyKeys.key, key),
+  const statement = getStatement(db, 'select idempotency key', () =>
+    db
+      .select()
+      .from(idempotencyKeys)
+      .where(
+        and(
+          eq(idempotencyKeys.shopId, sql.placeholder('shopId')),
+          eq(idempotencyKeys.userId, sql.placeholder('userId')),
+          eq(idempotencyKeys.key, sql.placeholder('key')),
+        ),
       ),
-    );
+  );
+  const [previousWrite] = await statement.execute({ shopId: shop.id, userId, key });
   if (previousWrite) return previousWrite.resourceId;
 
   const resourceId = await apply(write);
-  await db.insert(idempotencyKeys).values({ shopId: shop.id, userId, key, resourceId });
+  await insertRow(write, idempotencyKeys, { userId, key, resourceId });
   return resourceId;
 }
 
@@ -53,12 +59,15 @@ export function writeShop<Context extends ShopScope>(
   apply: (write: Write<Context>) => Promise<string>,
 ): Promise<string> {
   return runExclusive(context.shop.id, () =>
-    context.db.transaction(async (db) => {
-      const [shop] = await db
-        .update(shops)
-        .set({ changeSeq: sql`${shops.changeSeq} + 1` })
-        .where(eq(shops.id, context.shop.id))
-        .returning();
+    runTransaction(context, async (db) => {
+      const statement = getStatement(db, 'increment change sequence', () =>
+        db
+          .update(shops)
+          .set({ changeSeq: sql`${shops.changeSeq} + 1` })
+          .where(eq(shops.id, sql.placeholder('id')))
+          .returning(),
+      );
+      const [shop] = await statement.execute({ id: context.shop.id });
       if (!shop) throw new Problem(404, 'not_found', `Shop ${context.shop.id} does not exist.`);
       return applyOnce({ ...context, db, shop, changeSeq: shop.changeSeq }, apply);
     }),
