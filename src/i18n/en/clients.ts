@@ -78,7 +78,7 @@ export const clients = {
     lifetimeValue: 'Lifetime value',
     beforeTax: 'Before tax',
     visits: 'Visits',
-    lastVisit: 'Last on {{date}}',
+    lastVisit: 'Last: {{date}}',
     emptyTitle: 'No completed jobs yet',
     emptyMessage: 'Each finished job shows here with its photos.',
     beforePhoto: 'Before photo',

@@ -1,5 +1,3 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
@@ -19,13 +17,11 @@ export function NewWorkButtons(params: NewWorkButtonsProps): ReactElement {
       <Button
         flex={1}
         variant="secondary"
-        icon={FilePlus}
         label={t('actions.newEstimate')}
         onPress={() => navigation.navigate('EstimateEdit', params)}
       />
       <Button
         flex={1}
-        icon={CalendarPlus}
         label={t('actions.bookJob')}
         onPress={() => navigation.navigate('JobCreate', params)}
       />
