@@ -13,6 +13,8 @@ defineScenario({ name: 'reports', role: 'owner', shop: 'demo' }, async ({ page, 
   await page.getByRole('radio', { name: 'Week' }).click();
   await page.getByRole('button', { name: 'Previous period' }).click();
   await capture('week');
+  await page.getByRole('slider', { name: 'Revenue chart' }).click();
+  await capture('week-selected');
   await page.getByRole('radio', { name: 'Year' }).click();
   await page.getByRole('button', { name: 'Previous period' }).click();
   await capture('year');

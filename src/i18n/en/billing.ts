@@ -134,6 +134,7 @@ export const billing = {
     unpaid: 'Unpaid',
     invoices: 'Invoices',
     search: 'Client or invoice number',
+    summary_zero: 'Nothing owed',
     summary_one: '{{amount}} owed on {{count}} job',
     summary_other: '{{amount}} owed on {{count}} jobs',
     allPaid: 'All paid up',

@@ -13,6 +13,7 @@ export const reports = {
     range: '{{from}} – {{to}}',
   },
   chart: {
+    label: 'Revenue chart',
     thousands: '{{value}}k',
     millions: '{{value}}M',
     bar: '{{period}}: revenue {{revenue}}, profit {{profit}}',
@@ -50,6 +51,7 @@ export const reports = {
   },
   products: {
     title: 'Most-used products',
+    order: 'By cost',
     jobCount_one: '{{count}} job',
     jobCount_other: '{{count}} jobs',
   },

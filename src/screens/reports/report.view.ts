@@ -38,18 +38,21 @@ function getChartAxis(period: Period, bucketCount: number, format: Formatter): C
   if (unit === 'day' && bucketCount <= DAYS_PER_WEEK) {
     return { formatLabel: (date) => format.date(date, 'weekday'), maxLabelCount: DAYS_PER_WEEK };
   }
-  return { formatLabel: (date) => format.date(date, 'monthAndDay'), maxLabelCount: 5 };
+  return { formatLabel: (date) => format.date(date, 'monthAndDay'), maxLabelCount: 4 };
 }
 
-/** Returns one bar for each bucket, keyed by the bucket's first date. */
+/** Returns one bar for each bucket. Days after `today` are left out, down to a week of bars. */
 export function getRevenueChart(
   period: Period,
-  buckets: readonly ReportBucket[],
+  allBuckets: readonly ReportBucket[],
+  today: string,
   format: Formatter,
 ): { bars: ChartBar[]; maxLabelCount: number } {
-  const { formatLabel, maxLabelCount } = getChartAxis(period, buckets.length, format);
+  const buckets = allBuckets.filter(
+    ({ period: { from, to } }, index) => from !== to || from <= today || index < DAYS_PER_WEEK,
+  );
+  const { formatLabel, maxLabelCount } = getChartAxis(period, allBuckets.length, format);
   const bars = buckets.map((bucket) => ({
-    key: bucket.period.from,
     axisLabel: formatLabel(bucket.period.from),
     accessibilityLabel: i18n.t('reports:chart.bar', {
       period: formatPeriod(bucket.period, format),

@@ -14,7 +14,7 @@ interface AmountShortcutsProps {
   onSelect: (amountText: string) => void;
 }
 
-/** Offers the whole balance, and the usual deposits that are less than it. */
+/** Offers the whole balance, and the usual deposits while nothing is paid. */
 export function AmountShortcuts({
   jobBalance,
   amountText,
@@ -22,11 +22,11 @@ export function AmountShortcuts({
 }: AmountShortcutsProps): ReactElement {
   const { t } = useTranslation('billing');
   const { currency } = useMembership().shop;
-  const { total, balance } = jobBalance;
-  const shares = DEPOSIT_PERCENTS.map((percent) => ({
+  const { total, paid, balance } = jobBalance;
+  const shares = (paid.eq(0) ? DEPOSIT_PERCENTS : []).map((percent) => ({
     label: t('payment.share', { percent }),
     amount: total.times(percent).div(100),
-  })).filter(({ amount }) => amount.lt(balance));
+  }));
 
   return (
     <Row gap="sm" wrap>

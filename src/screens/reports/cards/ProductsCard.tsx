@@ -26,6 +26,12 @@ export function ProductsCard({ products }: { products: ProductTotals[] }): React
   }
 
   return (
-    <RankingCard title={t('products.title')} icon={FlaskConical} items={products} toRow={toRow} />
+    <RankingCard
+      title={t('products.title')}
+      icon={FlaskConical}
+      detail={t('products.order')}
+      items={products}
+      toRow={toRow}
+    />
   );
 }

@@ -21,6 +21,7 @@ export interface RankingRow {
 interface RankingCardProps<Item> {
   title: string;
   icon: LucideIcon;
+  detail?: string;
   /** Largest first. */
   items: readonly Item[];
   toRow: (item: Item) => RankingRow;
@@ -32,6 +33,7 @@ const EXPANDED_ROW_COUNT = 50;
 export function RankingCard<Item>({
   title,
   icon,
+  detail,
   items,
   toRow,
 }: RankingCardProps<Item>): ReactElement {
@@ -42,7 +44,7 @@ export function RankingCard<Item>({
   const hiddenCount = Math.min(items.length, EXPANDED_ROW_COUNT) - COLLAPSED_ROW_COUNT;
 
   return (
-    <SectionCard title={title} icon={icon}>
+    <SectionCard title={title} icon={icon} detail={detail}>
       {rows.map((row) => (
         <Stack key={row.key} accessible gap="xs">
           <Row justify="space-between" align="baseline">

@@ -9,6 +9,7 @@ import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/i18n/useFormat';
 import { LegendItem } from '../charts/LegendItem';
 import { StackedBarChart } from '../charts/StackedBarChart';
@@ -20,11 +21,15 @@ import type { Report } from '../useReport';
 export function RevenueCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation('reports');
   const format = useFormat();
-  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const today = useToday();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { period, buckets, comparison } = report;
-  const chart = useMemo(() => getRevenueChart(period, buckets, format), [period, buckets, format]);
+  const chart = useMemo(
+    () => getRevenueChart(period, buckets, today, format),
+    [period, buckets, today, format],
+  );
 
-  const selectedBucket = buckets.find((bucket) => bucket.period.from === selectedKey);
+  const selectedBucket = selectedIndex === null ? undefined : buckets[selectedIndex];
   const { revenue, productCost, laborCost, profit, jobCount } = selectedBucket ?? report.totals;
   const changePercent = selectedBucket ? null : calculateChangePercent(revenue, comparison.revenue);
   const isLoss = profit.lt(0);
@@ -58,7 +63,12 @@ export function RevenueCard({ report }: { report: Report }): ReactElement {
             : t('figures.jobCount', { count: jobCount })}
         </Text>
       </Stack>
-      <StackedBarChart {...chart} selectedKey={selectedKey} onSelect={setSelectedKey} />
+      <StackedBarChart
+        {...chart}
+        label={t('chart.label')}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
       <Divider />
       <Stack gap="sm">
         <LegendItem

@@ -4,6 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/common/Text';
 import { useTheme } from '@/theme/useTheme';
 import { sumSegments, type ChartSegment } from './chartSegment';
+import { useChartColors } from './useChartColors';
 
 interface DonutChartProps {
   segments: ChartSegment[];
@@ -21,6 +22,7 @@ const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH,
 
 export function DonutChart({ segments, value, caption }: DonutChartProps): ReactElement {
   const { tones } = useTheme();
+  const chartColors = useChartColors();
   const arcs = segments.filter((segment) => segment.value > 0);
   const getLength = (parts: ChartSegment[]): number =>
     (sumSegments(parts) / sumSegments(arcs)) * CIRCUMFERENCE;
@@ -35,7 +37,7 @@ export function DonutChart({ segments, value, caption }: DonutChartProps): React
             <Circle
               key={arc.tone}
               {...RING}
-              stroke={tones[arc.tone].foreground}
+              stroke={chartColors[arc.tone]}
               strokeDasharray={[Math.max(getLength([arc]) - gap, 1), CIRCUMFERENCE]}
               strokeDashoffset={-getLength(arcs.slice(0, index)) - gap / 2}
             />

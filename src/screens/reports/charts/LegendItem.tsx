@@ -4,6 +4,7 @@ import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import type { Tone } from '@/theme/tones';
 import { useTheme } from '@/theme/useTheme';
+import { useChartColors } from './useChartColors';
 
 interface LegendItemProps {
   label: string;
@@ -16,11 +17,12 @@ interface LegendItemProps {
 const DOT_SIZE = 10;
 
 export function LegendItem({ label, share, value, tone }: LegendItemProps): ReactElement {
-  const { tones, radii } = useTheme();
+  const { radii } = useTheme();
+  const chartColors = useChartColors();
   const dot = { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.full };
   return (
     <Row accessible gap="sm">
-      <View style={[dot, { backgroundColor: tones[tone].foreground }]} />
+      <View style={[dot, { backgroundColor: chartColors[tone] }]} />
       <Row flex={1} gap="sm" align="baseline">
         <Text>{label}</Text>
         {share ? <Text variant="secondary">{share}</Text> : null}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '@/theme/useTheme';
 import { sumSegments, type ChartSegment } from './chartSegment';
+import { useChartColors } from './useChartColors';
 
 interface ShareBarProps {
   segments: ChartSegment[];
@@ -15,6 +16,7 @@ const HEIGHT = 8;
 /** A horizontal bar beside figures that say the same, so screen readers skip it. */
 export function ShareBar({ segments, maxValue }: ShareBarProps): ReactElement {
   const { tones, radii } = useTheme();
+  const chartColors = useChartColors();
   const total = sumSegments(segments);
   const getPercent = (value: number, whole: number): `${number}%` =>
     `${whole > 0 ? Math.min(value / whole, 1) * 100 : 0}%`;
@@ -30,7 +32,7 @@ export function ShareBar({ segments, maxValue }: ShareBarProps): ReactElement {
               x={getPercent(sumSegments(segments.slice(0, index)), total)}
               width={getPercent(value, total)}
               height={HEIGHT}
-              fill={tones[tone].foreground}
+              fill={chartColors[tone]}
             />
           ))}
         </Svg>

@@ -1,89 +1,74 @@
-import { useId, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { ClipPath, Defs, G, Line, Rect } from 'react-native-svg';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
 import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme/useTheme';
+import { BarColumn } from './BarColumn';
 import { formatAxisTick, getAxisTicks } from './chartScale.model';
 import { sumSegments, type ChartBar } from './chartSegment';
 
 interface StackedBarChartProps {
+  /** The accessible name. */
+  label: string;
   bars: ChartBar[];
   /** The number of axis labels that fit side by side. */
   maxLabelCount: number;
-  selectedKey: string | null;
-  onSelect: (key: string | null) => void;
+  selectedIndex: number | null;
+  onSelect: (index: number | null) => void;
 }
 
 const PLOT_HEIGHT = 168;
-const AXIS_WIDTH = 38;
+const AXIS_WIDTH = 34;
 const LABEL_HEIGHT = 16;
 const LABEL_WIDTH = 56;
 const MAX_BAR_WIDTH = 28;
-const BAR_WIDTH_RATIO = 0.66;
-const EMPTY_BAR_HEIGHT = 3;
-const DIMMED_OPACITY = 0.3;
+const BAR_WIDTH_RATIO = 0.68;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function StackedBarChart({
-  bars,
-  maxLabelCount,
-  selectedKey,
-  onSelect,
-}: StackedBarChartProps): ReactElement {
-  const { colors, tones, spacing } = useTheme();
+/** Bars are too narrow to be buttons, so a tap anywhere on the plot selects the nearest one. */
+export function StackedBarChart(props: StackedBarChartProps): ReactElement {
+  const { label, bars, maxLabelCount, selectedIndex, onSelect } = props;
+  const { colors, spacing } = useTheme();
   const format = useFormat();
-  const clipId = useId().replace(/\W/g, '');
   const [plotWidth, setPlotWidth] = useState(0);
 
   const ticks = getAxisTicks(Math.max(...bars.map((bar) => sumSegments(bar.segments))));
-  const getHeight = (value: number): number => (value / Math.max(...ticks)) * (PLOT_HEIGHT - 1);
-  const getY = (value: number): number => PLOT_HEIGHT - getHeight(value);
+  const getY = (value: number): number =>
+    PLOT_HEIGHT - (value / Math.max(...ticks)) * (PLOT_HEIGHT - 1);
   const slotWidth = plotWidth / bars.length;
+  const getCenter = (index: number): number => (index + 0.5) * slotWidth;
   const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
-  const radius = Math.min(barWidth / 2, 6);
   const labelInterval = Math.ceil(bars.length / maxLabelCount);
 
-  function renderBar({ key, segments }: ChartBar, index: number): ReactElement {
-    const column = { x: (index + 0.5) * slotWidth - barWidth / 2, width: barWidth };
-    const total = sumSegments(segments);
-    if (total === 0) {
-      const y = PLOT_HEIGHT - EMPTY_BAR_HEIGHT;
-      return (
-        <Rect key={key} {...column} y={y} height={EMPTY_BAR_HEIGHT} rx={1.5} fill={colors.border} />
-      );
-    }
-    const isDimmed = selectedKey !== null && selectedKey !== key;
-    return (
-      <G key={key} opacity={isDimmed ? DIMMED_OPACITY : 1}>
-        <Defs>
-          {/* The clip extends below the plot, so that only the top corners are round. */}
-          <ClipPath id={`${clipId}-${index}`}>
-            <Rect {...column} y={getY(total)} height={getHeight(total) + radius} rx={radius} />
-          </ClipPath>
-        </Defs>
-        <G clipPath={`url(#${clipId}-${index})`}>
-          {segments.map(({ value, tone }, segmentIndex) => (
-            <Rect
-              key={tone}
-              {...column}
-              y={getY(sumSegments(segments.slice(0, segmentIndex + 1)))}
-              height={getHeight(value)}
-              fill={tones[tone].foreground}
-            />
-          ))}
-        </G>
-      </G>
-    );
+  function toggleTappedBar({ nativeEvent }: GestureResponderEvent): void {
+    const index = Math.floor(nativeEvent.locationX / slotWidth);
+    onSelect(index in bars && index !== selectedIndex ? index : null);
+  }
+
+  function moveSelection(actionName: string): void {
+    const index = (selectedIndex ?? -1) + (actionName === 'increment' ? 1 : -1);
+    onSelect(index in bars ? index : null);
   }
 
   return (
     <View style={{ paddingLeft: AXIS_WIDTH, paddingTop: spacing.sm }}>
       <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={bars.length}
+        aria-valuenow={(selectedIndex ?? -1) + 1}
+        aria-valuetext={bars[selectedIndex ?? -1]?.accessibilityLabel}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => moveSelection(nativeEvent.actionName)}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={toggleTappedBar}
+        onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
         style={{ height: PLOT_HEIGHT + spacing.sm + LABEL_HEIGHT }}
-        onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
       >
-        <View aria-hidden style={StyleSheet.absoluteFill}>
+        <View aria-hidden style={styles.drawing}>
           <Svg width={plotWidth} height={PLOT_HEIGHT}>
             {ticks.slice(1).map((tick) => (
               <Line
@@ -95,7 +80,16 @@ export function StackedBarChart({
                 strokeDasharray={[2, 4]}
               />
             ))}
-            {bars.map(renderBar)}
+            {bars.map(({ segments }, index) => (
+              <BarColumn
+                key={index}
+                segments={segments}
+                x={getCenter(index) - barWidth / 2}
+                width={barWidth}
+                getY={getY}
+                isDimmed={selectedIndex !== null && selectedIndex !== index}
+              />
+            ))}
           </Svg>
           {ticks.map((tick) => (
             <Text
@@ -112,28 +106,17 @@ export function StackedBarChart({
             (bar, index) =>
               index % labelInterval === 0 && (
                 <Text
-                  key={bar.key}
+                  key={index}
                   variant="label"
-                  color={bar.key === selectedKey ? 'heading' : 'muted'}
+                  color={index === selectedIndex ? 'heading' : 'muted'}
                   align="center"
                   allowFontScaling={false}
-                  style={[styles.barLabel, { left: (index + 0.5) * slotWidth - LABEL_WIDTH / 2 }]}
+                  style={[styles.barLabel, { left: getCenter(index) - LABEL_WIDTH / 2 }]}
                 >
                   {bar.axisLabel}
                 </Text>
               ),
           )}
-        </View>
-        <View style={[StyleSheet.absoluteFill, styles.targets]}>
-          {bars.map((bar) => (
-            <Touchable
-              key={bar.key}
-              aria-label={bar.accessibilityLabel}
-              accessibilityState={{ selected: bar.key === selectedKey }}
-              onPress={() => onSelect(bar.key === selectedKey ? null : bar.key)}
-              style={styles.target}
-            />
-          ))}
         </View>
       </View>
     </View>
@@ -141,8 +124,8 @@ export function StackedBarChart({
 }
 
 const styles = StyleSheet.create({
+  // Without pointer events on the drawing, `locationX` is relative to the plot.
+  drawing: { flex: 1, pointerEvents: 'none' },
   tickLabel: { position: 'absolute', left: -AXIS_WIDTH },
   barLabel: { position: 'absolute', bottom: 0, width: LABEL_WIDTH },
-  targets: { flexDirection: 'row' },
-  target: { flex: 1 },
 });

@@ -7,7 +7,6 @@ export interface ChartSegment {
 }
 
 export interface ChartBar {
-  key: string;
   axisLabel: string;
   accessibilityLabel: string;
   /** From the bottom up. */
