@@ -10,6 +10,8 @@ import { usePermission } from '@/hooks/useMembership';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { JobBillingSection } from '@/screens/billing/JobBillingSection';
+import { JobInspectionSection } from '@/screens/inspections/JobInspectionSection';
 import { JobPhotosSection } from '@/screens/photos/JobPhotosSection';
 import { getServicesSummary, joinDetails } from '../job.view';
 import { formatTimeRange } from '../schedule/schedule.model';
@@ -46,11 +48,11 @@ export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactEl
     site: <SiteSection job={job} />,
     services: <ServicesSection job={job} />,
     checklist: <ChecklistSection job={job} />,
-    inspection: null,
+    inspection: <JobInspectionSection job={job} />,
     photos: <JobPhotosSection job={job} />,
     usage: <UsageSection job={job} buffer={usageBuffer} />,
     comments: <CommentsSection job={job} />,
-    billing: null,
+    billing: <JobBillingSection job={job} />,
   };
 
   function renderFooter(): ReactNode {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,7 +65,7 @@ function Countdown({ endsAtMs, stepNumber, onStop }: CountdownProps): ReactEleme
 
   return (
     <TimerButton
-      icon={hasEnded ? BellRing : Square}
+      icon={hasEnded ? BellRing : CircleStop}
       tone={hasEnded ? 'danger' : 'accent'}
       text={text}
       accessibilityLabel={t('checklist.stopTimer', { number: stepNumber, remaining: text })}

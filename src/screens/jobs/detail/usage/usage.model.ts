@@ -15,8 +15,6 @@ export interface UsageScale {
   dilutionN: Big;
 }
 
-const DISPLAY_DECIMALS = 2;
-
 /** The stepper's step by unit, for concentrate and for a mix. */
 const STEPS = {
   oz: { concentrate: '0.5', mixed: '4' },
@@ -50,11 +48,11 @@ export function createUsageScale(
   return { storedUnit, displayUnit: getDisplayUnit(storedUnit, unitSystem), dilutionN };
 }
 
+/** Rounds to 2 decimals, and to a whole number from 1,000 up so that it fits the stepper. */
 export function toDisplayAmount(concentrateAmount: string, scale: UsageScale): string {
   const mixVolume = scale.dilutionN.plus(1).times(concentrateAmount);
-  return convertQuantity(mixVolume, scale.storedUnit, scale.displayUnit)
-    .round(DISPLAY_DECIMALS, Big.roundHalfUp)
-    .toFixed();
+  const amount = convertQuantity(mixVolume, scale.storedUnit, scale.displayUnit);
+  return amount.round(amount.lt(1000) ? 2 : 0, Big.roundHalfUp).toFixed();
 }
 
 export function toConcentrateAmount(displayAmount: string, scale: UsageScale): string {

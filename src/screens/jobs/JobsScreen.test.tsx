@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { press } from '@test/press';
+import { buildJob, buildVehicle } from '@test/records';
+import { renderScreen } from '@test/renderScreen';
+import type { Job } from '@/backend/types';
+import { JobsScreen } from './JobsScreen';
+
+/** The evening of June 2 in the shop's time zone, America/Chicago. */
+const NOW = '2026-06-03T02:00:00.000Z';
+
+function buildModelJob(model: string, fields: Partial<Job>) {
+  return buildJob({ vehicle: buildVehicle({ year: null, make: 'Make', model }), ...fields });
+}
+
+function renderJobs(jobs: Job[]) {
+  return renderScreen(JobsScreen, { records: { jobs } });
+}
+
+function getRowTitles() {
+  return screen.queryAllByText(/^Make /).map((title) => title.props.children);
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(NOW), advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+describe('the jobs list', () => {
+  const upcomingJobs = [
+    buildModelJob('Tomorrow', { scheduledAt: '2026-06-03T15:00:00.000Z' }),
+    buildModelJob('Morning', { scheduledAt: '2026-06-02T15:00:00.000Z' }),
+    buildModelJob('Missed', { scheduledAt: '2026-06-01T15:00:00.000Z' }),
+  ];
+
+  it("puts overdue jobs first, then each day in the shop's time zone", async () => {
+    await renderJobs(upcomingJobs);
+
+    const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+    expect(headings).toEqual(['Jobs', 'Overdue', 'Today', 'Tomorrow']);
+  });
+
+  it('shows the agenda of the day chosen in the week strip', async () => {
+    await renderJobs(upcomingJobs);
+
+    await press('Wednesday, June 3, 1 job', 'checkbox');
+
+    expect(getRowTitles()).toEqual(['Make Tomorrow']);
+  });
+
+  it('lists started jobs under In progress', async () => {
+    await renderJobs([...upcomingJobs, buildModelJob('Started', { status: 'in_progress' })]);
+
+    await press('In progress, 1', 'radio');
+
+    expect(getRowTitles()).toEqual(['Make Started']);
+  });
+
+  it('lists cancelled jobs apart from completed ones', async () => {
+    await renderJobs([
+      buildModelJob('Done', { status: 'completed', completedAt: NOW }),
+      buildModelJob('Dropped', { status: 'cancelled', cancelledAt: NOW }),
+    ]);
+
+    await press('Completed', 'radio');
+    await press('Cancelled', 'radio');
+
+    expect(getRowTitles()).toEqual(['Make Dropped']);
+  });
+
+  it('loads one page of a long history into memory', async () => {
+    const jobs = Array.from({ length: 100 }, (_, index) =>
+      buildJob({ status: 'completed', completedAt: new Date(index * 1000).toISOString() }),
+    );
+    const { getReplica } = await renderJobs(jobs);
+
+    await press('Completed', 'radio');
+
+    expect(getReplica().jobs.size).toBe(30);
+  });
+
+  it('shows a detailer no prices and no way to book', async () => {
+    await renderScreen(JobsScreen, { role: 'detailer', records: { jobs: upcomingJobs } });
+
+    expect(screen.queryByText(/\$/)).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Book a job' })).toBeNull();
+  });
+});
