@@ -114,7 +114,6 @@ export const estimates = {
   },
   mutations: { renewEstimate: 'Renew the estimate for {{name}}' },
   errors: {
-    client_email_missing: 'This client has no email address. Add one and try again.',
     discount_over_subtotal: 'The discount is more than the subtotal.',
     estimate_already_accepted: 'This estimate was already accepted and has its job.',
     estimate_already_declined: 'This estimate was already declined.',

@@ -39,7 +39,7 @@ export function EstimateDetail({ estimate }: { estimate: Estimate }): ReactEleme
   const vehicle = useRecord('vehicles', estimate.vehicleId);
   const { record: job } = useHistoryRecord('jobs', jobId);
   const costs = useEstimateCosts(estimate.lines, vehicle?.sizeId ?? null);
-  const delivery = useEstimateDelivery(id);
+  const delivery = useEstimateDelivery(estimate);
   const transitions = useEstimateTransitions(estimate);
   const [isScheduling, setIsScheduling] = useState(false);
 

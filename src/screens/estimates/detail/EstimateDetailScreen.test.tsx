@@ -54,15 +54,32 @@ describe('EstimateDetailScreen', () => {
     expect(getReplica().products.get(product.id)?.qtyReserved).toBe('2');
   });
 
-  it('says that a draft is still a draft when the email fails', async () => {
-    await renderDetail({ status: 'draft' }, ({ url }) =>
-      url === '/sync' ? { data: buildSyncPage() } : buildProblemReply(502, 'email_failed'),
-    );
+  describe('when the email fails', () => {
+    const failureTitle = 'Not sent. This is still a draft';
 
-    await pressButton('Send by email');
-    await pressButton('Send');
+    async function sendAndFail() {
+      await renderDetail({ status: 'draft' }, ({ url }) =>
+        url === '/sync' ? { data: buildSyncPage() } : buildProblemReply(502, 'email_failed'),
+      );
+      await pressButton('Send by email');
+      await pressButton('Send');
+    }
 
-    expect(await screen.findByText('Not sent. This is still a draft')).toBeOnTheScreen();
+    it('says that the estimate is still a draft', async () => {
+      await sendAndFail();
+
+      expect(await screen.findByText(failureTitle)).toBeOnTheScreen();
+    });
+
+    it('clears the error once the estimate is given in person', async () => {
+      await sendAndFail();
+      await screen.findByText(failureTitle);
+
+      await pressButton('Given in person');
+
+      await screen.findByRole('button', { name: 'Mark accepted' });
+      expect(screen.queryByText(/could not be sent/)).toBeNull();
+    });
   });
 
   it('makes a draft acceptable once it is given in person', async () => {

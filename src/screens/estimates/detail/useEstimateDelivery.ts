@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createRequest } from '@/backend/request';
+import type { Estimate } from '@/backend/types';
 import { showToast } from '@/components/common/showToast';
 import { useConfirm } from '@/components/common/useConfirm';
 import { useDevice } from '@/device/DeviceContext';
@@ -14,18 +15,18 @@ export interface EstimateDelivery {
   sharePdf(): Promise<void>;
   isSending: boolean;
   isSharing: boolean;
-  /** Why the last email was not sent. */
+  /** Why the last email was not sent, until the estimate's status changes. */
   sendError: string | null;
 }
 
 /** The two actions on an estimate that need a connection. */
-export function useEstimateDelivery(id: string): EstimateDelivery {
+export function useEstimateDelivery({ id, status }: Estimate): EstimateDelivery {
   const { t } = useTranslation('estimates');
   const { files } = useDevice();
   const confirm = useConfirm();
   const sending = useServerAction();
   const sharing = useServerAction();
-  const [sendError, setSendError] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ message: string; status: string } | null>(null);
 
   async function sendEmail(email: string): Promise<void> {
     const isConfirmed = await confirm({
@@ -34,12 +35,15 @@ export function useEstimateDelivery(id: string): EstimateDelivery {
       confirmLabel: t('send.confirm'),
     });
     if (!isConfirmed) return;
-    setSendError(null);
+    setFailure(null);
     const request = createRequest('post', '/estimates/{id}/send', {
       params: { id },
       timeoutMs: SEND_TIMEOUT_MS,
     });
-    const result = await sending.run((api) => api.send(request), setSendError);
+    const result = await sending.run(
+      (api) => api.send(request),
+      (message) => setFailure({ message, status }),
+    );
     if (result.isOk) showToast(t('send.done', { email }), 'success');
   }
 
@@ -61,6 +65,6 @@ export function useEstimateDelivery(id: string): EstimateDelivery {
     sharePdf,
     isSending: sending.isRunning,
     isSharing: sharing.isRunning,
-    sendError,
+    sendError: failure?.status === status ? failure.message : null,
   };
 }
