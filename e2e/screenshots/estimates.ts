@@ -1,0 +1,83 @@
+import type { Schemas } from '../../dev/api/apiClient.ts';
+import { getRecord } from '../../dev/demo/demoShop.ts';
+import { openEstimates, pressButton } from '../support/estimateScreens.ts';
+import { createClientWithVehicle, createService } from '../support/records.ts';
+import { defineScenario } from '../support/scenario.ts';
+
+defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await openEstimates(page);
+  await page.getByText('No estimates yet').waitFor();
+  await capture('empty');
+  await pressButton(page, 'New estimate');
+  await capture('editor-empty');
+  await pressButton(page, 'Save');
+  await capture('editor-errors');
+});
+
+defineScenario(
+  { name: 'list', role: 'owner', shop: 'demo' },
+  async ({ page, capture, api, backend }) => {
+    const clients = await api.list<Schemas['Client']>('/clients');
+    const { email } = getRecord(clients, 'name', 'Hill Country Realty');
+    const pageUrl = (await backend.getLatestEmailText(email ?? ''))?.match(/http\S+/)?.[0] ?? '';
+    const clientPage = await page.context().newPage();
+    await clientPage.goto(pageUrl);
+    await clientPage.getByLabel('Preferred times').fill('Any morning next week works for us.');
+    await pressButton(clientPage, 'Accept estimate');
+    await clientPage.getByText('You accepted this estimate').waitFor();
+    await clientPage.close();
+
+    await page.reload();
+    await openEstimates(page);
+    await page.getByRole('heading', { name: 'Client replied' }).last().waitFor();
+    await capture('list');
+    await pressButton(page, /Tahoe.*To schedule/);
+    await capture('detail-replied');
+    await pressButton(page, 'Schedule job');
+    await capture('schedule');
+  },
+);
+
+defineScenario({ name: 'statuses', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openEstimates(page);
+  for (const status of ['Draft', 'Accepted', 'Declined', 'Expired']) {
+    await page.getByRole('radio', { name: status }).click();
+    await pressButton(page, new RegExp(`#\\d.*${status}`));
+    await capture(`detail-${status.toLowerCase()}`);
+    await pressButton(page, 'Back');
+  }
+});
+
+defineScenario({ name: 'editor', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openEstimates(page);
+  await pressButton(page, /MX-5.*Sent/);
+  await capture('detail-sent');
+  await page.getByRole('button', { name: 'Delete estimate' }).scrollIntoViewIfNeeded();
+  await capture('detail-sent-end');
+  await pressButton(page, 'Edit');
+  await capture('editor');
+  await page.getByRole('radio', { name: 'Percent' }).click();
+  await page.getByRole('textbox', { name: 'Discount' }).fill('10');
+  await page.getByRole('textbox', { name: 'Notes' }).scrollIntoViewIfNeeded();
+  await capture('editor-end');
+});
+
+defineScenario(
+  { name: 'problems', role: 'owner', shop: 'empty' },
+  async ({ page, capture, api, backend }) => {
+    const { service } = await createService(api);
+    const name = 'Maximiliana Wolkenstein-Rodenegg Fleet Services and Leasing';
+    const { client, vehicle } = await createClientWithVehicle(api, { name });
+    const lines = [{ serviceItemId: service.id, qty: 999, unitPrice: '12500' }];
+    await api.post('/estimates', { clientId: client.id, vehicleId: vehicle.id, lines });
+    backend.inbox.setRefusing(true);
+    await page.reload();
+    await openEstimates(page);
+    await capture('list-long');
+    await pressButton(page, /Maximiliana/);
+    await pressButton(page, 'Send by email');
+    await page.getByRole('button', { name: 'Send', exact: true }).click();
+    await page.getByText('Not sent.').waitFor();
+    await capture('detail-send-failed');
+  },
+);
