@@ -7,6 +7,29 @@ async function openBilling(page: Page): Promise<void> {
   await page.getByText(/owed/).waitFor();
 }
 
+defineScenario({ name: 'job', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openBilling(page);
+  await page.getByRole('button', { name: /David Chen/ }).click();
+  for (const name of ['Payment', 'Profit']) {
+    const heading = page.getByRole('heading', { name, exact: true });
+    await heading.evaluate((element) => element.scrollIntoView());
+    await capture(`job-${name.toLowerCase()}`);
+  }
+});
+
+defineScenario({ name: 'client', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  await page.getByRole('searchbox').fill('Hill Country');
+  await page
+    .getByRole('button', { name: /^(HR )?Hill Country Realty/ })
+    .last()
+    .click();
+  await page
+    .getByRole('heading', { name: 'Balance' })
+    .evaluate((element) => element.scrollIntoView());
+  await capture('client-balance');
+});
+
 defineScenario({ name: 'invoices', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openBilling(page);
   await capture('unpaid');

@@ -13,8 +13,8 @@ export interface JobHistory {
   pendingJobs: readonly BilledJob[];
 }
 
-/** The number of jobs that a slow phone processes between two frames or so. */
-export const JOB_PAGE_SIZE = 100;
+/** Keeps the work between two reads, during which the UI waits, to about two frames. */
+export const JOB_PAGE_SIZE = 50;
 
 const WORK_FIELD_PATHS = WORK_FIELDS.map((field) => `'$.${field}'`).join(', ');
 
