@@ -29,6 +29,21 @@ async function getTargetChangeSeq() {
   return (await getShop(dependencies, targetShop.shop.id)).changeSeq;
 }
 
+it('has no public route but health, sign-in and the estimate page', () => {
+  const publicPaths = operations
+    .filter(({ access }) => access === 'public')
+    .map(({ path }) => path);
+
+  expect([...new Set(publicPaths)].sort()).toEqual([
+    '/auth/code',
+    '/auth/login',
+    '/auth/methods',
+    '/auth/verify',
+    '/estimate/{token}',
+    '/health',
+  ]);
+});
+
 describe('without a valid token', () => {
   it.each(privateOperations)('$name answers 401', async (operation) => {
     const withoutToken = await sendSampleRequest(createApi(), operation, targetSamples);

@@ -27,12 +27,15 @@ export async function createPopulatedShop(marker = 'personal') {
   });
   await patch(`/vehicles/${vehicle.id}`, { model: marker, plate: marker, notes: marker });
   await patch(jobPath, { assigneeId: detailer.user.id, address: marker, notes: marker });
-  await post(api, '/estimates', {
+  const openEstimate = await post(api, '/estimates', {
     clientId: client.id,
     vehicleId: vehicle.id,
     lines: [{ serviceItemId: fixture.service.id, qty: 1 }],
     notes: marker,
   });
+  await post(api, `/estimates/${openEstimate.id}/send`);
+  await api.post('/clients/import').type('text/csv').send(`name\n${marker}\n`).expect(200);
+  await api.get('/inventory/export').expect(200);
   const photo = (await uploadPhoto(api, { jobId: fixture.job.id }).expect(201)).body;
   const stepPhoto = (await uploadStepPhoto(api).expect(201)).body;
   await post(api, `${jobPath}/comments`, { text: marker });

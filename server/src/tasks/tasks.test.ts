@@ -46,6 +46,19 @@ it('deletes an address that never signed in once its invitation is revoked', asy
   expect(await findTablesContaining(revoked.email)).not.toContain('users');
 });
 
+it('deletes an import preview after a day', async () => {
+  const { api } = await createShop();
+  await api.post('/clients/import').type('text/csv').send('name\nPreviewed Client\n').expect(200);
+
+  clock.advance(DAY_MS);
+  await deleteExpiredRows(dependencies);
+  expect(await findTablesContaining('Previewed Client')).toEqual(['import_previews']);
+
+  clock.advance(1);
+  await deleteExpiredRows(dependencies);
+  expect(await findTablesContaining('Previewed Client')).toEqual([]);
+});
+
 it('runs a queued purge once with two task runners', async () => {
   const { api, shop } = await createShop();
   await post(api, `/shops/${shop.id}/deletion`);

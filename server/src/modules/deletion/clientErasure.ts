@@ -12,6 +12,7 @@ import { recordClientActivity } from '../clients/service.ts';
 import { clients } from '../clients/tables.ts';
 import { comments } from '../comments/tables.ts';
 import { estimates } from '../estimates/tables.ts';
+import { importPreviews } from '../imports/tables.ts';
 import { inspections } from '../inspections/tables.ts';
 import { invoices } from '../invoices/tables.ts';
 import { jobs } from '../jobs/tables.ts';
@@ -81,6 +82,10 @@ async function eraseRecords(write: Write, clientId: string): Promise<void> {
     .update(activities)
     .set({ label: ERASED_CONTACT.name })
     .where(and(eq(activities.shopId, write.shop.id), eq(activities.clientId, clientId)));
+  // An unconfirmed import holds the rows of its file, any of which can be this client.
+  await write.db
+    .delete(importPreviews)
+    .where(and(eq(importPreviews.shopId, write.shop.id), eq(importPreviews.kind, 'clients')));
 }
 
 /** Removes what identifies a client. The services and amounts stay, so the books still add up. */
