@@ -15,12 +15,19 @@ export const SAVED_SESSION: StoredValue<SavedSession> = {
   defaultValue: { account: null, shopId: null },
 };
 
+/** Why the phone no longer shows the shop that it had open. */
+export type SessionNotice =
+  | { kind: 'accessEnded'; shopName: string; unsentCount: number }
+  | { kind: 'shopDeleted'; shopName: string }
+  | { kind: 'accountDeleted' };
+
 export interface SessionState extends SavedSession {
   token: string | null;
+  notice: SessionNotice | null;
 }
 
 export type SessionStore = StoreApi<SessionState>;
 
-export function createSessionStore(initialState: SessionState): SessionStore {
-  return createStore(() => initialState);
+export function createSessionStore(initialState: Omit<SessionState, 'notice'>): SessionStore {
+  return createStore<SessionState>(() => ({ ...initialState, notice: null }));
 }

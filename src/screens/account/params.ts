@@ -1,4 +1,8 @@
 export type AccountParams = {
   Settings: undefined;
   ShopSettings: undefined;
+  Shops: undefined;
+  PasswordEdit: undefined;
+  Privacy: undefined;
+  DataDeletion: undefined;
 };

@@ -1,42 +1,54 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { createRequest } from '@/backend/request';
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { TextField } from '@/components/forms/TextField';
-import { nameSchema } from '@/components/forms/textSchemas';
-import { Screen } from '@/components/layout/Screen';
-import { useDevice } from '@/device/DeviceContext';
-import { useRuntime } from '@/hooks/useRuntime';
-import { useServerAction } from '@/hooks/useServerAction';
+import { ShopChoices } from '../account/ShopChoices';
+import { useAccount, useAccountRefresh } from '../account/useAccount';
+import { AuthScreen } from './AuthScreen';
+import { NoShopFooter } from './NoShopFooter';
+import { SessionNoticeBanner } from './SessionNoticeBanner';
+import { ShopSetupForm } from './ShopSetupForm';
 
-const schema = z.object({ name: nameSchema });
-
+/** For a signed-in user with no open shop: join or reopen one if they can, else set one up. */
 export function NoShopFlow(): ReactElement {
   const { t } = useTranslation('auth');
-  const device = useDevice();
-  const { session } = useRuntime();
-  const { run, isRunning } = useServerAction();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { name: '' },
-  });
+  const { user, memberships, closedShops } = useAccount();
+  const hasChoices = memberships.length + closedShops.length > 0;
+  // An invitation that arrives later shows as a banner, and leaves the form in place.
+  const [isSettingUp, setIsSettingUp] = useState(!hasChoices);
+  const invitation = memberships.find(({ status }) => status === 'invited');
+  const footer = <NoShopFooter email={user.email} />;
+  const showChoices = (): void => setIsSettingUp(false);
+  useAccountRefresh();
 
-  const createShop = handleSubmit(({ name }) =>
-    run(async (api) => {
-      const { currency, unitSystem, timeZone } = device.getRegionSettings();
-      const body = { name, currency, unitSystem, timeZone };
-      const shop = await api.send(createRequest('post', '/shops', { body }));
-      await session.refreshAccount(shop.id);
-    }),
-  );
-
+  if (hasChoices && !isSettingUp) {
+    return (
+      <AuthScreen title={t('choose.title')} subtitle={t('choose.subtitle')} footer={footer}>
+        <SessionNoticeBanner />
+        <ShopChoices />
+        <Button
+          variant="secondary"
+          label={t('choose.create')}
+          onPress={() => setIsSettingUp(true)}
+        />
+      </AuthScreen>
+    );
+  }
   return (
-    <Screen title={t('setup.title')} hasLargeTitle>
-      <TextField control={control} name="name" label={t('setup.name')} />
-      <Button label={t('setup.create')} onPress={createShop} isLoading={isRunning} />
-    </Screen>
+    <AuthScreen
+      title={t('setup.title')}
+      subtitle={t('setup.subtitle')}
+      onBack={hasChoices ? showChoices : undefined}
+      footer={footer}
+    >
+      <SessionNoticeBanner />
+      {invitation && (
+        <Banner
+          message={t('setup.invited', { shopName: invitation.shopName })}
+          action={{ label: t('setup.view'), onPress: showChoices }}
+        />
+      )}
+      <ShopSetupForm />
+    </AuthScreen>
   );
 }

@@ -1,53 +1,22 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { createRequest } from '@/backend/request';
-import { Button } from '@/components/common/Button';
-import { CodeInput } from '@/components/forms/CodeInput';
-import { TextField } from '@/components/forms/TextField';
-import { emailSchema } from '@/components/forms/textSchemas';
-import { Screen } from '@/components/layout/Screen';
-import { useRuntime } from '@/hooks/useRuntime';
-import { useServerAction } from '@/hooks/useServerAction';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { PrivacyScreen } from '../account/PrivacyScreen';
+import { CodeScreen } from './CodeScreen';
+import type { SignInParams } from './params';
+import { PasswordScreen } from './PasswordScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
+import { SignInScreen } from './SignInScreen';
 
-const schema = z.object({ email: emailSchema });
+const Stack = createNativeStackNavigator<SignInParams>();
 
 export function SignInFlow(): ReactElement {
-  const { t } = useTranslation('auth');
-  const { session } = useRuntime();
-  const { run, isRunning } = useServerAction();
-  const [sentEmail, setSentEmail] = useState<string>();
-  const [code, setCode] = useState('');
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { email: '' },
-  });
-
-  const sendCode = handleSubmit(async (body) => {
-    const result = await run((api) => api.send(createRequest('post', '/auth/code', { body })));
-    if (result.isOk) setSentEmail(body.email);
-  });
-
-  function verifyCode(body: { email: string; code: string }): void {
-    void run(async (api) =>
-      session.signIn(await api.send(createRequest('post', '/auth/verify', { body }))),
-    );
-  }
-
   return (
-    <Screen title={t('signIn.title')} hasLargeTitle>
-      <TextField control={control} name="email" label={t('signIn.email')} inputMode="email" />
-      <Button label={t('signIn.sendCode')} onPress={sendCode} isLoading={isRunning} />
-      {sentEmail ? (
-        <CodeInput
-          label={t('signIn.code')}
-          value={code}
-          onChange={setCode}
-          onComplete={(enteredCode) => verifyCode({ email: sentEmail, code: enteredCode })}
-        />
-      ) : null}
-    </Screen>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Code" component={CodeScreen} />
+      <Stack.Screen name="Password" component={PasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    </Stack.Navigator>
   );
 }

@@ -1,3 +1,6 @@
 import type { StackScreen } from '@/navigation/types';
+import { TeamScreen } from './TeamScreen';
 
-export const teamScreens: StackScreen[] = [];
+export const teamScreens: StackScreen[] = [
+  { name: 'Team', component: TeamScreen, permission: 'shop:read' },
+];

@@ -8,7 +8,12 @@ export const accountMutations = {
   updateShop: defineMutation<Edit<Schemas['ShopPatch']>>({
     createRequest: ({ id, changes }) =>
       createRequest('patch', '/shops/{id}', { params: { id }, body: changes }),
-    apply: ({ id, changes }, { replica }) => ({ shops: patchRecord(replica.shops, id, changes) }),
+    apply: ({ id, changes }, { replica }) => ({
+      shops: patchRecord(replica.shops, id, (shop) => ({
+        ...changes,
+        needsNameReview: shop.needsNameReview && changes.name === undefined,
+      })),
+    }),
     describe: ({ changes }) => ({
       title: i18n.t('sync:mutations.updateShop'),
       content: formatContent(changes),

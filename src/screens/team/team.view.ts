@@ -1,0 +1,45 @@
+import { hasPermission, ROLES, type Role } from '@domain/permissions';
+import { canManageRole } from '@domain/team';
+import { createRequest, type ApiRequest } from '@/backend/request';
+import type { Member } from '@/backend/types';
+
+export type MemberAction =
+  'resend' | 'revoke' | 'makeManager' | 'makeDetailer' | 'handOver' | 'remove';
+
+/** Orders by role, the owner first, and then by name. */
+export function sortMembers(members: readonly Member[]): Member[] {
+  return [...members].sort(
+    (a, b) =>
+      ROLES.indexOf(a.role) - ROLES.indexOf(b.role) ||
+      (a.displayName ?? '').localeCompare(b.displayName ?? ''),
+  );
+}
+
+export function getMemberActions(actorRole: Role, member: Member): MemberAction[] {
+  if (!canManageRole(actorRole, member.role)) return [];
+  if (member.status === 'invited') return ['resend', 'revoke'];
+  if (!hasPermission(actorRole, 'shop:own')) return ['remove'];
+  return [member.role === 'manager' ? 'makeDetailer' : 'makeManager', 'handOver', 'remove'];
+}
+
+export function createMemberRequest(action: MemberAction, member: Member): ApiRequest {
+  const params = { id: member.id };
+  switch (action) {
+    case 'resend': {
+      const role = member.role === 'manager' ? 'manager' : 'detailer';
+      return createRequest('post', '/invitations', { body: { email: member.email ?? '', role } });
+    }
+    case 'makeManager':
+      return createRequest('patch', '/members/{id}', { params, body: { role: 'manager' } });
+    case 'makeDetailer':
+      return createRequest('patch', '/members/{id}', { params, body: { role: 'detailer' } });
+    case 'handOver':
+      return createRequest('post', '/shops/{id}/hand-over', {
+        params: { id: member.shopId },
+        body: { userId: member.id },
+      });
+    case 'revoke':
+    case 'remove':
+      return createRequest('delete', '/members/{id}', { params });
+  }
+}
