@@ -1,0 +1,34 @@
+import { defineScenario } from '../support/scenario.ts';
+import { drawSignature } from '../support/signature.ts';
+
+defineScenario({ name: 'signed', role: 'detailer', shop: 'demo' }, async ({ page, capture }) => {
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByRole('radio', { name: /^In progress/ }).click();
+  await page
+    .getByRole('button', { name: /Model Y/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: /3 damage marks/ }).click();
+  await capture('signed');
+  await page.getByRole('img', { name: /^Signature of/ }).scrollIntoViewIfNeeded();
+  await capture('signed-end');
+});
+
+defineScenario({ name: 'draft', role: 'detailer', shop: 'demo' }, async ({ page, capture }) => {
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByRole('button', { name: /M340i/ }).first().click();
+  await page.getByRole('button', { name: 'Start inspection' }).click();
+  await capture('draft-empty');
+
+  await page.getByRole('img', { name: /^Vehicle diagram/ }).click({ position: { x: 40, y: 150 } });
+  await page.getByRole('textbox', { name: 'Note' }).fill('Door ding below the handle');
+  await capture('mark');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByText('Scratch · Left front door').waitFor();
+  await capture('draft');
+
+  await page.getByRole('button', { name: 'Get the signature' }).click();
+  await page.getByRole('button', { name: 'Sign inspection' }).scrollIntoViewIfNeeded();
+  await drawSignature(page);
+  await capture('sign');
+});
