@@ -40,7 +40,7 @@ export function ServiceRow({ service, ...pressProps }: ServiceRowProps): ReactEl
   ];
   const amounts = [
     t('costOf', { cost: format.money(productCost) }),
-    laborRate !== null && t('afterLabor', { profit: format.money(profit) }),
+    laborRate !== null && t('profitOf', { profit: format.money(profit) }),
   ];
 
   return (

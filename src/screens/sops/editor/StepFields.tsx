@@ -1,13 +1,15 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
+import { useConfirm } from '@/components/common/useConfirm';
 import { DecimalField } from '@/components/forms/DecimalField';
 import { Field } from '@/components/forms/Field';
 import { TextField } from '@/components/forms/TextField';
@@ -27,9 +29,11 @@ interface StepFieldsProps {
 }
 
 export function StepFields({ control, index, capture, onRemove }: StepFieldsProps): ReactElement {
-  const { t } = useTranslation('sops');
+  const { t } = useTranslation(['sops', 'common']);
   const styles = useStyles(createStyles);
   const { field: photoField } = useController({ control, name: `steps.${index}.photoKey` });
+  const confirm = useConfirm();
+  const text = useWatch({ control, name: `steps.${index}.text` });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const number = index + 1;
   const removePhotoAction = {
@@ -44,8 +48,20 @@ export function StepFields({ control, index, capture, onRemove }: StepFieldsProp
     if (storageKey) photoField.onChange(storageKey);
   }
 
+  async function removeStep(): Promise<void> {
+    const isBlank = text.trim() === '' && !photoField.value;
+    const isConfirmed =
+      isBlank ||
+      (await confirm({
+        title: t('editor.removeStepTitle', { number }),
+        confirmLabel: t('common:actions.remove'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) onRemove();
+  }
+
   return (
-    <Stack padding="lg">
+    <Stack padding="lg" style={styles.step}>
       <TextField
         control={control}
         name={`steps.${index}.text`}
@@ -66,7 +82,7 @@ export function StepFields({ control, index, capture, onRemove }: StepFieldsProp
           flex={1}
         />
         <Field label={t('editor.photo')} flex={1}>
-          <Row justify="space-between">
+          <Row>
             {photoField.value ? (
               <StoredPhoto
                 storageKey={photoField.value}
@@ -83,15 +99,17 @@ export function StepFields({ control, index, capture, onRemove }: StepFieldsProp
                 onPress={() => setIsSheetOpen(true)}
               />
             )}
-            <IconButton
-              variant="plain"
-              icon={Trash}
-              label={t('editor.removeStep', { number })}
-              onPress={onRemove}
-            />
           </Row>
         </Field>
       </Row>
+      <View style={styles.removeButton}>
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('editor.removeStep', { number })}
+          onPress={removeStep}
+        />
+      </View>
       <PhotoSourceSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -104,8 +122,10 @@ export function StepFields({ control, index, capture, onRemove }: StepFieldsProp
   );
 }
 
-const createStyles = ({ sizes }: Theme) =>
+const createStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
+    step: { paddingTop: spacing.xl },
+    removeButton: { position: 'absolute', top: spacing.xxs, right: spacing.xs },
     text: { minHeight: sizes.touchTarget * 1.5 },
     photo: { height: sizes.touchTarget },
   });
