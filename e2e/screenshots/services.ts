@@ -31,3 +31,19 @@ defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, c
   await page.getByRole('button', { name: 'Save' }).click();
   await capture('errors');
 });
+
+defineScenario({ name: 'lines', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByRole('radio', { name: 'Upcoming' }).click();
+  await page.getByRole('button', { name: 'Highlander' }).first().click();
+  await page.getByRole('button', { name: 'Edit services' }).click();
+  await page.getByRole('button', { name: 'Add service' }).click();
+  await capture('picker');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Clay and Seal/ })
+    .click();
+  await capture('lines');
+  await page.getByRole('button', { name: /^Clay and Seal/ }).click();
+  await capture('line-sheet');
+});

@@ -26,7 +26,8 @@ function renderSection(options: TestRuntimeOptions = {}, photos: Job['photos'] =
 
 async function pressButton(name: string) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(button);
+  await act(async () => {});
 }
 
 async function renderWithRejectedPhoto() {

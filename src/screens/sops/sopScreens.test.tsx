@@ -16,7 +16,8 @@ const options = { params: { sopId: sop.id }, records: { sops: [sop] } };
 
 async function pressButton(name: string) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(button);
+  await act(async () => {});
 }
 
 describe('SopsScreen', () => {
