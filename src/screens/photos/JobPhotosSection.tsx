@@ -50,6 +50,7 @@ export function JobPhotosSection({ job }: { job: Job }): ReactElement {
 
   return (
     <SectionCard title={t('title')} icon={Camera} action={canCompare ? compareAction : undefined}>
+      {isCameraDenied && <CameraDeniedBanner />}
       <Row align="stretch">
         {KINDS.map((kind) => (
           <PhotoColumn
@@ -62,7 +63,6 @@ export function JobPhotosSection({ job }: { job: Job }): ReactElement {
           />
         ))}
       </Row>
-      {isCameraDenied && <CameraDeniedBanner />}
       <PhotoViewer
         photos={KINDS.flatMap((kind) =>
           listPhotos(kind).map((photo) => toViewerPhoto(photo, t(`kinds.${kind}`))),

@@ -36,7 +36,7 @@ export function PhotoColumn({
   const isCompact = storageKeys.length > MAX_FULL_WIDTH_COUNT;
   return (
     <Stack flex={1} gap="sm">
-      <Row justify="space-between">
+      <Row gap="sm">
         <Text variant="secondaryStrong">{t(`kinds.${kind}`)}</Text>
         {storageKeys.length > 0 && (
           <Text variant="secondary" isTabular>
@@ -44,7 +44,7 @@ export function PhotoColumn({
           </Text>
         )}
       </Row>
-      <Row wrap align="flex-start" justify="space-between" style={styles.photos}>
+      <Row wrap gap="xs" align="flex-start" justify="space-between" style={styles.photos}>
         {storageKeys.map((storageKey, index) => (
           <StoredPhoto
             key={storageKey}
@@ -85,11 +85,11 @@ export function PhotoColumn({
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing, tones }: Theme) =>
+const createStyles = ({ colors, radii, sizes, tones }: Theme) =>
   StyleSheet.create({
-    photos: { flexGrow: 1, alignContent: 'flex-start', columnGap: 0, rowGap: spacing.sm },
+    photos: { flexGrow: 1, alignContent: 'flex-start' },
     fullWidth: { width: '100%' },
-    halfWidth: { width: '47.5%', aspectRatio: 1 },
+    halfWidth: { width: '48%', aspectRatio: 1 },
     empty: {
       width: '100%',
       aspectRatio: 4 / 3,

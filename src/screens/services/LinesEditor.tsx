@@ -1,5 +1,3 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -76,7 +74,6 @@ export function LinesEditor({ lines, onChange, sizeId, error }: LinesEditorProps
             <Button
               variant="secondary"
               size="small"
-              icon={Plus}
               label={t('add')}
               flex={1}
               isDisabled={isFull}
@@ -85,7 +82,6 @@ export function LinesEditor({ lines, onChange, sizeId, error }: LinesEditorProps
             <Button
               variant="secondary"
               size="small"
-              icon={PencilLine}
               label={t('lines.addCustom')}
               flex={1}
               isDisabled={isFull}

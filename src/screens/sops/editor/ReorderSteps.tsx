@@ -91,6 +91,7 @@ export function ReorderSteps({ control, onMove, onDone }: ReorderStepsProps): Re
           scrollableRef={scrollableRef}
           customHandle
           dragActivationDelay={0}
+          dragActivationFailOffset={sizes.touchTarget}
           activeItemScale={1.03}
           overDrag="vertical"
           onOrderChange={() => feedback.playHaptic('selection')}
