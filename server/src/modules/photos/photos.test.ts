@@ -8,6 +8,7 @@ import {
   get,
   post,
 } from '../../../test/factories.ts';
+import { signedInspection } from '../../../test/inspections.ts';
 import { createImage, uploadPhoto, uploadStepPhoto } from '../../../test/photos.ts';
 import { dependencies } from '../../../test/testServer.ts';
 import { getShopMediaDirectory } from '../../media/mediaPaths.ts';
@@ -131,6 +132,16 @@ describe('DELETE /photos/:key', () => {
     const { detailer, storageKey } = await createAssignedJobWithPhoto();
 
     await detailer.api.delete(`/photos/${storageKey}`).expect(403);
+  });
+
+  it('refuses a damage photo once the inspection is signed', async () => {
+    const { api, job } = await createScheduledJob();
+    const { storageKey } = (await uploadPhoto(api, { jobId: job.id, kind: 'damage' })).body;
+    await api.put(`/jobs/${job.id}/inspection`).send(signedInspection).expect(200);
+
+    const { body } = await api.delete(`/photos/${storageKey}`);
+
+    expect(body.code).toBe('inspection_signed');
   });
 
   it('refuses a step photo, which a job checklist may show', async () => {
