@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { setDeviceState } from '../support/deviceState.ts';
+import { createScheduledJob } from '../support/records.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 async function openJobs(page: Page, tabName: string): Promise<void> {
@@ -77,4 +78,36 @@ defineScenario({ name: 'work', role: 'detailer', shop: 'demo' }, async ({ page, 
   await capture('work-comments');
   await page.getByRole('button', { name: 'Complete job' }).click();
   await capture('work-complete');
+});
+
+defineScenario({ name: 'long', role: 'owner', shop: 'empty' }, async (context) => {
+  const { page, capture, api, owner } = context;
+  const { job, client, vehicle, product, service } = await createScheduledJob(api, {
+    assigneeId: owner.userId,
+  });
+  await api.patch(`/clients/${client.id}`, {
+    name: 'Maximiliana Featherstonehaugh-Cholmondeley',
+    phone: '+44 20 7946 0958',
+  });
+  await api.patch(`/vehicles/${vehicle.id}`, {
+    make: 'Mercedes-Benz',
+    model: 'AMG GLE 63 S Coupe',
+  });
+  await api.patch(`/products/${product.id}`, {
+    name: 'Concentrated Alkaline Traffic Film Remover',
+  });
+  await api.post('/jobs', {
+    ...job,
+    id: undefined,
+    lines: [{ serviceItemId: service.id, qty: 2, unitPrice: '64250' }],
+  });
+  await page.reload();
+  await openJobs(page, 'Upcoming, 2');
+  await capture('long-list');
+  await openJob(page, 'Upcoming', 'Mercedes-Benz');
+  await capture('long-job');
+  await scrollToHeading(page, 'Schedule');
+  await capture('long-overlap');
+  await scrollToHeading(page, 'Products used');
+  await capture('long-usage');
 });

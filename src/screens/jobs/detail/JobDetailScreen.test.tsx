@@ -124,7 +124,7 @@ describe('assignment', () => {
 
     await press('Devon', 'radio');
 
-    expect(screen.getByText('Devon is already booked then')).toBeTruthy();
+    expect(screen.getByText('Devon has an overlapping job')).toBeTruthy();
   });
 
   it('sends only the assignee when the time is unchanged', async () => {

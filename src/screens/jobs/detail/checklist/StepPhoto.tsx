@@ -22,7 +22,7 @@ export function StepPhoto({ storageKey, stepNumber, stepText }: StepPhotoProps):
         storageKey={storageKey}
         label={title}
         onPress={() => setOpenKey(storageKey)}
-        style={{ width: sizes.touchTarget, aspectRatio: 1 }}
+        style={{ width: sizes.checklistRow, aspectRatio: 1 }}
       />
       <PhotoViewer
         photos={[{ storageKey, title, subtitle: stepText }]}

@@ -44,6 +44,8 @@ export const StepRow = memo(function StepRow({
   );
   const member = useRecord('members', check?.doneBy);
   const isDone = check !== undefined;
+  const { photoKey, minutes } = step;
+  const hasTimer = minutes !== null && minutes > 0 && isEditable && !isDone;
 
   function toggleStep(): void {
     feedback.playHaptic(isDone ? 'selection' : 'success');
@@ -77,20 +79,16 @@ export const StepRow = memo(function StepRow({
           )}
         </Stack>
       </Pressable>
-      {step.photoKey && (
-        <View style={styles.accessory}>
-          <StepPhoto storageKey={step.photoKey} stepText={step.text} stepNumber={stepNumber} />
-        </View>
+      {(photoKey !== null || hasTimer) && (
+        <Stack gap="xs" align="center" style={styles.accessories}>
+          {photoKey !== null && (
+            <StepPhoto storageKey={photoKey} stepText={step.text} stepNumber={stepNumber} />
+          )}
+          {hasTimer && (
+            <StepTimer timerId={`${jobId}/${step.id}`} minutes={minutes} stepNumber={stepNumber} />
+          )}
+        </Stack>
       )}
-      {step.minutes && isEditable && !isDone ? (
-        <View style={styles.accessory}>
-          <StepTimer
-            timerId={`${jobId}/${step.id}`}
-            minutes={step.minutes}
-            stepNumber={stepNumber}
-          />
-        </View>
-      ) : null}
     </Row>
   );
 });
@@ -99,10 +97,10 @@ const createStyles = ({ colors, tones, radii, sizes, spacing }: Theme) =>
   StyleSheet.create({
     target: {
       flex: 1,
+      alignSelf: 'stretch',
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      // Tall enough for the line that a tick adds, so that the next row stays under the thumb.
       minHeight: sizes.checklistRow + spacing.sm,
       paddingVertical: spacing.md,
       paddingLeft: spacing.lg,
@@ -119,5 +117,5 @@ const createStyles = ({ colors, tones, radii, sizes, spacing }: Theme) =>
       borderColor: colors.borderStrong,
     },
     doneMark: { borderColor: tones.success.foreground, backgroundColor: tones.success.foreground },
-    accessory: { paddingRight: spacing.md },
+    accessories: { paddingRight: spacing.md, paddingVertical: spacing.sm },
   });

@@ -1,7 +1,6 @@
 import Big from 'big.js';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { JobLine, JobUsage } from '@domain/jobs';
 import type { Product } from '@/backend/types';
@@ -29,16 +28,12 @@ interface UsageRowProps {
   buffer: UsageBuffer;
 }
 
-/** With larger text the two no longer fit side by side, and the stepper moves under the name. */
-const MIN_NAME_WIDTH = 96;
-const STEPPER_WIDTH = 186;
 const MAX_AMOUNT = 1_000_000;
 const amountSchema = createDecimalSchema({ max: MAX_AMOUNT });
 
 export function UsageRow({ usage, product, lines, mode, buffer }: UsageRowProps): ReactElement {
   const { t } = useTranslation(['jobs', 'common']);
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
   const amount = useStore(buffer.store, (amounts) => amounts[product.id]) ?? usage.concentrateUsed;
   // The text stays as typed, such as "2.", until `amount` is changed from elsewhere.
   const [input, setInput] = useState<{ text: string; amount: string; error?: string }>();
@@ -63,40 +58,39 @@ export function UsageRow({ usage, product, lines, mode, buffer }: UsageRowProps)
 
   const caption = plannedAmount.gt(0)
     ? t('usage.planned', { amount: format.quantity(plannedAmount, product.unit) })
-    : t('usage.unplanned', { unit: t(`common:units.${scale.displayUnit}`) });
+    : t('usage.unplanned');
 
   return (
     <Stack gap="xs">
-      <Row wrap gap="sm">
-        <Stack gap="none" style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
-          <Text variant="bodyStrong">{product.name}</Text>
+      <Row wrap gap="xs" justify="space-between" align="baseline">
+        <Text variant="bodyStrong">{product.name}</Text>
+        {isMixed && (
           <Text variant="secondary" isTabular>
-            {caption}
+            {t('usage.equivalent', {
+              ratio: format.ratio(dilutionN),
+              amount: format.quantity(amount, product.unit),
+            })}
           </Text>
-        </Stack>
-        <View style={{ width: STEPPER_WIDTH * fontScale, maxWidth: '100%' }}>
-          <Stepper
-            label={product.name}
-            value={currentInput?.text ?? toDisplayAmount(amount, scale)}
-            onChange={handleChange}
-            onBlur={buffer.flush}
-            step={getUsageStep(scale)}
-            max={MAX_AMOUNT}
-            isInvalid={currentInput?.error !== undefined}
-          />
-        </View>
+        )}
+      </Row>
+      <Row gap="sm">
+        <Text variant="secondary" isTabular style={{ flex: 1 }}>
+          {caption}
+        </Text>
+        <Stepper
+          label={product.name}
+          value={currentInput?.text ?? toDisplayAmount(amount, scale)}
+          onChange={handleChange}
+          onBlur={buffer.flush}
+          step={getUsageStep(scale)}
+          max={MAX_AMOUNT}
+          suffix={t(`common:units.${scale.displayUnit}`)}
+          isInvalid={currentInput?.error !== undefined}
+        />
       </Row>
       {currentInput?.error && (
         <Text role="alert" variant="secondaryStrong" tone="danger">
           {currentInput.error}
-        </Text>
-      )}
-      {isMixed && (
-        <Text variant="secondary" tone="accent" isTabular>
-          {t('usage.equivalent', {
-            ratio: format.ratio(dilutionN),
-            amount: format.quantity(amount, product.unit),
-          })}
         </Text>
       )}
     </Stack>
