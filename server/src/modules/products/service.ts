@@ -16,7 +16,7 @@ import type { ProductUnit } from '../../domain/units.ts';
 import { Problem } from '../../http/problem.ts';
 import { recordActivity } from '../activity/service.ts';
 import { services } from '../services/tables.ts';
-import { countStock, insertMovements } from '../stock/ledger.ts';
+import { countStock, insertMovements, restateStock } from '../stock/ledger.ts';
 import type { NewProduct, ProductPatch } from './schemas.ts';
 import { products, type ProductRow } from './tables.ts';
 
@@ -26,14 +26,18 @@ export function assertDilutionAllowed(unit: ProductUnit, dilutionN: string | nul
   }
 }
 
-function assertUnitChangeAllowed(product: ProductRow, patch: ProductPatch): void {
+/** Changes the unit together with the amounts in it, whatever the times of their last edits. */
+async function changeUnit(write: Write, product: ProductRow, patch: ProductPatch): Promise<void> {
+  const { unit, containerSize, qtyOnHand, reorderLevel } = patch;
   if (product.isUnitLocked) {
     throw new Problem(409, 'unit_locked', `A recipe or job has used product ${product.id}.`);
   }
-  if (!patch.containerSize || !patch.qtyOnHand || !patch.reorderLevel) {
+  if (!containerSize || !qtyOnHand || !reorderLevel) {
     const detail = 'Changing unit requires containerSize, qtyOnHand and reorderLevel.';
     throw new Problem(422, 'quantities_required', detail);
   }
+  await updateRecord(write, products, product.id, { unit, containerSize, reorderLevel });
+  await restateStock(write, product, qtyOnHand);
 }
 
 /** Fixes the unit of products whose amounts a recipe or a job now holds. */
@@ -67,12 +71,11 @@ export async function updateProduct(
     const { qtyOnHand: countedQty, ...fields } = patch;
     const changes = selectLatestEdits(product.fieldEditedAt, fields, write.editedAt);
     const edited = { ...product, ...changes };
-    if (edited.unit !== product.unit) assertUnitChangeAllowed(product, patch);
-    assertDilutionAllowed(edited.unit, edited.defaultDilutionN);
-
     const identityKey = getProductIdentityKey(edited);
     await updateRecord(write, products, id, { ...changes, identityKey });
-    if (countedQty !== undefined) await countStock(write, product, { countedQty });
+    if (edited.unit !== product.unit) await changeUnit(write, product, patch);
+    else if (countedQty !== undefined) await countStock(write, product, { countedQty });
+    assertDilutionAllowed(edited.unit, edited.defaultDilutionN);
     await recordActivity(write, { type: 'product.updated', recordId: id, label: edited.name });
     return id;
   });

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { and, eq, gt, sql, sum } from 'drizzle-orm';
+import { and, eq, gt, max, sql, sum, type SQL } from 'drizzle-orm';
 import type { Write } from '../../context.ts';
 import { selectRowsById } from '../../db/records.ts';
 import {
@@ -9,6 +9,7 @@ import {
   type StockChange,
   type StockLevel,
 } from '../../domain/stock.ts';
+import type { ProductUnit } from '../../domain/units.ts';
 import { products, type ProductRow } from '../products/tables.ts';
 import { stockMovements } from './tables.ts';
 
@@ -17,6 +18,8 @@ export interface NewMovement {
   productId: string;
   delta: string;
   reason: MovementReason;
+  /** Defaults to the product's stored unit. */
+  unit?: ProductUnit;
   countedQty?: string;
   jobId?: string;
 }
@@ -27,10 +30,13 @@ export async function insertMovements(write: Write, movements: NewMovement[]): P
   const rows = movements.map((movement) => ({ ...movement, id: movement.id ?? write.createId() }));
   await write.db.execute(sql`
     insert into ${stockMovements}
-      (shop_id, user_id, at, id, product_id, delta, reason, counted_qty, job_id)
-    select ${write.shop.id}, ${write.userId}, ${write.editedAt}, movement.*
-    from json_to_recordset(${JSON.stringify(rows)}) as movement
-      (id uuid, "productId" uuid, delta numeric, reason text, "countedQty" numeric, "jobId" uuid)`);
+      (shop_id, user_id, at, id, product_id, delta, reason, counted_qty, job_id, unit)
+    select ${write.shop.id}, ${write.userId}, ${write.editedAt}, id, "productId", delta, reason,
+      "countedQty", "jobId", coalesce(unit, (
+        select product.unit from ${products} as product
+        where product.shop_id = ${write.shop.id} and product.id = movement."productId"))
+    from json_to_recordset(${JSON.stringify(rows)}) as movement (id uuid, "productId" uuid,
+      delta numeric, reason text, "countedQty" numeric, "jobId" uuid, unit text)`);
 }
 
 async function saveStockLevels(
@@ -74,6 +80,10 @@ export async function changeStock(
   );
 }
 
+function isMovementOf(product: ProductRow): SQL | undefined {
+  return and(eq(stockMovements.shopId, product.shopId), eq(stockMovements.productId, product.id));
+}
+
 /** Records a count, measured against the stock at the time when the user took it. */
 export async function countStock(
   write: Write,
@@ -85,13 +95,7 @@ export async function countStock(
   const [laterMovements] = await write.db
     .select({ delta: sum(stockMovements.delta) })
     .from(stockMovements)
-    .where(
-      and(
-        eq(stockMovements.shopId, write.shop.id),
-        eq(stockMovements.productId, product.id),
-        gt(stockMovements.at, at),
-      ),
-    );
+    .where(and(isMovementOf(product), gt(stockMovements.at, at)));
   const deltaSinceCount = laterMovements?.delta ?? '0';
   const counted = applyStockCount(product, { countedQty, deltaSinceCount, at });
   const delta = new Big(counted.qtyOnHand).minus(product.qtyOnHand).toFixed();
@@ -99,4 +103,31 @@ export async function countStock(
   await insertMovements({ ...write, editedAt: at }, [
     { id, productId: product.id, delta, reason: 'adjust', countedQty },
   ]);
+}
+
+/**
+ * Replaces the stock of `product`, the row before its unit changed, with `countedQty` in the new
+ * unit. Movements dated after the change are in the old unit, so they are dropped for a recount.
+ */
+export async function restateStock(
+  write: Write,
+  product: ProductRow,
+  countedQty: string,
+): Promise<void> {
+  const productId = product.id;
+  const [lastMovement] = await write.db
+    .select({ at: max(stockMovements.at) })
+    .from(stockMovements)
+    .where(isMovementOf(product));
+  const at =
+    lastMovement?.at && lastMovement.at > write.editedAt ? lastMovement.at : write.editedAt;
+  const needsRecount = at !== write.editedAt;
+  await saveStockLevels(write, [
+    { ...product, qtyOnHand: countedQty, needsRecount, lastCountedAt: at },
+  ]);
+  const oldDelta = new Big(0).minus(product.qtyOnHand).toFixed();
+  const movements: NewMovement[] = [{ productId, delta: countedQty, reason: 'adjust', countedQty }];
+  if (oldDelta !== '0')
+    movements.push({ productId, delta: oldDelta, reason: 'adjust', unit: product.unit });
+  await insertMovements({ ...write, editedAt: at }, movements);
 }

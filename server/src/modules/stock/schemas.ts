@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MOVEMENT_REASONS } from '../../domain/stock.ts';
+import { PRODUCT_UNITS } from '../../domain/units.ts';
 import {
   decimalInput,
   idInput,
@@ -13,6 +14,7 @@ export const stockMovementSchema = z
     id: idOutput,
     productId: idOutput,
     delta: decimalOutput,
+    unit: z.enum(PRODUCT_UNITS),
     reason: z.enum(MOVEMENT_REASONS),
     countedQty: decimalOutput.nullable(),
     jobId: idOutput.nullable(),
@@ -24,19 +26,24 @@ export const stockMovementSchema = z
 const movementFields = { id: idInput.optional(), productId: idInput };
 
 export const newStockMovementSchema = z
-  .union([
+  .discriminatedUnion('reason', [
     z.strictObject({
       ...movementFields,
       reason: z.literal('restock'),
       delta: positiveDecimalInput,
       costPerContainer: decimalInput.optional().describe("Also sets the product's cost."),
     }),
-    z.strictObject({ ...movementFields, reason: z.literal('adjust'), countedQty: decimalInput }),
-    z.strictObject({
-      ...movementFields,
-      reason: z.literal('adjust'),
-      delta: signedDecimalInput.refine((delta) => delta !== '0', 'Must not be 0'),
-    }),
+    z
+      .strictObject({
+        ...movementFields,
+        reason: z.literal('adjust'),
+        countedQty: decimalInput.optional().describe('A count. Give either this or `delta`.'),
+        delta: signedDecimalInput.refine((delta) => delta !== '0', 'Must not be 0').optional(),
+      })
+      .refine(({ countedQty, delta }) => (countedQty === undefined) !== (delta === undefined), {
+        path: ['countedQty'],
+        message: 'Exactly one of countedQty and delta is required',
+      }),
   ])
   .meta({ id: 'NewStockMovement' });
 

@@ -12,7 +12,7 @@ import { stockMovements, type StockMovementRow } from './tables.ts';
 
 function getActivityType(input: NewStockMovement): ActivityType {
   if (input.reason === 'restock') return 'product.restocked';
-  return 'countedQty' in input ? 'product.counted' : 'product.adjusted';
+  return input.countedQty === undefined ? 'product.adjusted' : 'product.counted';
 }
 
 export async function createStockMovement(
@@ -22,9 +22,9 @@ export async function createStockMovement(
   const movementId = await writeShop(context, async (write) => {
     const { id = write.createId(), productId, reason } = input;
     const product = await getRow(write, products, productId);
-    if ('countedQty' in input) {
+    if (input.reason === 'adjust' && input.countedQty !== undefined) {
       await countStock(write, product, { id, countedQty: input.countedQty });
-    } else {
+    } else if (input.delta !== undefined) {
       const change = { productId, onHandDelta: new Big(input.delta), reservedDelta: new Big(0) };
       await changeStock(write, [change], { id, reason });
     }

@@ -2,6 +2,7 @@ import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../../db/columns.ts';
 import { defineShopKey, defineShopReference, shopColumns } from '../../db/shopTable.ts';
 import { MOVEMENT_REASONS } from '../../domain/stock.ts';
+import { PRODUCT_UNITS } from '../../domain/units.ts';
 import { jobs } from '../jobs/tables.ts';
 import { products } from '../products/tables.ts';
 
@@ -12,6 +13,8 @@ export const stockMovements = pgTable(
     ...shopColumns,
     productId: uuid().notNull(),
     delta: decimal().notNull(),
+    /** The product's unit at the time, so that a later unit change does not relabel the history. */
+    unit: text({ enum: PRODUCT_UNITS }).notNull(),
     reason: text({ enum: MOVEMENT_REASONS }).notNull(),
     /** Set when the movement is a count. */
     countedQty: decimal(),
