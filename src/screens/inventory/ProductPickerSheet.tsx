@@ -2,12 +2,17 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateAvailableQty } from '@domain/stock';
 import type { Product } from '@/backend/types';
-import { PickerSheet, type PickerOption } from '@/components/common/PickerSheet';
+import {
+  PickerSheet,
+  type PickerOption,
+  type PickerSheetProps,
+} from '@/components/common/PickerSheet';
 import { usePermission } from '@/hooks/useMembership';
 import { useActiveRecords } from '@/hooks/useReplica';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { getProductSummary } from './product.view';
 import { getProductAppearance } from './productAppearance';
 import { sortProducts } from './sortProducts';
 
@@ -20,6 +25,7 @@ interface ProductPickerSheetProps {
   excludedIds?: readonly string[];
   /** Leaves out products that are counted by the piece. */
   isLiquidOnly?: boolean;
+  clearAction?: PickerSheetProps<string>['clearAction'];
 }
 
 function createOption(product: Product, format: Formatter): PickerOption {
@@ -27,7 +33,7 @@ function createOption(product: Product, format: Formatter): PickerOption {
     ...getProductAppearance(product),
     value: product.id,
     label: product.name,
-    description: [product.brand, product.category].filter(Boolean).join(' · '),
+    description: getProductSummary(product),
     keywords: product.sku ?? undefined,
     // A getter, so that only the visible rows pay for the unit conversion and number format.
     get figure() {
@@ -42,6 +48,7 @@ function OpenProductPickerSheet({
   value,
   excludedIds,
   isLiquidOnly,
+  clearAction,
 }: ProductPickerSheetProps): ReactElement {
   const { t } = useTranslation('inventory');
   const format = useFormat();
@@ -74,6 +81,7 @@ function OpenProductPickerSheet({
       value={value}
       onSelect={selectProduct}
       createAction={canManage ? { label: t('picker.create'), onPress: openEditor } : undefined}
+      clearAction={clearAction}
       emptyMessage={t('picker.empty')}
     />
   );
