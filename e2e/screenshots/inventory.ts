@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+import { defineScenario } from '../support/scenario.ts';
+
+async function openInventory(page: Page) {
+  await page.getByRole('tab', { name: 'Inventory' }).click();
+}
+
+async function openProduct(page: Page, name: string) {
+  await openInventory(page);
+  await page.getByRole('searchbox').fill(name);
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('heading', { name: 'Stock history' }).waitFor();
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+defineScenario({ name: 'list', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openInventory(page);
+  await page.getByText('Car Shampoo').waitFor();
+  await capture('list');
+  await page.getByRole('radio', { name: 'Low stock' }).click();
+  await capture('list-low');
+  await pressButton(page, 'Reorder list');
+  await page.getByText('Estimated total').waitFor();
+  await capture('reorder');
+});
+
+defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await openInventory(page);
+  await page.getByText('No products yet').waitFor();
+  await capture('empty');
+  await pressButton(page, 'Add product');
+  await pressButton(page, 'Save');
+  await capture('editor-errors');
+});
+
+defineScenario({ name: 'detail', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openProduct(page, 'Wheel Cleaner');
+  await capture('detail');
+  await page.getByRole('button', { name: 'Delete product' }).scrollIntoViewIfNeeded();
+  await capture('detail-end');
+  await pressButton(page, 'Edit product');
+  await page.getByRole('textbox', { name: 'Brand' }).waitFor();
+  await capture('editor');
+});
+
+defineScenario({ name: 'receive', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openProduct(page, 'Iron Remover');
+  await pressButton(page, 'Receive');
+  await page.getByRole('textbox', { name: 'Cost per container' }).fill('66.50');
+  await capture('receive');
+});
+
+defineScenario({ name: 'count', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openProduct(page, 'Glass Cleaner');
+  await capture('detail-negative');
+  await pressButton(page, 'Count');
+  await page.getByRole('radio', { name: '3/4' }).click();
+  await capture('count');
+});
+
+defineScenario({ name: 'calculator', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openProduct(page, 'Engine Degreaser');
+  await pressButton(page, 'Dilute');
+  await page.getByText('Cost of this mix').waitFor();
+  await capture('calculator');
+  await page.getByRole('radio', { name: 'Add to water' }).click();
+  await page.getByRole('radio', { name: '1:32' }).click();
+  await capture('calculator-water');
+  await page.getByRole('textbox', { name: 'Price charged' }).fill('25');
+  await page.getByRole('progressbar', { name: 'Margin' }).scrollIntoViewIfNeeded();
+  await capture('calculator-profit');
+});
+
+defineScenario({ name: 'detailer', role: 'detailer', shop: 'demo' }, async ({ page, capture }) => {
+  await openProduct(page, 'All Purpose Cleaner');
+  await capture('detailer-detail');
+  await pressButton(page, 'Dilution calculator');
+  await page.getByRole('textbox', { name: 'Container price' }).waitFor();
+  await capture('detailer-calculator');
+});
