@@ -312,6 +312,7 @@ CREATE TABLE "stock_movements" (
 	"id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
 	"delta" numeric NOT NULL,
+	"unit" text NOT NULL,
 	"reason" text NOT NULL,
 	"counted_qty" numeric,
 	"job_id" uuid,
