@@ -3,10 +3,6 @@ import { Problem } from '../http/problem.ts';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
-export function normalizeLineEndings(text: string): string {
-  return text.replace(/\r\n?/g, '\n');
-}
-
 /** Returns the text of a UTF-8 file without its BOM and with LF line endings. */
 export function decodeCsv(bytes: Buffer): string {
   if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
@@ -17,5 +13,5 @@ export function decodeCsv(bytes: Buffer): string {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new Problem(422, 'csv_not_utf8', 'The file is not UTF-8 text. Save it as "CSV UTF-8".');
   }
-  return normalizeLineEndings(new TextDecoder().decode(bytes));
+  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
 }

@@ -16,6 +16,7 @@ export interface NumberCell {
   hasPoint: boolean;
   /** The currency or unit around the digits. */
   affix: string;
+  hasPrefix: boolean;
 }
 
 const MAX_CELL_LENGTH = 60;
@@ -32,6 +33,13 @@ const MINUS_PATTERN = /[-−–(]/;
 /** Returns null unless `text` is one number with an optional sign and affix. */
 export function parseNumberCell(text: string): NumberCell | null {
   if (text.length > MAX_CELL_LENGTH) return null;
+  // Fast path for the usual cell, such as 128 or 19.99.
+  if (/^\d+(\.\d\d?)?$/.test(text)) {
+    const value = new Big(text);
+    const hasPoint = text.includes('.');
+    const commaValue = hasPoint ? null : value;
+    return { pointValue: value, commaValue, hasPoint, affix: '', hasPrefix: false };
+  }
   const groups = CELL_PATTERN.exec(text.normalize('NFKC'))?.groups;
   if (!groups) return null;
 
@@ -44,14 +52,20 @@ export function parseNumberCell(text: string): NumberCell | null {
     : null;
   if (!pointValue && !commaValue) return null;
 
-  const affix = prefix.replace(/[-−–(+']/g, '') + suffix.replace(/^\.|[()]/g, '');
-  return { pointValue, commaValue, hasPoint: digits.includes('.'), affix: affix.trim() };
+  const unsignedPrefix = prefix.replace(/[-−–(+'\s]/g, '');
+  const affix = (unsignedPrefix + suffix.replace(/^\.|[()]/g, '')).trim();
+  const hasPoint = digits.includes('.');
+  return { pointValue, commaValue, hasPoint, affix, hasPrefix: unsignedPrefix !== '' };
 }
 
 /** Infers the separators from the `cells` that only one format can read, such as 19,50. */
-export function inferNumberFormat(cells: NumberCell[], delimiter: string): NumberFormat {
-  const hasDecimalPoint = cells.some((cell) => !cell.commaValue);
-  const hasDecimalComma = cells.some((cell) => !cell.pointValue);
+export function inferNumberFormat(cells: Iterable<NumberCell>, delimiter: string): NumberFormat {
+  let hasDecimalPoint = false;
+  let hasDecimalComma = false;
+  for (const cell of cells) {
+    hasDecimalPoint ||= !cell.commaValue;
+    hasDecimalComma ||= !cell.pointValue;
+  }
   if (hasDecimalPoint && hasDecimalComma) return { decimalSeparator: null, groupSeparator: null };
   if (hasDecimalPoint) return { decimalSeparator: '.', groupSeparator: ',' };
   if (hasDecimalComma) return { decimalSeparator: ',', groupSeparator: '.' };

@@ -28,6 +28,8 @@ describe('readTable', () => {
     ['a title that contains a heading', 'Name,Shine Works\n\nname,qty_on_hand\nWax,2'],
     ['a title with a stray quote', 'Pads 5" and up\nname;qty_on_hand\nWax;2'],
     ['empty rows', 'name,qty_on_hand\n,\n\n  \nWax,2\n,'],
+    ['a total row', 'name,qty_on_hand\nWax,2\nTotal:,2'],
+    ['rules between rows', 'name,qty_on_hand\n-----,---\nWax,2\n```'],
     ['a repeated header', 'name,qty_on_hand\nWax,2\nname,qty_on_hand'],
     ['spaces around quoted cells', 'name, qty_on_hand\n "Wax" , "2" '],
     ['a delimiter after each row', 'name,qty_on_hand\nWax,2,'],
@@ -35,6 +37,10 @@ describe('readTable', () => {
     const { rows } = await readText(text);
 
     expect(rows).toMatchObject([{ cells: { name: 'Wax', qtyOnHand: '2' }, hasExtraCells: false }]);
+  });
+
+  it('keeps a row whose name only starts with "Total"', async () => {
+    expect((await readText('name,qty_on_hand\nTotal Interior,2')).rows).toHaveLength(1);
   });
 
   it('keeps an inch mark in an unquoted cell', async () => {

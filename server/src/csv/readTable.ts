@@ -33,37 +33,49 @@ function isRepeatedHeader(record: CsvRecord, header: CsvRecord): boolean {
   return header.cells.every((heading, index) => heading === record.cells[index]);
 }
 
-async function readDataRecords(text: string, header: CsvHeader<string>): Promise<CsvRecord[]> {
-  const records: CsvRecord[] = [];
+/** Whether the record is a rule such as "-----", or a total: "Total" beside numbers only. */
+function isDecoration({ cells }: CsvRecord): boolean {
+  const text = cells.join(' ');
+  return /^[\s\p{P}\p{Sc}=`]*$/u.test(text) || /^\s*(grand |sub-?)?totals?\b\P{L}*$/iu.test(text);
+}
+
+function selectCells<Field extends string>(
+  record: CsvRecord,
+  header: CsvHeader<Field>,
+): TableRow<Field>['cells'] {
+  const cells: TableRow<Field>['cells'] = {};
+  for (const [field, columnIndex] of header.columnIndexes) {
+    const cell = record.cells[columnIndex];
+    if (cell) cells[field] = unescapeFormula(cell);
+  }
+  return cells;
+}
+
+async function readRows<Field extends string>(
+  text: string,
+  header: CsvHeader<Field>,
+): Promise<TableRow<Field>[]> {
+  const rows: (TableRow<Field> & { cellCount: number })[] = [];
   const options = { delimiter: header.delimiter, fromLineNumber: header.lineNumber };
   await parseRecords(text, options, (record) => {
-    if (isRepeatedHeader(record, header)) return;
-    if (records.length === LIMITS.csvRowCount) {
+    if (isRepeatedHeader(record, header) || isDecoration(record)) return;
+    if (rows.length === LIMITS.csvRowCount) {
       const detail = `The file has more than ${LIMITS.csvRowCount} data rows.`;
       throw new Problem(422, 'csv_too_many_rows', detail);
     }
-    records.push(record);
+    rows.push({
+      lineNumber: record.lineNumber,
+      cells: selectCells(record, header),
+      cellCount: record.cells.length,
+      hasExtraCells: record.cells.slice(header.cells.length).some(Boolean),
+    });
   });
-  return records;
-}
 
-function createRows<Field extends string>(
-  records: CsvRecord[],
-  header: CsvHeader<Field>,
-): TableRow<Field>[] {
-  // Some programs end every data row, but not the header, with a delimiter.
-  const shortestLength = Math.min(...records.map((record) => record.cells.length));
-  const maxLength = Math.max(header.cells.length, shortestLength);
-  return records.map((record) => {
-    const cells: TableRow<Field>['cells'] = {};
-    for (const [field, columnIndex] of header.columnIndexes) {
-      const cell = record.cells[columnIndex];
-      if (cell) cells[field] = unescapeFormula(cell);
-    }
-    const hasExtraCells =
-      record.cells.length > maxLength || record.cells.slice(header.cells.length).some(Boolean);
-    return { lineNumber: record.lineNumber, cells, hasExtraCells };
-  });
+  // Extra blank cells are harmless only if every row has them, as from a trailing delimiter.
+  const minCellCount = Math.min(...rows.map((row) => row.cellCount));
+  const expectedCellCount = Math.max(header.cells.length, minCellCount);
+  for (const row of rows) row.hasExtraCells ||= row.cellCount > expectedCellCount;
+  return rows;
 }
 
 /** Reads a CSV file by its headings. Throws a problem that names the cause if it is unreadable. */
@@ -79,13 +91,13 @@ export async function readTable<Field extends string>(
     const detail = `No header row has one of the columns ${keyFields.join(', ')}.`;
     throw new Problem(422, 'csv_header_missing', detail);
   }
-  const records = await readDataRecords(text, header);
-  if (records.length === 0) throw createEmptyFileProblem();
+  const rows = await readRows(text, header);
+  if (rows.length === 0) throw createEmptyFileProblem();
 
   const usedIndexes = new Set(header.columnIndexes.values());
   return {
     delimiter: header.delimiter,
-    rows: createRows(records, header),
+    rows,
     ignoredColumns: header.cells.filter((heading, index) => heading && !usedIndexes.has(index)),
   };
 }
