@@ -1,16 +1,26 @@
 import { setImmediate } from 'node:timers/promises';
 
-const BATCH_SIZE = 250;
+/** Bounds the memory of one step, and the time for which other shops' requests wait. */
+const BATCH_SIZE = 500;
 
-/** Maps `items` in order and yields to the event loop between batches, for other shops' requests. */
-export async function mapInBatches<Item, Result>(
-  items: readonly Item[],
+export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
+/**
+ * Maps `items` in order, yielding to the event loop after each batch. It empties `items` as it
+ * goes, so that a large file is never in memory in two forms.
+ */
+export async function drainInBatches<Item, Result>(
+  items: Item[],
   mapItem: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const item of items) {
-    results.push(mapItem(item));
-    if (results.length % BATCH_SIZE === 0) await setImmediate();
+  while (items.length > 0) {
+    results.push(...items.splice(0, BATCH_SIZE).map((item) => mapItem(item)));
+    await setImmediate();
   }
   return results;
 }

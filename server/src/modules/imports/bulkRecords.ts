@@ -9,12 +9,21 @@ function joinList(chunks: SQLChunk[]): SQL {
   return sql.join(chunks, sql`, `);
 }
 
-/** Returns `records` as a row source named `source`. They are bound as one JSON parameter. */
-function createRowSource(table: RecordTable, fields: readonly string[], records: object[]): SQL {
-  const columnDefinitions = Object.entries(getTableColumns(table))
-    .filter(([field]) => field === 'id' || fields.includes(field))
-    .map(([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`);
-  return sql`json_to_recordset(${JSON.stringify(records)}) as source (${joinList(columnDefinitions)})`;
+/** Returns `records` as a row source named `source`, bound as one array parameter per column. */
+function createRowSource(
+  table: RecordTable,
+  fields: readonly string[],
+  records: Record<string, unknown>[],
+): SQL {
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([field]) => field === 'id' || fields.includes(field),
+  );
+  const arrays = columns.map(([field, column]) => {
+    const values = records.map((record) => record[field]);
+    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
+  });
+  const names = columns.map(([field]) => sql.identifier(field));
+  return sql`unnest(${joinList(arrays)}) as source (${joinList(names)})`;
 }
 
 function listColumns(fields: readonly string[]): SQL {

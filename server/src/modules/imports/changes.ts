@@ -1,17 +1,20 @@
-import { normalizeLineEndings } from '../../csv/decodeCsv.ts';
 import type { ImportField } from '../../domain/imports.ts';
 import type { FieldChange } from './schemas.ts';
 
 type Value = string | number | null;
 type Values<Field extends ImportField> = Partial<Record<Field, Value>>;
 
-function normalizeValue(value: Value | undefined): string {
-  return normalizeLineEndings(String(value ?? '')).normalize('NFC');
+/** Removes what copying or saving text can alter: Unicode form, line endings and no-break spaces. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00A0\u202F]/g, ' ');
 }
 
-/** Ignores the differences that saving a file can introduce: line endings and Unicode form. */
-export function isSameValue(first: Value | undefined, second: Value | undefined): boolean {
-  return first === second || normalizeValue(first) === normalizeValue(second);
+function isSameValue(first: Value, second: Value | undefined): boolean {
+  if (first === second) return true;
+  return Boolean(second) && normalizeText(String(first)) === normalizeText(String(second));
 }
 
 /** Returns the `values` that are defined and differ from those of `record`. */

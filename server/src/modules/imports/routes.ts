@@ -10,12 +10,8 @@ import { exportClients, writeClientsTemplate } from './clients/export.ts';
 import { clientsImporter } from './clients/importer.ts';
 import { exportInventory, writeInventoryTemplate } from './inventory/export.ts';
 import { inventoryImporter } from './inventory/importer.ts';
-import {
-  confirmOptionsSchema,
-  csvBodySchema,
-  importPreviewSchema,
-  importSummarySchema,
-} from './schemas.ts';
+import { previewFormat } from './previewFormat.ts';
+import { confirmOptionsSchema, csvBodySchema, importSummarySchema } from './schemas.ts';
 import { confirmImport, previewImport, type Importer } from './service.ts';
 
 // Phones and HTTP clients label a CSV file with many content types, so the label is ignored.
@@ -41,7 +37,7 @@ function defineCsvRoutes<PendingRow>(definition: {
       permission,
       body: csvBodySchema,
       bodyFormat: csvBodyFormat,
-      response: importPreviewSchema,
+      response: previewFormat,
       handler: ({ context, body }) => previewImport(context, importer, body),
     }),
     defineRoute({

@@ -14,19 +14,25 @@ export interface FilePreview<PendingRow> {
   ignoredColumns: string[];
 }
 
+export interface RowOutcome {
+  lineNumber: number;
+  status: ImportRowStatus;
+  hasChanges: boolean;
+}
+
 /** The part of a CSV import that depends on the kind of record. */
 export interface Importer<PendingRow> {
   kind: ImportKind;
   previewFile(scope: ShopScope, bytes: Buffer): Promise<FilePreview<PendingRow>>;
-  /** Checks `pendingRows` against the shop as it now is, applies the valid ones, and returns all. */
+  /** Checks `pendingRows` against the shop as it now is, and applies the valid ones. */
   applyRows(
     write: Write,
     pendingRows: PendingRow[],
     options: ConfirmOptions & { previewedAt: string },
-  ): Promise<PreviewRow[]>;
+  ): Promise<RowOutcome[]>;
 }
 
-function countRows(rows: PreviewRow[], status: ImportRowStatus): number {
+function countRows(rows: { status: ImportRowStatus }[], status: ImportRowStatus): number {
   return rows.filter((row) => row.status === status).length;
 }
 
@@ -53,10 +59,10 @@ export async function previewImport<PendingRow>(
 
 function createSummary(
   preview: { id: string; errorCount: number },
-  rows: PreviewRow[],
+  rows: RowOutcome[],
 ): ImportSummary {
   const outdatedRows = rows.filter((row) => row.status === 'error');
-  const unchangedRows = rows.filter((row) => row.status === 'update' && row.changes.length === 0);
+  const unchangedRows = rows.filter((row) => row.status === 'update' && !row.hasChanges);
   return {
     id: preview.id,
     newCount: countRows(rows, 'new'),
@@ -87,7 +93,7 @@ export async function confirmImport<PendingRow>(
       .update(importPreviews)
       .set({ summary: createSummary(preview, rows), pendingRows: '[]' })
       .where(and(eq(importPreviews.shopId, write.shop.id), eq(importPreviews.id, id)));
-    if (rows.some((row) => row.changes.length > 0)) {
+    if (rows.some((row) => row.hasChanges)) {
       const { id: recordId, name: label } = write.shop;
       await recordActivity(write, { type: `shop.${importer.kind}_imported`, recordId, label });
     }

@@ -9,7 +9,7 @@ import { jobs } from '../../jobs/tables.ts';
 import { newVehicleSchema } from '../../vehicles/schemas.ts';
 import { vehicles } from '../../vehicles/tables.ts';
 import { bulkInsertRecords, bulkUpdateRecords } from '../bulkRecords.ts';
-import { mapInBatches } from '../mapInBatches.ts';
+import { drainInBatches } from '../batches.ts';
 import type { ClientDraft, Draft } from './drafts.ts';
 
 function getEditedRecords<Stored extends { fieldEditedAt: FieldEditTimes }, Values>(
@@ -25,11 +25,11 @@ function getEditedRecords<Stored extends { fieldEditedAt: FieldEditTimes }, Valu
 }
 
 async function insertNewRecords(write: Write, drafts: ClientDraft[]): Promise<void> {
-  const newClients = await mapInBatches(
+  const newClients = await drainInBatches(
     drafts.filter((draft) => !draft.stored),
     ({ id, changedValues }) => ({ ...newClientSchema.parse(changedValues), id }),
   );
-  const newVehiclesByClient = await mapInBatches(drafts, (client) =>
+  const newVehiclesByClient = await drainInBatches([...drafts], (client) =>
     client.vehicles
       .filter((draft) => !draft.stored)
       .map(({ id, changedValues }) => ({

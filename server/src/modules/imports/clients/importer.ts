@@ -21,6 +21,10 @@ export const clientsImporter: Importer<ClientFileRow> = {
   async applyRows(write, pendingRows) {
     const plannedRows = await planRows(write, pendingRows);
     await saveDrafts(write, [...new Set(plannedRows.flatMap((row) => row.client ?? []))]);
-    return plannedRows.map((row) => row.previewRow);
+    return plannedRows.map(({ previewRow: { lineNumber, status, changes } }) => ({
+      lineNumber,
+      status,
+      hasChanges: changes.length > 0,
+    }));
   },
 };

@@ -1,3 +1,4 @@
+import { toMatchKey } from '../matchKey.ts';
 import { addToMultimap } from '../multimap.ts';
 import type { ClientValues, VehicleValues } from './columns.ts';
 import { getDraftValues, type ClientDraft, type VehicleDraft } from './drafts.ts';
@@ -10,12 +11,8 @@ export interface ClientIndex {
   findMatches(input: RecordInput<ClientValues>): ClientDraft[];
 }
 
-function normalizeText(text: string | null | undefined): string {
-  return (text ?? '').normalize('NFC').toLowerCase().replace(/\s+/g, ' ');
-}
-
 function normalizePlate(plate: string | null | undefined): string {
-  return normalizeText(plate).replace(/[\s-]/g, '');
+  return toMatchKey(plate).replace(/[\s-]/g, '');
 }
 
 /** The last 9 digits identify a number with or without its country code and trunk prefix. */
@@ -29,7 +26,7 @@ function isContradiction<Value>(first: Value | undefined, second: Value | undefi
 
 /** Returns the lookup keys of a client, from the most to the least specific. */
 function getContactKeys({ name, email, phone }: Partial<ClientValues>): string[] {
-  const nameKey = normalizeText(name);
+  const nameKey = toMatchKey(name);
   const phoneKey = normalizePhone(phone);
   return [
     ...(email ? [`email:${email}:${nameKey}`] : []),
@@ -57,7 +54,7 @@ export function createClientIndex(drafts: ClientDraft[]): ClientIndex {
     draftsById.set(draft.id, draft).set(draft.fileId ?? draft.id, draft);
     const values = getDraftValues<ClientValues>(draft);
     const keys = [
-      `name:${normalizeText(values.name)}`,
+      `name:${toMatchKey(values.name)}`,
       ...getContactKeys(values),
       ...getContactKeys({ ...values, name: undefined }),
     ];
@@ -78,7 +75,7 @@ export function createClientIndex(drafts: ClientDraft[]): ClientIndex {
       .find((matches) => matches.length > 0);
     return (
       contactMatches ??
-      findByKey(`name:${normalizeText(values.name)}`).filter(
+      findByKey(`name:${toMatchKey(values.name)}`).filter(
         (draft) => !hasContradictingContact(draft, values),
       )
     );
@@ -90,8 +87,8 @@ export function createClientIndex(drafts: ClientDraft[]): ClientIndex {
 
 function isSameModel(vehicle: Partial<VehicleValues>, values: Partial<VehicleValues>): boolean {
   return (
-    normalizeText(vehicle.make) === normalizeText(values.make) &&
-    normalizeText(vehicle.model) === normalizeText(values.model) &&
+    toMatchKey(vehicle.make) === toMatchKey(values.make) &&
+    toMatchKey(vehicle.model) === toMatchKey(values.model) &&
     !isContradiction(vehicle.year, values.year) &&
     !isContradiction(normalizePlate(vehicle.plate), normalizePlate(values.plate))
   );

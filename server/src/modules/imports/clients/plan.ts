@@ -1,7 +1,8 @@
 import type { ShopScope } from '../../../context.ts';
 import { CLIENT_IMPORT_FIELDS, VEHICLE_IMPORT_FIELDS } from '../../../domain/imports.ts';
-import { describeChanges, isSameValue, selectChangedValues } from '../changes.ts';
-import { mapInBatches } from '../mapInBatches.ts';
+import { describeChanges, selectChangedValues } from '../changes.ts';
+import { drainInBatches } from '../batches.ts';
+import { toMatchKey } from '../matchKey.ts';
 import { createRowError, findMissingFields } from '../rowErrors.ts';
 import type { PreviewRow, RowError } from '../schemas.ts';
 import type { ClientValues, VehicleValues } from './columns.ts';
@@ -28,7 +29,7 @@ function findConflicts(draft: ClientDraft, values: Partial<ClientValues>): RowEr
   return CLIENT_IMPORT_FIELDS.flatMap((field) => {
     const value = changedValues[field];
     const earlierValue = draft.changedValues[field];
-    if (!value || !earlierValue || isSameValue(value.toLowerCase(), earlierValue.toLowerCase())) {
+    if (!value || !earlierValue || toMatchKey(value) === toMatchKey(earlierValue)) {
       return [];
     }
     return createRowError('conflicting_value', { field, value, otherLineNumber: draft.lineNumber });
@@ -132,7 +133,7 @@ function planInvalidRow(row: ClientFileRow, errors: RowError[]): PlannedRow {
 /** Plans the rows in order, so that a row can add a vehicle to the client of an earlier row. */
 export async function planRows(scope: ShopScope, rows: ClientFileRow[]): Promise<PlannedRow[]> {
   const index = createClientIndex(await loadClientDrafts(scope));
-  return mapInBatches(rows, (row) => {
+  return drainInBatches(rows, (row) => {
     const match = matchRow(row, index);
     if (match.errors.length > 0) return planInvalidRow(row, match.errors);
     const plannedRow = planValidRow(scope, row, match);

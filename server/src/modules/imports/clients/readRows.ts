@@ -13,7 +13,7 @@ import {
   isExponentNotation,
   type CellParser,
 } from '../cellReader.ts';
-import { mapInBatches } from '../mapInBatches.ts';
+import { drainInBatches } from '../batches.ts';
 import type { RowError } from '../schemas.ts';
 import type { ClientsFileField, ClientValues, VehicleValues } from './columns.ts';
 
@@ -108,5 +108,5 @@ export function readClientRows(
     parseYear: createYearParser(getMaxVehicleYear(getLocalDate(getNow(), shop.timeZone))),
     parseSize: createSizeParser(shop.vehicleSizes),
   };
-  return mapInBatches(table.rows, (row) => readRow(row, parsers));
+  return drainInBatches(table.rows, (row) => readRow(row, parsers));
 }

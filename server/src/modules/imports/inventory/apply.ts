@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { gt } from 'drizzle-orm';
 import type { Write } from '../../../context.ts';
 import { selectLatestEdits } from '../../../db/fieldEdits.ts';
-import { selectRows } from '../../../db/records.ts';
+import { selectRows, selectRowsById } from '../../../db/records.ts';
 import { sumDecimals } from '../../../domain/decimal.ts';
 import { PRODUCT_IMPORT_FIELDS } from '../../../domain/imports.ts';
 import { getProductIdentityKey } from '../../../domain/products.ts';
@@ -11,10 +11,15 @@ import { newProductSchema } from '../../products/schemas.ts';
 import { products, type ProductRow } from '../../products/tables.ts';
 import { insertMovements, type NewMovement } from '../../stock/ledger.ts';
 import { stockMovements, type StockMovementRow } from '../../stock/tables.ts';
+import { splitIntoBatches } from '../batches.ts';
 import { bulkInsertRecords, bulkUpdateRecords } from '../bulkRecords.ts';
-import { mapInBatches } from '../mapInBatches.ts';
-import { addToMultimap } from '../multimap.ts';
+import { groupItems } from '../multimap.ts';
 import type { ProductValues } from './columns.ts';
+
+export interface ProductWrite {
+  id: string;
+  changedValues: Partial<ProductValues>;
+}
 
 const INSERTED_FIELDS = [...PRODUCT_IMPORT_FIELDS, 'identityKey'] as const;
 const UPDATED_FIELDS = [
@@ -28,33 +33,18 @@ function createImportMovement(productId: string, delta: Big): NewMovement[] {
   return delta.eq(0) ? [] : [{ productId, delta: delta.toFixed(), reason: 'import' }];
 }
 
-export async function insertProducts(
-  write: Write,
-  rows: { id: string; values: Partial<ProductValues> }[],
-): Promise<void> {
-  const records = await mapInBatches(rows, ({ id, values }) => {
-    const product = newProductSchema.parse(values);
-    return { ...product, id, identityKey: getProductIdentityKey(product) };
-  });
-  await bulkInsertRecords(write, products, INSERTED_FIELDS, records);
-  const movements = records.flatMap(({ id, qtyOnHand }) =>
-    createImportMovement(id, new Big(qtyOnHand)),
-  );
-  await insertMovements(write, movements);
-}
-
-async function loadMovementsSince(
-  write: Write,
-  since: string,
-): Promise<Map<string, StockMovementRow[]>> {
-  const movementsByProductId = new Map<string, StockMovementRow[]>();
-  const movements = await selectRows(write, stockMovements, {
-    where: gt(stockMovements.at, since),
-  });
-  for (const movement of movements) {
-    addToMultimap(movementsByProductId, movement.productId, movement);
+export async function insertProducts(write: Write, rows: ProductWrite[]): Promise<void> {
+  for (const batch of splitIntoBatches(rows)) {
+    const records = batch.map(({ id, changedValues }) => {
+      const product = newProductSchema.parse(changedValues);
+      return Object.assign(product, { id, identityKey: getProductIdentityKey(product) });
+    });
+    await bulkInsertRecords(write, products, INSERTED_FIELDS, records);
+    const movements = records.flatMap(({ id, qtyOnHand }) =>
+      createImportMovement(id, new Big(qtyOnHand)),
+    );
+    await insertMovements(write, movements);
   }
-  return movementsByProductId;
 }
 
 /** A file's quantity is a count taken at the preview, so movements since then stay in effect. */
@@ -71,28 +61,30 @@ function countProduct(
 
 export async function updateProducts(
   write: Write,
-  rows: { product: ProductRow; changedValues: Partial<ProductValues> }[],
+  rows: ProductWrite[],
   previewedAt: string,
 ): Promise<void> {
-  const movementsByProductId = await loadMovementsSince(write, previewedAt);
-  const updates = await mapInBatches(rows, ({ product, changedValues }) => {
-    const { qtyOnHand: countedQty, ...fields } = changedValues;
-    const edits = selectLatestEdits(product.fieldEditedAt, fields, write.getNow().toISOString());
-    const movements = movementsByProductId.get(product.id) ?? [];
-    const counted = countedQty
-      ? countProduct(product, { countedQty, previewedAt, movements })
-      : product;
-    const edited = { ...counted, ...edits };
-    return {
-      record: { ...edited, identityKey: getProductIdentityKey(edited) },
-      movements: createImportMovement(
-        product.id,
-        new Big(edited.qtyOnHand).minus(product.qtyOnHand),
-      ),
-    };
-  });
-  const records = updates.map((update) => update.record);
-  await bulkUpdateRecords(write, products, UPDATED_FIELDS, records);
-  const movements = updates.flatMap((update) => update.movements);
-  await insertMovements({ ...write, editedAt: previewedAt }, movements);
+  const editedAt = write.getNow().toISOString();
+  const movementsByProductId = groupItems(
+    await selectRows(write, stockMovements, { where: gt(stockMovements.at, previewedAt) }),
+    (movement) => movement.productId,
+  );
+  for (const batch of splitIntoBatches(rows)) {
+    const changesById = new Map(batch.map((row) => [row.id, row.changedValues]));
+    const records: ProductRow[] = [];
+    const newMovements: NewMovement[] = [];
+    for (const product of await selectRowsById(write, products, [...changesById.keys()])) {
+      const { qtyOnHand: countedQty, ...fields } = changesById.get(product.id) ?? {};
+      const movements = movementsByProductId.get(product.id) ?? [];
+      const edited = {
+        ...(countedQty ? countProduct(product, { countedQty, previewedAt, movements }) : product),
+        ...selectLatestEdits(product.fieldEditedAt, fields, editedAt),
+      };
+      records.push({ ...edited, identityKey: getProductIdentityKey(edited) });
+      const delta = new Big(edited.qtyOnHand).minus(product.qtyOnHand);
+      newMovements.push(...createImportMovement(product.id, delta));
+    }
+    await bulkUpdateRecords(write, products, UPDATED_FIELDS, records);
+    await insertMovements({ ...write, editedAt: previewedAt }, newMovements);
+  }
 }

@@ -1,8 +1,8 @@
 import type { ShopScope } from '../../../context.ts';
 import { writeCsv, type CsvColumn } from '../../../csv/writeCsv.ts';
 import { inventoryFormat, NUMBER_FIELDS, type ProductValues } from './columns.ts';
-import { selectActiveProducts } from './productIndex.ts';
 import { saveQuantitySnapshot } from './quantitySnapshots.ts';
+import { selectActiveProducts } from './storedProducts.ts';
 
 const columns = inventoryFormat.fields.map(({ field, heading }): CsvColumn<ProductValues> => ({
   heading,

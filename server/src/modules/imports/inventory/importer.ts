@@ -1,14 +1,17 @@
+import type { ShopScope, Write } from '../../../context.ts';
 import { readTable } from '../../../csv/readTable.ts';
+import { getProductIdentityKey } from '../../../domain/products.ts';
 import type { ProductUnit } from '../../../domain/units.ts';
-import { mapInBatches } from '../mapInBatches.ts';
+import { drainInBatches } from '../batches.ts';
 import { createRowError } from '../rowErrors.ts';
-import type { Importer } from '../service.ts';
-import { insertProducts, updateProducts } from './apply.ts';
+import type { Importer, RowOutcome } from '../service.ts';
+import { insertProducts, updateProducts, type ProductWrite } from './apply.ts';
 import { inventoryFormat, type ProductValues } from './columns.ts';
 import { describeRow, isUnitChange, planRows, type PlannedRow } from './plan.ts';
 import { loadProductIndex, type ProductIndex } from './productIndex.ts';
 import { findRecentQuantities, saveQuantitySnapshot } from './quantitySnapshots.ts';
 import { matchProduct, readProductRows, type MatchedRow } from './readRows.ts';
+import type { StoredProduct } from './storedProducts.ts';
 
 interface PendingRow {
   lineNumber: number;
@@ -31,7 +34,21 @@ function createPendingRow(row: PlannedRow): PendingRow {
   };
 }
 
-function rematchRow(row: PendingRow, index: ProductIndex, shouldApplyFileQty: boolean): MatchedRow {
+function isIdentityTaken(
+  index: ProductIndex,
+  product: StoredProduct,
+  { sku = product.sku, name = product.name }: Partial<ProductValues>,
+): boolean {
+  const identityKey = getProductIdentityKey({ sku, name });
+  if (identityKey === product.identityKey) return false;
+  return index.findMatches({ sku, name }).some((match) => match.identityKey === identityKey);
+}
+
+function rematchRow(
+  row: PendingRow,
+  index: ProductIndex & { productsById: Map<string, StoredProduct> },
+  shouldApplyFileQty: boolean,
+): MatchedRow {
   const { lineNumber, match, staleQty } = row;
   const values =
     shouldApplyFileQty && staleQty ? { ...row.values, qtyOnHand: staleQty } : row.values;
@@ -41,8 +58,7 @@ function rematchRow(row: PendingRow, index: ProductIndex, shouldApplyFileQty: bo
   }
 
   const product = index.productsById.get(match.productId);
-  const isIdentityTaken = product && index.isIdentityTaken({ ...product, ...values });
-  const isOutdated = product?.unit !== match.unit || isIdentityTaken;
+  const isOutdated = product?.unit !== match.unit || isIdentityTaken(index, product, values);
   const errors = isOutdated ? [createRowError('record_changed')] : [];
   return { lineNumber, product, values, errors };
 }
@@ -59,44 +75,58 @@ function getChangedQuantities(rows: MatchedRow[]): Record<string, string> {
   );
 }
 
+async function matchFile(
+  scope: ShopScope,
+  bytes: Buffer,
+): Promise<{ matchedRows: MatchedRow[]; ignoredColumns: string[] }> {
+  const table = await readTable(bytes, inventoryFormat);
+  const matchedRows = await readProductRows(table, await loadProductIndex(scope));
+  return { matchedRows, ignoredColumns: table.ignoredColumns };
+}
+
+async function replanRows(
+  write: Write,
+  pendingRows: PendingRow[],
+  shouldApplyFileQty: boolean,
+): Promise<PlannedRow[]> {
+  const { products, findMatches } = await loadProductIndex(write);
+  const productsById = new Map(products.map((product) => [product.id, product]));
+  const index = { products, productsById, findMatches };
+  return planRows(
+    await drainInBatches(pendingRows, (row) => rematchRow(row, index, shouldApplyFileQty)),
+  );
+}
+
 export const inventoryImporter: Importer<PendingRow> = {
   kind: 'inventory',
 
   async previewFile(scope, bytes) {
-    const table = await readTable(bytes, inventoryFormat);
-    const matchedRows = await readProductRows(table, await loadProductIndex(scope));
+    const { matchedRows, ignoredColumns } = await matchFile(scope, bytes);
     const staleProductIds = await findRecentQuantities(scope, getChangedQuantities(matchedRows));
     const plannedRows = await planRows(matchedRows, staleProductIds);
-    return {
-      rows: await mapInBatches(plannedRows, describeRow),
-      pendingRows: plannedRows.filter(isValidRow).map(createPendingRow),
-      ignoredColumns: table.ignoredColumns,
-    };
+    const pendingRows = plannedRows.filter(isValidRow).map(createPendingRow);
+    return { rows: await drainInBatches(plannedRows, describeRow), pendingRows, ignoredColumns };
   },
 
   async applyRows(write, pendingRows, { shouldApplyFileQty, previewedAt }) {
-    const index = await loadProductIndex(write);
-    const plannedRows = await planRows(
-      await mapInBatches(pendingRows, (row) => rematchRow(row, index, shouldApplyFileQty)),
-    );
-    const validRows = plannedRows
-      .filter(isValidRow)
-      .map((row) => ({ ...row, id: row.product?.id ?? write.createId() }));
-    const changedRows = validRows.flatMap(({ product, changedValues }) =>
-      product && Object.keys(changedValues).length > 0 ? { product, changedValues } : [],
-    );
-    await updateProducts(write, changedRows, previewedAt);
-    await insertProducts(
-      write,
-      validRows.filter((row) => !row.product),
-    );
-
-    const fileQtyByLineNumber = new Map(pendingRows.map((row) => [row.lineNumber, row.fileQty]));
-    const fileQuantities = validRows.flatMap(({ id, lineNumber }) => {
-      const fileQty = fileQtyByLineNumber.get(lineNumber);
-      return fileQty ? [[id, fileQty]] : [];
+    const fileQuantities = pendingRows.map((row) => row.fileQty);
+    const plannedRows = await replanRows(write, pendingRows, shouldApplyFileQty);
+    const inserts: ProductWrite[] = [];
+    const updates: ProductWrite[] = [];
+    const fileQtyByProductId: Record<string, string> = {};
+    const outcomes = plannedRows.map((row, index): RowOutcome => {
+      const { lineNumber, product, changedValues } = row;
+      if (!isValidRow(row)) return { lineNumber, status: 'error', hasChanges: false };
+      const id = product?.id ?? write.createId();
+      const hasChanges = Object.keys(changedValues).length > 0;
+      if (hasChanges) (product ? updates : inserts).push({ id, changedValues });
+      const fileQty = fileQuantities[index];
+      if (fileQty) fileQtyByProductId[id] = fileQty;
+      return { lineNumber, status: product ? 'update' : 'new', hasChanges };
     });
-    await saveQuantitySnapshot(write, Object.fromEntries(fileQuantities));
-    return mapInBatches(plannedRows, describeRow);
+    await updateProducts(write, updates, previewedAt);
+    await insertProducts(write, inserts);
+    await saveQuantitySnapshot(write, fileQtyByProductId);
+    return outcomes;
   },
 };

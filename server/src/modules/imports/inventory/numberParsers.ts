@@ -1,5 +1,10 @@
-import Big from 'big.js';
-import { parseNumberCell, resolveNumber, type NumberFormat } from '../../../csv/numbers.ts';
+import type Big from 'big.js';
+import {
+  parseNumberCell,
+  resolveNumber,
+  type NumberCell,
+  type NumberFormat,
+} from '../../../csv/numbers.ts';
 import { toQuantityString } from '../../../domain/decimal.ts';
 import { LIMITS } from '../../../domain/limits.ts';
 import type { ProductUnit } from '../../../domain/units.ts';
@@ -24,7 +29,7 @@ const RATIO_PATTERN = /^(?:0?1 ?(?::|to) ?([^:]+?)|([^:]+?) ?(?::|to) ?0?1)(?::0
 
 function toStoredDecimal(value: Big): string | InvalidCell {
   const decimal = toQuantityString(value);
-  return new Big(decimal).abs().lt(MAX_AMOUNT)
+  return Math.abs(Number(decimal)) < MAX_AMOUNT
     ? decimal
     : new InvalidCell('too_large', MAX_AMOUNT - 1);
 }
@@ -32,7 +37,7 @@ function toStoredDecimal(value: Big): string | InvalidCell {
 /** `applyAffix` gives the meaning of the text around the digits. */
 function createNumberParser(
   format: NumberFormat,
-  applyAffix: (value: Big, affix: string) => Big | InvalidCell,
+  applyAffix: (value: Big, cell: NumberCell) => Big | InvalidCell,
 ): CellParser<string> {
   return (text) => {
     if (NO_VALUE_PATTERN.test(text)) return undefined;
@@ -40,13 +45,13 @@ function createNumberParser(
     if (!cell) return new InvalidCell('not_a_number');
     const value = resolveNumber(cell, format);
     if (!value) return new InvalidCell('ambiguous_number');
-    const result = applyAffix(value, cell.affix);
+    const result = applyAffix(value, cell);
     return result instanceof InvalidCell ? result : toStoredDecimal(result);
   };
 }
 
 export function createCostParser(format: NumberFormat): CellParser<string> {
-  const parseCost = createNumberParser(format, (value, affix) =>
+  const parseCost = createNumberParser(format, (value, { affix }) =>
     !affix || CURRENCY_SYMBOL_PATTERN.test(affix) || currencyCodes.has(affix.toUpperCase())
       ? value
       : new InvalidCell('not_a_number'),
@@ -59,8 +64,9 @@ export function createQuantityParser(
   format: NumberFormat,
   units: { file: FileUnit; stored: ProductUnit } | undefined,
 ): CellParser<string> {
-  return createNumberParser(format, (value, affix) => {
-    const cellUnit = findFileUnit(affix);
+  return createNumberParser(format, (value, { affix, hasPrefix }) => {
+    if (hasPrefix) return new InvalidCell('not_a_number');
+    const cellUnit = affix ? findFileUnit(affix) : undefined;
     if (affix && !cellUnit) return new InvalidCell('unsupported_unit');
     if (!units) return value;
     const amount = convertAmount(value, cellUnit ?? units.file, units.stored);
@@ -69,7 +75,7 @@ export function createQuantityParser(
 }
 
 export function createDilutionParser(format: NumberFormat): CellParser<string> {
-  const parseDilutionN = createNumberParser(format, (value, affix) => {
+  const parseDilutionN = createNumberParser(format, (value, { affix }) => {
     if (affix) return new InvalidCell('not_a_ratio');
     return value.gt(LIMITS.dilutionN) ? new InvalidCell('too_large', LIMITS.dilutionN) : value;
   });

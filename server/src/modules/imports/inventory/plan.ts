@@ -1,7 +1,7 @@
 import { PRODUCT_IMPORT_FIELDS, REQUIRED_PRODUCT_FIELDS } from '../../../domain/imports.ts';
 import { getProductIdentityKey } from '../../../domain/products.ts';
 import { describeChanges, selectChangedValues } from '../changes.ts';
-import { mapInBatches } from '../mapInBatches.ts';
+import { drainInBatches } from '../batches.ts';
 import { addToMultimap } from '../multimap.ts';
 import { createRowError, findMissingFields } from '../rowErrors.ts';
 import type { PreviewRow, RowError } from '../schemas.ts';
@@ -55,15 +55,12 @@ function planRow(row: MatchedRow, staleProductIds: Set<string>): PlannedRow {
     changedValues.defaultDilutionN ??= null;
   }
 
-  const { qtyOnHand: fileQty, ...otherValues } = changedValues;
   const isStale = product && staleProductIds.has(product.id) && !isUnitChange(row);
-  const plan = isStale ? { changedValues: otherValues, staleQty: fileQty } : { changedValues };
-  const errors = [
-    ...row.errors,
-    ...findRecordErrors(row),
-    ...findValueErrors(row, plan.changedValues),
-  ];
-  return { ...row, ...plan, errors };
+  const staleQty = isStale ? changedValues.qtyOnHand : undefined;
+  if (isStale) delete changedValues.qtyOnHand;
+
+  const errors = [...row.errors, ...findRecordErrors(row), ...findValueErrors(row, changedValues)];
+  return { lineNumber: row.lineNumber, product, values, changedValues, staleQty, errors };
 }
 
 /** Two rows collide if they match one product, or would leave two products with one identity. */
@@ -91,12 +88,15 @@ function addDuplicateErrors(rows: PlannedRow[]): void {
   }
 }
 
-/** Decides what each row changes, and adds the errors that depend on the shop or on other rows. */
+/**
+ * Decides what each row changes, and adds the errors that depend on the shop or on other rows.
+ * Empties `rows`.
+ */
 export async function planRows(
   rows: MatchedRow[],
   staleProductIds = new Set<string>(),
 ): Promise<PlannedRow[]> {
-  const plannedRows = await mapInBatches(rows, (row) => planRow(row, staleProductIds));
+  const plannedRows = await drainInBatches(rows, (row) => planRow(row, staleProductIds));
   addDuplicateErrors(plannedRows);
   return plannedRows;
 }

@@ -1,27 +1,32 @@
-import { inferNumberFormat, parseNumberCell, type NumberFormat } from '../../../csv/numbers.ts';
+import {
+  inferNumberFormat,
+  parseNumberCell,
+  type NumberCell,
+  type NumberFormat,
+} from '../../../csv/numbers.ts';
 import type { Table, TableRow } from '../../../csv/readTable.ts';
 import type { ProductImportField } from '../../../domain/imports.ts';
 import { LIMITS } from '../../../domain/limits.ts';
 import { PRODUCT_UNITS } from '../../../domain/units.ts';
-import type { ProductRow } from '../../products/tables.ts';
 import {
   createCellReader,
   createTextParser,
   InvalidCell,
   isExponentNotation,
 } from '../cellReader.ts';
-import { mapInBatches } from '../mapInBatches.ts';
+import { drainInBatches } from '../batches.ts';
 import { createRowError } from '../rowErrors.ts';
 import type { RowError } from '../schemas.ts';
 import { NUMBER_FIELDS, type ProductValues } from './columns.ts';
 import { createCostParser, createDilutionParser, createQuantityParser } from './numberParsers.ts';
 import type { ProductIndex } from './productIndex.ts';
+import type { StoredProduct } from './storedProducts.ts';
 import { findFileUnit, getStoredUnit, type FileUnit } from './units.ts';
 
 /** A row whose values are in their stored form, with the product that it matches. */
 export interface MatchedRow {
   lineNumber: number;
-  product: ProductRow | undefined;
+  product: StoredProduct | undefined;
   values: Partial<ProductValues>;
   errors: RowError[];
 }
@@ -78,20 +83,21 @@ function readRow(
   return { lineNumber: row.lineNumber, product, values, errors: [...matchErrors, ...errors] };
 }
 
-async function inferTableNumberFormat(table: Table<ProductImportField>): Promise<NumberFormat> {
-  const cellsByRow = await mapInBatches(table.rows, ({ cells }) =>
-    NUMBER_FIELDS.flatMap((field) => {
+function* generateCellsWithSeparator(table: Table<ProductImportField>): Generator<NumberCell> {
+  for (const { cells } of table.rows) {
+    for (const field of NUMBER_FIELDS) {
       const text = cells[field] ?? '';
-      return (/[.,]/.test(text) && parseNumberCell(text)) || [];
-    }),
-  );
-  return inferNumberFormat(cellsByRow.flat(), table.delimiter);
+      const cell = /[.,]/.test(text) && parseNumberCell(text);
+      if (cell) yield cell;
+    }
+  }
 }
 
-export async function readProductRows(
+/** Empties `table.rows`. */
+export function readProductRows(
   table: Table<ProductImportField>,
   index: ProductIndex,
 ): Promise<MatchedRow[]> {
-  const format = await inferTableNumberFormat(table);
-  return mapInBatches(table.rows, (row) => readRow(row, index, format));
+  const format = inferNumberFormat(generateCellsWithSeparator(table), table.delimiter);
+  return drainInBatches(table.rows, (row) => readRow(row, index, format));
 }

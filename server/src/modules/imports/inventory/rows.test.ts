@@ -34,6 +34,7 @@ describe('the cells of an inventory row', () => {
     [',oz,9,,,', 'required containerSize'],
     ['1 gal,,9,,,', 'required unit'],
     ['16 oz,each,9,,,', 'unit_mismatch containerSize'],
+    ['#DIV/0!,oz,9,,,', 'not_a_number containerSize'],
     ['16,oz,5k,,,', 'not_a_number costPerContainer'],
     ['16,oz,1000000000,,,', 'too_large costPerContainer'],
     ['16,oz,9,-1,,', 'negative qtyOnHand'],
@@ -71,6 +72,12 @@ describe('matching a row to a product', () => {
     const preview = await previewAgainst([{ sku: 'W-1' }], 'name,cost\nWAX,9');
 
     expect(preview.rows).toMatchObject([{ status: 'update', sublabel: 'W-1' }]);
+  });
+
+  it('sees no change in a name that was pasted with a no-break space', async () => {
+    const preview = await previewAgainst([{ name: 'Paste Wax' }], 'name\nPaste\u00A0Wax');
+
+    expect(preview.rows).toMatchObject([{ status: 'update', changes: [] }]);
   });
 
   it('prefers the product without a SKU', async () => {
