@@ -137,7 +137,7 @@ describe('DELETE /photos/:key', () => {
   it('refuses a damage photo once the inspection is signed', async () => {
     const { api, job } = await createScheduledJob();
     const { storageKey } = (await uploadPhoto(api, { jobId: job.id, kind: 'damage' })).body;
-    await api.put(`/jobs/${job.id}/inspection`).send(signedInspection).expect(200);
+    await post(api, `/jobs/${job.id}/inspection/sign`, signedInspection);
 
     const { body } = await api.delete(`/photos/${storageKey}`);
 
