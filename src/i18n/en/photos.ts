@@ -7,7 +7,7 @@ export const photos = {
   choosePhotos: 'Choose from library',
   takeKind: { before: 'Take a before photo', after: 'Take an after photo' },
   chooseKind: { before: 'Choose before photos', after: 'Choose after photos' },
-  cameraDenied: 'Glossbay may not use the camera. You can still choose from your library.',
+  cameraDenied: 'Camera access is off.',
   captureFailed: 'A photo could not be added. Check the phone’s free space and try again.',
   recovered: 'The photo you were adding was saved to its job.',
   unavailable: 'Not downloaded yet',

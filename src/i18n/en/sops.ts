@@ -29,7 +29,7 @@ export const sops = {
   editor: {
     newTitle: 'New SOP',
     editTitle: 'Edit SOP',
-    editNote: 'Booked jobs keep their checklist',
+    editNote: 'Applies to new jobs',
     title: 'Title',
     titlePlaceholder: 'e.g. Two-Bucket Wash',
     category: 'Category',
