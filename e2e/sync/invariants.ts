@@ -8,17 +8,21 @@ import { COLLECTIONS, EMPTY_REPLICA, mergeChanges, type Replica } from '@/sync/r
 import type { ApiClient } from '../../dev/api/apiClient.ts';
 import type { Phone } from './phone.ts';
 
-/** The writes that create something, with the payload field that holds its id. */
-const CREATED_ID_FIELDS: Record<string, string> = {
-  createProduct: 'id',
-  receiveStock: 'id',
-  countStock: 'id',
-  createClient: 'id',
-  createVehicle: 'id',
-  createEstimate: 'id',
-  acceptEstimate: 'jobId',
-  createJob: 'id',
-  addJobPhoto: 'id',
+const getId = ({ id }) => id;
+
+/** The writes that create something, each with the way to its id in the payload. */
+const CREATED_ID_GETTERS = {
+  createProduct: getId,
+  receiveStock: getId,
+  countStock: getId,
+  createClient: getId,
+  createVehicle: getId,
+  createEstimate: getId,
+  acceptEstimate: ({ jobId }) => jobId,
+  createJob: getId,
+  addJobPhoto: getId,
+  createComment: getId,
+  recordPayment: ({ payment }) => payment.id,
 };
 
 /** The edits that record one activity event each time they apply. */
@@ -27,6 +31,8 @@ const ACTIVITY_TYPES: Record<string, string> = {
   updateService: 'service.updated',
   updateClient: 'client.updated',
   markEstimateSent: 'estimate.sent',
+  recordPayment: 'job.payment_recorded',
+  signInspection: 'job.inspected',
 };
 
 async function pullServerReplica(api: ApiClient): Promise<Replica> {
@@ -49,10 +55,9 @@ export async function assertWritesAppliedOnce(
   const records = COLLECTIONS.map((collection) => [...server[collection].values()]);
   const serverJson = JSON.stringify([records, await api.list('/stock-movements')]);
   for (const { id, type, payload } of writes) {
-    const idField = CREATED_ID_FIELDS[type];
-    if (!idField) continue;
-    const effectCount =
-      serverJson.split(`"id":"${Reflect.get(Object(payload), idField)}"`).length - 1;
+    const createdId = CREATED_ID_GETTERS[type]?.(payload);
+    if (!createdId) continue;
+    const effectCount = serverJson.split(`"id":"${createdId}"`).length - 1;
     const expectedCount = rejectedIds.has(id) ? 0 : 1;
     assert.equal(
       effectCount,

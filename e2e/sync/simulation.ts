@@ -10,13 +10,22 @@ import {
   assertStockEqualsLedger,
   assertWritesAppliedOnce,
 } from './invariants.ts';
-import { MANAGEMENT_OPERATIONS, WORK_OPERATIONS } from './operations.ts';
+import { BILLING_OPERATIONS, SCHEDULING_OPERATIONS, WORK_OPERATIONS } from './jobOperations.ts';
 import { createPhone, type Phone } from './phone.ts';
 import { createRandom, type Random } from './random.ts';
+import { SALES_OPERATIONS, STOCK_OPERATIONS } from './shopOperations.ts';
 
 const HOUR_MS = 3_600_000;
 const FAULT_PROBABILITY = 0.2;
 const MAX_DRAIN_ROUND_COUNT = 600;
+
+const MANAGEMENT_OPERATIONS: Operation[] = [
+  ...WORK_OPERATIONS,
+  ...STOCK_OPERATIONS,
+  ...SALES_OPERATIONS,
+  ...SCHEDULING_OPERATIONS,
+  ...BILLING_OPERATIONS,
+];
 
 export interface SimulationOptions {
   seed: number;
