@@ -13,6 +13,10 @@ export const dashboard = {
     awaitingReply: 'Awaiting reply',
     quoted: '{{amount}} quoted',
     noEstimates: 'No open estimates',
+    unpaid: 'Unpaid',
+    unpaidJobs_zero: 'Nothing is owed',
+    unpaidJobs_one: '{{count}} job',
+    unpaidJobs_other: '{{count}} jobs',
   },
   actions: {
     estimate: 'Estimate',
@@ -30,6 +34,11 @@ export const dashboard = {
     book: 'Book a job',
   },
   upcoming: { title: 'Upcoming', empty: 'No upcoming jobs' },
+  due: {
+    title_one: '{{count}} vehicle is due for service',
+    title_other: '{{count}} vehicles are due for service',
+    subtitle: 'Book them, or message the clients',
+  },
   replies: { title: 'Clients replied' },
   estimates: {
     title: 'Estimates awaiting reply',

@@ -15,8 +15,10 @@ import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { EstimateRow } from '@/screens/estimates/EstimateRow';
 import { JobRow } from '@/screens/jobs/JobRow';
+import { SetupChecklist } from '@/screens/onboarding/SetupChecklist';
 import { getAgenda, getOpenEstimates } from './dashboard.view';
 import { DashboardSection } from './DashboardSection';
+import { DueVehiclesRow } from './DueVehiclesRow';
 import { MoneyStats } from './MoneyStats';
 import { QuickActions } from './QuickActions';
 import { ShopChip } from './ShopChip';
@@ -61,6 +63,7 @@ export function DashboardScreen(): ReactElement {
       headerActions={<ShopChip />}
       onRefresh={refresh}
     >
+      <SetupChecklist />
       <Stack>
         <WorkStats agenda={agenda} />
         {canManage && <MoneyStats awaitingReply={awaitingReply} />}
@@ -88,6 +91,7 @@ export function DashboardScreen(): ReactElement {
             : undefined,
         }}
       />
+      {canManage && <DueVehiclesRow />}
       <DashboardSection
         title={t('upcoming.title')}
         rows={renderJobs(agenda.upcomingJobs, SECTION_ROW_COUNT)}

@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumDecimals } from '@domain/decimal';
@@ -8,9 +9,27 @@ import { Row } from '@/components/common/Row';
 import { StatCard } from '@/components/common/StatCard';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useUnpaidSummary } from '@/screens/billing/useUnpaidSummary';
+
+function UnpaidStat(): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const summary = useUnpaidSummary();
+  return (
+    <StatCard
+      icon={Wallet}
+      tone="warning"
+      label={t('stats.unpaid')}
+      value={summary ? format.money(summary.total) : t('common:format.noValue')}
+      caption={summary ? t('stats.unpaidJobs', { count: summary.jobCount }) : t('common:loading')}
+      onPress={() => navigation.navigate('Unpaid')}
+    />
+  );
+}
 
 export function MoneyStats({ awaitingReply }: { awaitingReply: Estimate[] }): ReactElement {
-  const { t } = useTranslation(['dashboard', 'common']);
+  const { t } = useTranslation('dashboard');
   const format = useFormat();
   const navigation = useAppNavigation();
   const { currency } = format.settings;
@@ -31,6 +50,7 @@ export function MoneyStats({ awaitingReply }: { awaitingReply: Estimate[] }): Re
         }
         onPress={() => navigation.navigate('Estimates', { status: 'sent' })}
       />
+      <UnpaidStat />
     </Row>
   );
 }
