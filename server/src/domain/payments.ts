@@ -8,7 +8,7 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export type PaymentStatus = 'unpaid' | 'partial' | 'paid';
 
-export interface PayableJob extends PricedDocument {
+interface PayableJob extends PricedDocument {
   status: JobStatus;
   /** Absent from a detailer's replica. */
   payments?: readonly { amount: string; voidedAt: string | null }[];
@@ -23,7 +23,7 @@ export interface JobBalance {
   status: PaymentStatus;
 }
 
-export interface ClientBalance {
+interface ClientBalance {
   /** The sum of the open balances of completed jobs. */
   owed: Big;
   /** The sum paid towards jobs that are still open. */

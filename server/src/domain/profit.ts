@@ -17,7 +17,7 @@ const MIN_WORKED_MIN = 5;
 /** A job that overran its plan by more than this was left in progress overnight. */
 const MAX_OVERRUN_MIN = 12 * MINUTES_PER_HOUR;
 
-export interface ProfitInput {
+interface ProfitInput {
   /** The discounted price before tax. */
   revenue: Decimal;
   productCost: Decimal;
@@ -44,7 +44,7 @@ export interface CostedJob {
   laborRate?: string | null;
 }
 
-export interface JobTime {
+interface JobTime {
   plannedMin: number;
   /** The time from start to completion, or null for a job that is not completed. */
   elapsedMin: number | null;

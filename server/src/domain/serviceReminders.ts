@@ -2,9 +2,9 @@ import { addDaysToDate } from './dates.ts';
 import { countDaysBetween } from './periods.ts';
 
 /** A service is listed this many days before it is due, which leaves time to book it. */
-export const REMINDER_LEAD_DAYS = 14;
+const REMINDER_LEAD_DAYS = 14;
 /** A service overdue by more than this has lapsed: it is listed apart and left out of counts. */
-export const LAPSE_DAYS = 90;
+const LAPSE_DAYS = 90;
 
 export type DueStatus = 'due' | 'upcoming' | 'lapsed';
 

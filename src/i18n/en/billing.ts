@@ -105,7 +105,7 @@ export const billing = {
     productCost: 'Product cost',
     margin: 'Margin',
     labor: 'Labor, {{duration}}',
-    afterLabor: 'After labor',
+    afterLabor: 'Profit after labor',
     profit: 'Profit',
     perHour: 'Per hour',
     noLaborRate: 'Set an hourly labor cost in Settings to see profit after labor on new jobs.',

@@ -86,7 +86,7 @@ export const reports = {
     dueIn_other: 'In {{count}} days',
     overdue_one: '{{count}} day over',
     overdue_other: '{{count}} days over',
-    lastDone: 'Last done {{date}}',
+    lastDone: 'Last: {{date}}',
     book: 'Book',
     bookLabel: 'Book {{vehicle}} for {{name}}',
     textLabel: 'Text {{name}}',

@@ -21,7 +21,7 @@ export interface InvoiceEntry {
   job: BilledJob;
 }
 
-export interface BillingFilter {
+interface BillingFilter {
   /** Null matches every client. */
   clientIds: readonly string[] | null;
   /** Also matches this invoice, whoever its client is. */

@@ -49,7 +49,7 @@ const FILL_ROWS = `
     invoice_numbers = value -> 'invoiceNumbers'
   FROM json_each(?) WHERE revision = value ->> 'revision'`;
 
-export interface JobSummary {
+interface JobSummary {
   completedAt: string;
   /** In the shop's time zone. */
   completedDate: string;

@@ -5,9 +5,9 @@ import { useSyncState } from '@/hooks/useReplica';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { JobHistory } from './storedJobs';
 
-export type JobHistoryQuery<Result> = (history: JobHistory, signal: AbortSignal) => Promise<Result>;
+type JobHistoryQuery<Result> = (history: JobHistory, signal: AbortSignal) => Promise<Result>;
 
-export interface JobHistoryAnswer<Result> {
+interface JobHistoryAnswer<Result> {
   /** Undefined until the first query ends. It stays while the next one runs. */
   result: Result | undefined;
   /** True while `result` is missing or came from an earlier `query`. */

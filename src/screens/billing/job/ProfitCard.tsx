@@ -12,8 +12,9 @@ import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useMembership } from '@/hooks/useMembership';
 import { useFormat } from '@/i18n/useFormat';
+import { LegendItem } from '../../reports/charts/LegendItem';
 import { ShareBar } from '../../reports/charts/ShareBar';
-import { getProfitSegments } from '../../reports/report.view';
+import { getProfitSegments, PROFIT_TONES } from '../../reports/report.view';
 
 export function ProfitCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('billing');
@@ -32,20 +33,26 @@ export function ProfitCard({ job }: { job: Job }): ReactElement {
     >
       <Stack gap="sm">
         <DetailRow label={t('profit.revenue')} value={format.money(revenue)} />
-        <DetailRow label={t('profit.productCost')} value={format.money(productCost.neg())} />
+        <ShareBar segments={getProfitSegments(jobProfit)} maxValue={revenue.toNumber()} />
+      </Stack>
+      <Stack gap="sm">
+        <LegendItem
+          tone={PROFIT_TONES.productCost}
+          label={t('profit.productCost')}
+          value={format.money(productCost)}
+        />
         {hasLaborRate && (
-          <DetailRow
+          <LegendItem
+            tone={PROFIT_TONES.laborCost}
             label={t('profit.labor', { duration: format.duration(laborMin) })}
-            value={format.money(laborCost.neg())}
+            value={format.money(laborCost)}
           />
         )}
-        <DetailRow
-          variant="total"
+        <LegendItem
+          tone={profit.lt(0) ? PROFIT_TONES.loss : PROFIT_TONES.profit}
           label={t(hasLaborRate ? 'profit.afterLabor' : 'profit.profit')}
           value={format.money(profit)}
-          tone={profit.lt(0) ? 'danger' : undefined}
         />
-        <ShareBar segments={getProfitSegments(jobProfit)} maxValue={revenue.toNumber()} />
       </Stack>
       <Divider />
       <Stack gap="sm">

@@ -8,7 +8,7 @@ import { useJobHistoryQuery } from '../history/useJobHistoryQuery';
 export type BillingView = 'unpaid' | 'invoices';
 
 /** An invoice with its job, or an unpaid job alone. */
-export type BillingEntry = Pick<InvoiceEntry, 'job'> & Partial<InvoiceEntry>;
+type BillingEntry = Pick<InvoiceEntry, 'job'> & Partial<InvoiceEntry>;
 
 interface BillingEntries {
   entries: BillingEntry[];

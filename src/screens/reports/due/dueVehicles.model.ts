@@ -5,7 +5,7 @@ import type { Replica } from '@/sync/replica';
 import { queryCompletedJobs, summarizePendingJobs } from '../../billing/history/completedJobIndex';
 import { IN_JSON_ARRAY, type JobHistory } from '../../billing/history/storedJobs';
 
-export interface LastService {
+interface LastService {
   vehicleId: string;
   serviceId: string;
   /** When the vehicle last had the service, in the shop's time zone. */
