@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { createShop, get, post } from '../../../test/factories.ts';
 import { createEmail, signIn } from '../../../test/signIn.ts';
-import { dependencies } from '../../../test/testServer.ts';
+import { clock, dependencies } from '../../../test/testServer.ts';
+import { purgeDueShops } from '../../tasks/purgeDueShops.ts';
 import { importClubMembers } from './club.ts';
 
 function importCsv(csv: string) {
@@ -33,6 +34,26 @@ it("takes the new shop's settings from the phone's region", async () => {
 
   const page = await get(api, '/sync');
   expect(page.changes.shops).toMatchObject([{ ...region, needsNameReview: true }]);
+});
+
+it('replaces only the unknown values of a region with defaults', async () => {
+  const region = { timeZone: 'Mars/Olympus', currency: 'EUR', unitSystem: 'ml' };
+  const { api } = await signIn(await createClubEmail(), { region });
+
+  const page = await get(api, '/sync');
+  expect(page.changes.shops).toMatchObject([
+    { timeZone: 'UTC', currency: 'EUR', unitSystem: 'ml' },
+  ]);
+});
+
+it('gives no new shop to a club member whose first one was purged', async () => {
+  const email = await createClubEmail();
+  const { api, memberships } = await signIn(email);
+  await post(api, `/shops/${memberships[0].shopId}/deletion`);
+  clock.advance(7 * 86_400_000);
+  await purgeDueShops(dependencies);
+
+  expect((await signIn(email)).memberships).toEqual([]);
 });
 
 it('ends the name review when the owner saves a name', async () => {

@@ -1,22 +1,28 @@
 import { parse } from 'csv-parse/sync';
 import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Dependencies } from '../../context.ts';
 import type { Database } from '../../db/client.ts';
 import { emailInput } from '../../http/inputSchemas.ts';
 import { getAccount } from '../account/service.ts';
-import type { Region } from '../shops/schemas.ts';
+import { regionSchema } from '../shops/schemas.ts';
 import { createShop } from '../shops/service.ts';
 import { getDefaultShopName } from './defaultNames.ts';
+import type { PhoneRegion } from './schemas.ts';
 import { clubMembers, type UserRow } from './tables.ts';
 import { updateUser } from './users.ts';
 
-const DEFAULT_REGION: Region = { timeZone: 'UTC', currency: 'USD', unitSystem: 'oz' };
+const regionWithDefaultsSchema = z.object({
+  timeZone: regionSchema.shape.timeZone.catch('UTC'),
+  currency: regionSchema.shape.currency.catch('USD'),
+  unitSystem: regionSchema.shape.unitSystem.catch('oz'),
+});
 
 /** Gives a club member a shop, once, unless they already belong or are invited to one. */
 export async function provisionClubMember(
   dependencies: Dependencies,
   user: UserRow,
-  region: Region = DEFAULT_REGION,
+  phoneRegion?: PhoneRegion,
 ): Promise<void> {
   const matchCount = await dependencies.db.$count(clubMembers, eq(clubMembers.email, user.email));
   if (matchCount === 0) return;
@@ -24,6 +30,7 @@ export async function provisionClubMember(
 
   const { memberships, closedShops } = await getAccount(dependencies, user.id);
   if (user.hasReceivedClubShop || memberships.length > 0 || closedShops.length > 0) return;
+  const region = regionWithDefaultsSchema.parse(phoneRegion ?? {});
   const name = getDefaultShopName(user.email);
   await createShop(dependencies, user.id, { ...region, name, needsNameReview: true });
   await updateUser(dependencies, user.id, { hasReceivedClubShop: true });

@@ -3,7 +3,6 @@ import { LIMITS } from '../../domain/limits.ts';
 import { CODE_LENGTH } from '../../domain/signIn.ts';
 import { emailInput } from '../../http/inputSchemas.ts';
 import { accountSchema } from '../account/schemas.ts';
-import { regionSchema } from '../shops/schemas.ts';
 
 const codeInput = z
   .string()
@@ -14,9 +13,14 @@ const codeInput = z
 const passwordInput = z.string().min(1).max(LIMITS.maxPasswordLength).normalize('NFC');
 const newPasswordInput = passwordInput.min(LIMITS.minPasswordLength);
 
+// A phone can report a value that this server does not know, which must not block its sign-in.
+const phoneRegionSchema = z
+  .object({ timeZone: z.string(), currency: z.string(), unitSystem: z.string() })
+  .describe("The settings for a club member's first shop. An unknown value gets the default.");
+
 const signInFields = {
   email: emailInput,
-  region: regionSchema.optional().describe("The settings for a club member's first shop."),
+  region: phoneRegionSchema.optional(),
 };
 
 export const emailBodySchema = z.object({ email: emailInput });
@@ -48,6 +52,7 @@ export const signInResultSchema = z
   .object({ token: z.string(), ...accountSchema.shape })
   .meta({ id: 'SignInResult' });
 
+export type PhoneRegion = z.infer<typeof phoneRegionSchema>;
 export type CodeSignIn = z.infer<typeof codeSignInSchema>;
 export type PasswordSignIn = z.infer<typeof passwordSignInSchema>;
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;

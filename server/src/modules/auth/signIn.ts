@@ -1,19 +1,18 @@
 import type { PublicContext } from '../../context.ts';
 import { enforceRateLimit } from '../../http/rateLimit.ts';
 import { getAccount } from '../account/service.ts';
-import type { Region } from '../shops/schemas.ts';
 import { provisionClubMember } from './club.ts';
 import { consumeCode } from './codes.ts';
 import { storePassword, verifyPassword } from './passwords.ts';
 import { METHOD_LOOKUPS_PER_IP, SIGN_IN_ATTEMPTS_PER_IP } from './rateLimits.ts';
-import type { CodeSignIn, PasswordSignIn, SignInResult } from './schemas.ts';
+import type { CodeSignIn, PasswordSignIn, PhoneRegion, SignInResult } from './schemas.ts';
 import { createSession } from './sessions.ts';
 import { findUserByEmail, updateUser, upsertUser } from './users.ts';
 
 function startSession(
   context: PublicContext,
   email: string,
-  region?: Region,
+  region?: PhoneRegion,
 ): Promise<SignInResult> {
   return context.db.transaction(async (db) => {
     const transaction = { ...context, db };

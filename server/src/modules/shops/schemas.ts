@@ -73,6 +73,5 @@ export const shopPatchSchema = z
   .partial()
   .meta({ id: 'ShopPatch' });
 
-export type Region = z.infer<typeof regionSchema>;
 export type NewShop = z.infer<typeof newShopSchema>;
 export type ShopPatch = z.infer<typeof shopPatchSchema>;
