@@ -1,4 +1,5 @@
 import type { Write } from '../../context.ts';
+import { insertRow } from '../../db/records.ts';
 import type { ActivityType } from '../../domain/activity.ts';
 import { activities } from './tables.ts';
 
@@ -10,8 +11,6 @@ export interface ActivityEvent {
 }
 
 export async function recordActivity(write: Write, event: ActivityEvent): Promise<void> {
-  const { db, shop, userId, editedAt, createId } = write;
-  await db
-    .insert(activities)
-    .values({ ...event, id: createId(), shopId: shop.id, userId, at: editedAt });
+  const { userId, editedAt, createId } = write;
+  await insertRow(write, activities, { ...event, id: createId(), userId, at: editedAt });
 }
