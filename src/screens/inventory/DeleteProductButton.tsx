@@ -43,6 +43,11 @@ export function DeleteProductButton({
     onDeleted();
   }
 
+  function requestDeletion(): void {
+    if (serviceUses.length > 0) setIsBlockedSheetOpen(true);
+    else void confirmAndDelete();
+  }
+
   function openService(serviceId: string): void {
     setIsBlockedSheetOpen(false);
     navigation.navigate('ServiceEdit', { serviceId });
@@ -54,7 +59,7 @@ export function DeleteProductButton({
         variant="danger"
         icon={Trash2}
         label={t('deletion.action')}
-        onPress={serviceUses.length > 0 ? () => setIsBlockedSheetOpen(true) : confirmAndDelete}
+        onPress={requestDeletion}
       />
       <Sheet
         isOpen={isBlockedSheetOpen}

@@ -12,7 +12,7 @@ interface StockLevelBarProps {
   isLarge?: boolean;
 }
 
-export interface StockLevelColors {
+interface StockLevelColors {
   available: string;
   reserved: string;
   reorderMark: string;

@@ -76,7 +76,7 @@ export function formatUnitCosts(
   return shownUnits.map((shownUnit) => {
     const cost = calculateMixCost(container, convertVolume('1', shownUnit, unit), dilutionN);
     return i18n.t('inventory:cost.perUnit', {
-      cost: shownUnit === 'L' ? format.money(cost) : format.unitCost(cost),
+      cost: format.unitCost(cost),
       unit: getUnitSymbol(shownUnit),
     });
   });

@@ -39,9 +39,11 @@ export function ProductAmountSections({
     const unit = nextKind === 'each' ? 'each' : settings.unitSystem;
     for (const field of MEASURE_FIELDS) {
       const amount = original ? '' : getValues(field).amount;
-      setValue(field, isRestored ? initialValues[field] : { amount, unit });
+      setValue(field, isRestored ? initialValues[field] : { amount, unit }, { shouldDirty: true });
     }
-    setValue('defaultDilutionN', isRestored ? initialValues.defaultDilutionN : '');
+    setValue('defaultDilutionN', isRestored ? initialValues.defaultDilutionN : '', {
+      shouldDirty: true,
+    });
   }
 
   function getKindHint(): string | undefined {
