@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createProduct } from '../support/records.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 async function openInventory(page: Page) {
@@ -81,3 +82,35 @@ defineScenario({ name: 'detailer', role: 'detailer', shop: 'demo' }, async ({ pa
   await page.getByRole('textbox', { name: 'Container price' }).waitFor();
   await capture('detailer-calculator');
 });
+
+defineScenario(
+  { name: 'metric', role: 'owner', shop: 'empty' },
+  async ({ page, api, owner, capture }) => {
+    await api.patch(`/shops/${owner.shop.id}`, { unitSystem: 'ml' });
+    const name = 'Concentrated Citrus Pre-Wash and Traffic Film Remover, Professional Drum';
+    const product = await createProduct(api, {
+      name,
+      brand: 'Northline Chemical Works',
+      containerSize: '7040',
+      costPerContainer: '1249.5',
+      qtyOnHand: '12000',
+      reorderLevel: '14080',
+      defaultDilutionN: '128',
+    });
+    for (const delta of ['1', '2', '3', '4']) {
+      await api.post('/stock-movements', { productId: product.id, reason: 'restock', delta });
+    }
+    await page.reload();
+    await openProduct(page, name);
+    await capture('metric-detail');
+    await pressButton(page, 'See all: Stock history');
+    await page.getByText('Opening stock').waitFor();
+    await capture('metric-history');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Dilute');
+    await capture('metric-calculator');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+    await capture('metric-list');
+  },
+);
