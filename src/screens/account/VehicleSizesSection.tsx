@@ -1,6 +1,6 @@
 import Car from 'lucide-react-native/icons/car';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +45,7 @@ export function VehicleSizesSection({ control }: VehicleSizesSectionProps): Reac
           trailing={
             <IconButton
               variant="plain"
-              icon={X}
+              icon={Trash}
               label={t('sizes.remove', { number: index + 1 })}
               onPress={() => removeUnusedSize(sizeId, index)}
             />

@@ -2,24 +2,31 @@ import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Camera from 'lucide-react-native/icons/camera';
 import Car from 'lucide-react-native/icons/car';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Divider } from '@/components/common/Divider';
+import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/list/ListRow';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { useMembership } from '@/hooks/useMembership';
 import { useReplica } from '@/hooks/useReplica';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Tone } from '@/theme/tones';
+import { useTheme } from '@/theme/useTheme';
 import {
   describeActivity,
   getActivityLink,
@@ -39,6 +46,9 @@ const SHOP_APPEARANCE: Appearance = { icon: Store, tone: 'neutral' };
 const APPEARANCES: Record<string, Appearance> = {
   'job.completed': { icon: CircleCheck, tone: 'success' },
   'job.payment_recorded': { icon: Banknote, tone: 'success' },
+  'job.invoiced': { icon: Receipt, tone: 'success' },
+  'job.invoice_voided': { icon: Receipt, tone: 'danger' },
+  'job.payment_voided': { icon: Banknote, tone: 'danger' },
   'job.photo_added': { icon: Camera, tone: 'accent' },
   'job.commented': { icon: MessageSquare, tone: 'accent' },
   job: { icon: Car, tone: 'accent' },
@@ -51,7 +61,7 @@ const APPEARANCES: Record<string, Appearance> = {
 };
 
 export function ActivityRow({ activity }: { activity: Activity }): ReactElement {
-  const { t } = useTranslation('activity');
+  const { sizes } = useTheme();
   const format = useFormat();
   const navigation = useAppNavigation();
   const { role } = useMembership();
@@ -59,16 +69,35 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactElement 
   const link = getActivityLink(activity, role, replica);
   const appearance =
     APPEARANCES[activity.type] ?? APPEARANCES[getRecordKind(activity)] ?? SHOP_APPEARANCE;
+  const content = (
+    <Row align="flex-start" style={{ minHeight: sizes.touchTarget }}>
+      <IconTile {...appearance} />
+      <Stack flex={1} gap="xxs">
+        <Text>
+          <Text variant="bodyStrong" color="heading">
+            {getActorName(activity, replica.members)}
+          </Text>{' '}
+          {describeActivity(activity)}
+        </Text>
+        <Text variant="secondary" isTabular>
+          {format.time(activity.at)}
+        </Text>
+      </Stack>
+      {link && (
+        <Stack justify="center" style={{ minHeight: sizes.touchTarget }}>
+          <Icon icon={ChevronRight} size={18} />
+        </Stack>
+      )}
+    </Row>
+  );
   return (
-    <ListRow
-      leading={<IconTile {...appearance} size={32} />}
-      title={describeActivity(activity)}
-      subtitle={t('byline', {
-        actor: getActorName(activity, replica.members),
-        time: format.time(activity.at),
-      })}
-      hasChevron={link !== null}
-      onPress={link ? () => navigation.navigate(...link) : undefined}
-    />
+    <Stack>
+      {link ? (
+        <Touchable onPress={() => navigation.navigate(...link)}>{content}</Touchable>
+      ) : (
+        content
+      )}
+      <Divider />
+    </Stack>
   );
 }

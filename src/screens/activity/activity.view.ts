@@ -29,8 +29,9 @@ export function describeActivity({ type, label }: Activity): string {
   });
 }
 
-export function getActorName({ userId }: Activity, members: Replica['members']): string {
-  if (!userId) return i18n.t('activity:client');
+/** An event without a user is a client's reply, and its label is the client's name. */
+export function getActorName({ userId, label }: Activity, members: Replica['members']): string {
+  if (!userId) return label;
   return members.get(userId)?.displayName ?? i18n.t('activity:formerMember');
 }
 

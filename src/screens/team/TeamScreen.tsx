@@ -55,7 +55,6 @@ export function TeamScreen(): ReactElement {
         title={member.id === userId ? t('you', { name }) : name}
         subtitle={isInvited ? t('notJoined') : member.email}
         pill={<RolePill role={member.role} />}
-        hasChevron={hasActions}
         onPress={hasActions ? () => setSelectedId(member.id) : undefined}
       />
     );
