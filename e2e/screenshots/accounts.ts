@@ -1,0 +1,110 @@
+import {
+  clickButton,
+  clickDialogButton,
+  getWrongCode,
+  openDestination,
+  requestCode,
+  signInWithCode,
+} from '../accountSteps.ts';
+import { createEmailAddress, createOwner } from '../support/accounts.ts';
+import { defineScenario } from '../support/scenario.ts';
+
+defineScenario(
+  { name: 'sign-in', role: 'signedOut', shop: 'empty' },
+  async ({ page, backend, owner, capture }) => {
+    await owner.api.post('/auth/password', { password: 'two bucket method' });
+    await page.getByLabel('Email', { exact: true }).waitFor();
+    await capture('sign-in');
+    const code = await requestCode(page, backend, owner.email);
+    await page.getByLabel('6-digit code').fill(getWrongCode(code));
+    await page.getByText('Code incorrect').waitFor();
+    await capture('code');
+    await clickButton(page, 'Use password');
+    await capture('password');
+    await clickButton(page, 'Forgot password?');
+    await page.getByLabel('New password').waitFor();
+    await capture('reset-password');
+  },
+);
+
+defineScenario({ name: 'setup', role: 'newUser', shop: 'empty' }, async ({ page, capture }) => {
+  await page.getByLabel('Shop name').waitFor();
+  await capture('shop-setup');
+  await clickButton(page, /^Currency/);
+  await capture('currency');
+});
+
+defineScenario(
+  { name: 'invitation', role: 'signedOut', shop: 'empty' },
+  async ({ page, backend, api, capture }) => {
+    const email = createEmailAddress();
+    await api.post('/invitations', { email, role: 'detailer' });
+    await signInWithCode(page, backend, email);
+    await page.getByText('Choose a shop').waitFor();
+    await capture('invitation');
+  },
+);
+
+defineScenario({ name: 'team', role: 'owner', shop: 'demo' }, async ({ page, api, capture }) => {
+  await openDestination(page, 'Activity');
+  await page.getByText('Today', { exact: true }).last().waitFor();
+  await capture('activity');
+  await clickButton(page, 'Back');
+  await api.post('/invitations', { email: 'jordan@shine-works.example', role: 'detailer' });
+  await page.reload();
+  await openDestination(page, 'Team');
+  await page.getByText('Has not joined yet').waitFor();
+  await capture('team');
+  await clickButton(page, /detailer@shine-works/);
+  await capture('member-actions');
+  await clickDialogButton(page, 'Close');
+  await clickButton(page, 'Invite someone');
+  await capture('invite');
+});
+
+defineScenario(
+  { name: 'settings', role: 'owner', shop: 'empty' },
+  async ({ page, backend, owner, capture }) => {
+    const otherOwner = await createOwner(backend, { name: 'Harbor Auto Spa and Ceramic Coatings' });
+    await otherOwner.api.post('/invitations', { email: owner.email, role: 'manager' });
+    await owner.api.post('/auth/password', { password: 'two bucket method' });
+    await openDestination(page, 'Team');
+    await capture('team-solo');
+    await clickButton(page, 'Back');
+    await openDestination(page, 'Settings');
+    await page.getByText('1 invitation').waitFor();
+    await capture('settings');
+    const links = { shops: /^Your shops/, privacy: /^What Glossbay/, deletion: /^Request data/ };
+    for (const [name, link] of Object.entries(links)) {
+      await clickButton(page, link);
+      await capture(name);
+      await clickButton(page, 'Back');
+    }
+    await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
+    await capture('settings-end');
+    await clickButton(page, /^Change password/);
+    await capture('password-edit');
+    await clickButton(page, 'Close');
+    await clickButton(page, /^Shop settings/);
+    await capture('shop-settings');
+    await page.getByRole('button', { name: 'Add size' }).scrollIntoViewIfNeeded();
+    await capture('shop-settings-end');
+  },
+);
+
+defineScenario(
+  { name: 'closed', role: 'manager', shop: 'empty' },
+  async ({ page, owner, backend, capture }) => {
+    await openDestination(page, 'Settings');
+    await clickButton(page, /^Request data/);
+    await page.getByLabel(/to confirm/).fill('Shine Works');
+    await clickButton(page, 'Delete shop');
+    await page.getByText('Shine Works is closed').waitFor();
+    await page.context().setOffline(true);
+    await capture('closed-offline');
+    await page.context().setOffline(false);
+    await signInWithCode(page, backend, owner.email);
+    await page.getByText('Cancel deletion').waitFor();
+    await capture('cancel-deletion');
+  },
+);
