@@ -1,6 +1,7 @@
 import { CsvError, parse, type Info } from 'csv-parse';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
+import { LIMITS } from '../domain/limits.ts';
 import { Problem } from '../http/problem.ts';
 
 export interface CsvRecord {
@@ -11,6 +12,17 @@ export interface CsvRecord {
 }
 
 const CHUNK_BYTE_COUNT = 16 * 1024;
+
+/** csv-parse builds an Error for each record of unexpected length, even a blank one: that is slow. */
+const MAX_RAGGED_RECORD_COUNT = 3 * LIMITS.csvRowCount;
+
+export function createRowLimitProblem(): Problem {
+  return new Problem(
+    422,
+    'csv_too_many_rows',
+    `The file has more than ${LIMITS.csvRowCount} rows.`,
+  );
+}
 
 /** Yields to the event loop between chunks, so that a large file delays no other request. */
 async function* splitIntoChunks(text: string): AsyncGenerator<Buffer> {
@@ -48,7 +60,8 @@ export async function parseRecords(
     relax_quotes: true,
     ltrim: true,
     skip_empty_lines: true,
-    on_record(rawCells: string[], { lines }: Info): null {
+    on_record(rawCells: string[], { lines, invalid_field_length: raggedCount }: Info): null {
+      if (raggedCount > MAX_RAGGED_RECORD_COUNT) throw createRowLimitProblem();
       lastLineNumber = lines;
       const cells = rawCells.map(trimCell);
       if (cells.some(Boolean)) onRecord({ lineNumber: lines - countLineBreaks(rawCells), cells });

@@ -80,6 +80,12 @@ describe('readTable', () => {
     expect(rows).toHaveLength(5000);
   });
 
+  it('refuses a million short blank rows without reading them all', async () => {
+    await expect(readText(`name,x,y\n${',\n'.repeat(1_000_000)}`)).rejects.toMatchObject({
+      code: 'csv_too_many_rows',
+    });
+  });
+
   it.each([
     ['csv_empty', ''],
     ['csv_empty', '\uFEFFname,qty_on_hand\r\n'],

@@ -3,7 +3,7 @@ import { Problem } from '../http/problem.ts';
 import { decodeCsv } from './decodeCsv.ts';
 import { findHeader, type CsvHeader, type Headings } from './findHeader.ts';
 import { unescapeFormula } from './formulaEscaping.ts';
-import { parseRecords, type CsvRecord } from './parseRecords.ts';
+import { createRowLimitProblem, parseRecords, type CsvRecord } from './parseRecords.ts';
 
 export interface TableRow<Field extends string> {
   lineNumber: number;
@@ -59,10 +59,7 @@ async function readRows<Field extends string>(
   const options = { delimiter: header.delimiter, fromLineNumber: header.lineNumber };
   await parseRecords(text, options, (record) => {
     if (isRepeatedHeader(record, header) || isDecoration(record)) return;
-    if (rows.length === LIMITS.csvRowCount) {
-      const detail = `The file has more than ${LIMITS.csvRowCount} data rows.`;
-      throw new Problem(422, 'csv_too_many_rows', detail);
-    }
+    if (rows.length === LIMITS.csvRowCount) throw createRowLimitProblem();
     rows.push({
       lineNumber: record.lineNumber,
       cells: selectCells(record, header),

@@ -3,6 +3,7 @@ import type { ShopScope } from '../../../context.ts';
 import { selectRows } from '../../../db/records.ts';
 import { clients, type ClientRow } from '../../clients/tables.ts';
 import { vehicles, type VehicleRow } from '../../vehicles/tables.ts';
+import { toMatchKey } from '../matchKey.ts';
 import { addToMultimap } from '../multimap.ts';
 import type { ClientValues, VehicleValues } from './columns.ts';
 
@@ -17,7 +18,10 @@ export interface Draft<Stored, Values> {
   fileId?: string;
 }
 
-export type VehicleDraft = Draft<VehicleRow, VehicleValues>;
+export interface VehicleDraft extends Draft<VehicleRow, VehicleValues> {
+  /** Computed once, because each row of a fleet is compared with all of its vehicles. */
+  keys: { plateKey: string; modelKey: string };
+}
 
 export interface ClientDraft extends Draft<ClientRow, ClientValues> {
   vehicles: VehicleDraft[];
@@ -25,6 +29,13 @@ export interface ClientDraft extends Draft<ClientRow, ClientValues> {
 
 export function getDraftValues<Values>(draft: Draft<Values, Values>): Partial<Values> {
   return { ...draft.stored, ...draft.changedValues };
+}
+
+export function getVehicleKeys(values: Partial<VehicleValues>): VehicleDraft['keys'] {
+  return {
+    plateKey: toMatchKey(values.plate).replace(/[\s-]/g, ''),
+    modelKey: `${toMatchKey(values.make)}/${toMatchKey(values.model)}`,
+  };
 }
 
 /** Returns the shop's active clients with their active vehicles, oldest first. */
@@ -45,6 +56,7 @@ export async function loadClientDrafts(
       id: stored.id,
       stored,
       changedValues: {},
+      keys: getVehicleKeys(stored),
     });
   }
   return clientRows.map((stored) => ({

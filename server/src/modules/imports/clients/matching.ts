@@ -1,7 +1,7 @@
 import { toMatchKey } from '../matchKey.ts';
 import { addToMultimap } from '../multimap.ts';
 import type { ClientValues, VehicleValues } from './columns.ts';
-import { getDraftValues, type ClientDraft, type VehicleDraft } from './drafts.ts';
+import { getDraftValues, getVehicleKeys, type ClientDraft, type VehicleDraft } from './drafts.ts';
 import type { RecordInput } from './readRows.ts';
 
 export interface ClientIndex {
@@ -9,10 +9,6 @@ export interface ClientIndex {
   addDraft(draft: ClientDraft): void;
   /** Returns every client that `input` can mean. More than one is ambiguous. */
   findMatches(input: RecordInput<ClientValues>): ClientDraft[];
-}
-
-function normalizePlate(plate: string | null | undefined): string {
-  return toMatchKey(plate).replace(/[\s-]/g, '');
 }
 
 /** The last 9 digits identify a number with or without its country code and trunk prefix. */
@@ -34,14 +30,6 @@ function getContactKeys({ name, email, phone }: Partial<ClientValues>): string[]
   ];
 }
 
-function hasContradictingContact(draft: ClientDraft, values: Partial<ClientValues>): boolean {
-  const { email, phone } = getDraftValues<ClientValues>(draft);
-  return (
-    isContradiction(email, values.email) ||
-    isContradiction(normalizePhone(phone), normalizePhone(values.phone))
-  );
-}
-
 /**
  * Matches by id, else by name with the email or the phone, else by a name whose contact does not
  * contradict the row. Only a row without a name matches by contact alone: families share one.
@@ -49,10 +37,12 @@ function hasContradictingContact(draft: ClientDraft, values: Partial<ClientValue
 export function createClientIndex(drafts: ClientDraft[]): ClientIndex {
   const draftsById = new Map<string, ClientDraft>();
   const draftsByKey = new Map<string, ClientDraft[]>();
+  const phoneKeysByDraft = new Map<ClientDraft, string>();
 
   function addDraft(draft: ClientDraft): void {
     draftsById.set(draft.id, draft).set(draft.fileId ?? draft.id, draft);
     const values = getDraftValues<ClientValues>(draft);
+    phoneKeysByDraft.set(draft, normalizePhone(values.phone));
     const keys = [
       `name:${toMatchKey(values.name)}`,
       ...getContactKeys(values),
@@ -73,25 +63,18 @@ export function createClientIndex(drafts: ClientDraft[]): ClientIndex {
     const contactMatches = getContactKeys(values)
       .map(findByKey)
       .find((matches) => matches.length > 0);
-    return (
-      contactMatches ??
-      findByKey(`name:${toMatchKey(values.name)}`).filter(
-        (draft) => !hasContradictingContact(draft, values),
-      )
+    if (contactMatches) return contactMatches;
+
+    const phoneKey = normalizePhone(values.phone);
+    return findByKey(`name:${toMatchKey(values.name)}`).filter(
+      (draft) =>
+        !isContradiction(draft.changedValues.email ?? draft.stored?.email, values.email) &&
+        !isContradiction(phoneKeysByDraft.get(draft), phoneKey),
     );
   }
 
   drafts.forEach(addDraft);
   return { addDraft, findMatches };
-}
-
-function isSameModel(vehicle: Partial<VehicleValues>, values: Partial<VehicleValues>): boolean {
-  return (
-    toMatchKey(vehicle.make) === toMatchKey(values.make) &&
-    toMatchKey(vehicle.model) === toMatchKey(values.model) &&
-    !isContradiction(vehicle.year, values.year) &&
-    !isContradiction(normalizePlate(vehicle.plate), normalizePlate(values.plate))
-  );
 }
 
 /**
@@ -106,17 +89,13 @@ export function findVehicle(
   if (idMatch) return idMatch;
   if (isStored) return undefined;
 
-  const candidates = drafts.filter((draft) => !isContradiction(draft.fileId, id));
-  const plate = normalizePlate(values.plate);
-  const plateMatch =
-    plate &&
-    candidates.find(
-      (draft) => normalizePlate(getDraftValues<VehicleValues>(draft).plate) === plate,
-    );
-  return (
-    plateMatch ||
-    candidates.find(
-      ({ stored, lineNumber }) => stored && lineNumber === undefined && isSameModel(stored, values),
-    )
-  );
+  const { plateKey, modelKey } = getVehicleKeys(values);
+  const isSamePlate = ({ keys, fileId }: VehicleDraft): boolean =>
+    plateKey !== '' && keys.plateKey === plateKey && !isContradiction(fileId, id);
+  const isSameModel = ({ keys, stored, lineNumber }: VehicleDraft): boolean =>
+    lineNumber === undefined &&
+    keys.modelKey === modelKey &&
+    !isContradiction(stored?.year, values.year) &&
+    !isContradiction(keys.plateKey, plateKey);
+  return drafts.find(isSamePlate) ?? drafts.find(isSameModel);
 }

@@ -6,7 +6,13 @@ import { toMatchKey } from '../matchKey.ts';
 import { createRowError, findMissingFields } from '../rowErrors.ts';
 import type { PreviewRow, RowError } from '../schemas.ts';
 import type { ClientValues, VehicleValues } from './columns.ts';
-import { getDraftValues, loadClientDrafts, type ClientDraft, type VehicleDraft } from './drafts.ts';
+import {
+  getDraftValues,
+  getVehicleKeys,
+  loadClientDrafts,
+  type ClientDraft,
+  type VehicleDraft,
+} from './drafts.ts';
 import { createClientIndex, findVehicle, type ClientIndex } from './matching.ts';
 import type { ClientFileRow, RecordInput } from './readRows.ts';
 
@@ -83,9 +89,14 @@ function changeClient(draft: ClientDraft, row: ClientFileRow): Partial<ClientVal
   return changedValues;
 }
 
-function changeVehicle(draft: VehicleDraft, input: RecordInput<VehicleValues>, line: number): void {
+function changeVehicle(
+  draft: VehicleDraft,
+  input: RecordInput<VehicleValues>,
+  lineNumber: number,
+): void {
   draft.changedValues = selectChangedValues(VEHICLE_IMPORT_FIELDS, draft.stored, input.values);
-  draft.lineNumber = line;
+  draft.keys = getVehicleKeys(getDraftValues<VehicleValues>(draft));
+  draft.lineNumber = lineNumber;
   draft.fileId = input.id;
 }
 
@@ -104,7 +115,11 @@ function planValidRow(scope: ShopScope, row: ClientFileRow, match: RowMatch): Pl
   const pendingRow = { ...row, client: reduceInput(row.client, client.stored, clientChanges) };
   if (!row.vehicle) return { previewRow, pendingRow, client };
 
-  const vehicle = match.vehicle ?? { id: scope.createId(), changedValues: {} };
+  const vehicle = match.vehicle ?? {
+    id: scope.createId(),
+    changedValues: {},
+    keys: getVehicleKeys(row.vehicle.values),
+  };
   if (!match.vehicle) client.vehicles.push(vehicle);
   changeVehicle(vehicle, row.vehicle, lineNumber);
   const { stored, changedValues } = vehicle;
