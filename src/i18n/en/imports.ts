@@ -16,7 +16,7 @@ export const imports = {
     },
   },
   start: {
-    message: 'You see every change before anything is saved.',
+    message: 'Review every change before it is saved',
     chooseFile: 'Choose file',
     offline: 'Importing needs a connection. Try again when you have signal.',
     refused: '{{fileName}} was not imported',
@@ -117,7 +117,7 @@ export const imports = {
     dilution_not_allowed: 'A product counted by the piece cannot be diluted. Clear {{field}}.',
     invalid_email: '“{{value}}” is not an email address. Write it like name@example.com.',
     invalid_year: '{{field}} “{{value}}” is not valid. Use a year from 1900 to {{maxYear}}.',
-    unknown_size: '“{{value}}” is not one of your vehicle sizes. Use {{sizeNames}}.',
+    unknown_size: '“{{value}}” is not one of your vehicle sizes. Use one of: {{sizeNames}}.',
     duplicate_product: 'Line {{otherLineNumber}} is the same product. Keep one of the two rows.',
     ambiguous_product: 'Several products are named “{{value}}”. Add the SKU.',
     duplicate_vehicle: 'Line {{otherLineNumber}} is the same vehicle. Keep one of the two rows.',

@@ -25,7 +25,7 @@ export const onboarding = {
     title: 'Starter kit',
     subtitle: 'A working menu in one tap. Edit or delete any of it.',
     services: 'Services with recipes',
-    servicesHint: 'From a maintenance wash to ceramic coating',
+    servicesHint: 'From a wash to a ceramic coating',
     sops: 'Step-by-step SOPs',
     sopsHint: 'A checklist for each service',
     products: 'Generic products in {{unit}}',

@@ -1,4 +1,4 @@
-import Upload from 'lucide-react-native/icons/upload';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
@@ -96,7 +96,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
       onBack={navigation.goBack}
       headerActions={
         <IconButton
-          icon={Upload}
+          icon={FolderOpen}
           label={t('preview.changeFile')}
           isDisabled={isOffline || stage !== null}
           onPress={onChooseFile}

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -76,7 +76,7 @@ export function ImportStart({
   ) : (
     <Button
       label={t('start.chooseFile')}
-      icon={Upload}
+      icon={FolderOpen}
       isDisabled={isOffline}
       onPress={onChooseFile}
     />

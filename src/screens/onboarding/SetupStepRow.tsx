@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import SprayCan from 'lucide-react-native/icons/spray-can';
+import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ import type { SetupStep, SetupStepId } from './useSetupSteps';
 
 const ICONS: Record<SetupStepId, LucideIcon> = {
   name: Store,
-  products: SprayCan,
+  products: Package,
   services: Sparkles,
   clients: UserPlus,
   estimates: Send,
@@ -35,7 +35,7 @@ export function SetupStepRow({ step: { id, isDone }, onPress }: SetupStepRowProp
       leading={
         <IconTile
           icon={isDone ? Check : ICONS[id]}
-          tone={isDone ? 'success' : 'neutral'}
+          tone={isDone ? 'success' : 'accent'}
           size={32}
         />
       }

@@ -1,6 +1,6 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import SprayCan from 'lucide-react-native/icons/spray-can';
+import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasExamplePrices } from '@domain/starterKit';
@@ -16,8 +16,8 @@ import { useServerAction } from '@/hooks/useServerAction';
 
 const CONTENTS = [
   { kind: 'services', icon: Sparkles, tone: 'accent' },
-  { kind: 'sops', icon: ClipboardList, tone: 'violet' },
-  { kind: 'products', icon: SprayCan, tone: 'cyan' },
+  { kind: 'sops', icon: ListChecks, tone: 'violet' },
+  { kind: 'products', icon: Package, tone: 'cyan' },
 ] as const;
 
 interface StarterKitSheetProps {

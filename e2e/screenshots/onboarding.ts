@@ -1,0 +1,24 @@
+import { createEmailAddress, signIn } from '../support/accounts.ts';
+import { captureScreen } from '../support/captureScreen.ts';
+import { defineScenario } from '../support/scenario.ts';
+
+defineScenario({ name: 'checklist', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await page.getByText('0 of 4 done').waitFor();
+  await capture('checklist');
+  await page.getByRole('button', { name: 'Use the starter kit' }).click();
+  await capture('starter-kit');
+  await page.getByRole('button', { name: 'Add starter kit' }).click();
+  await page.getByText('2 of 4 done').waitFor();
+  await capture('half-done');
+});
+
+defineScenario(
+  { name: 'club member', role: 'signedOut', shop: 'empty' },
+  async ({ backend, openApp }) => {
+    const email = createEmailAddress('mirror-finish.example');
+    await backend.importClubMember(email);
+    const page = await openApp(await signIn(backend, { email }));
+    await page.getByRole('button', { name: 'Check your shop’s name' }).click();
+    await captureScreen(page, import.meta.filename, 'name-review');
+  },
+);
