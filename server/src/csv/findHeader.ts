@@ -19,7 +19,10 @@ const HEADER_SEARCH_LENGTH = 32 * 1024;
 
 /** Drops case, spacing and punctuation, so that "Qty on hand" equals `qty_on_hand`. */
 export function normalizeHeading(heading: string): string {
-  return heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 function findColumnIndexes<Field extends string>(

@@ -80,5 +80,7 @@ export function resolveNumber(cell: NumberCell, format: NumberFormat): Big | nul
 
   const separator = cell.hasPoint ? '.' : ',';
   if (separator !== format.decimalSeparator && separator !== format.groupSeparator) return null;
-  return format.decimalSeparator === '.' ? pointValue : commaValue;
+  if (format.decimalSeparator === '.') return pointValue;
+  // People who write decimal commas also type 1,500 for fifteen hundred, and rarely for 1.5.
+  return separator === ',' && pointValue.mod(100).eq(0) ? null : commaValue;
 }

@@ -28,6 +28,7 @@ describe('readTable', () => {
     ['a title that contains a heading', 'Name,Shine Works\n\nname,qty_on_hand\nWax,2'],
     ['a title with a stray quote', 'Pads 5" and up\nname;qty_on_hand\nWax;2'],
     ['empty rows', 'name,qty_on_hand\n,\n\n  \nWax,2\n,'],
+    ['numbered empty rows', 'No.,name,qty_on_hand\n1,Wax,2\n2,,'],
     ['a total row', 'name,qty_on_hand\nWax,2\nTotal:,2'],
     ['rules between rows', 'name,qty_on_hand\n-----,---\nWax,2\n```'],
     ['a repeated header', 'name,qty_on_hand\nWax,2\nname,qty_on_hand'],

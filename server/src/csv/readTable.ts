@@ -58,11 +58,13 @@ async function readRows<Field extends string>(
   const rows: (TableRow<Field> & { cellCount: number })[] = [];
   const options = { delimiter: header.delimiter, fromLineNumber: header.lineNumber };
   await parseRecords(text, options, (record) => {
-    if (isRepeatedHeader(record, header) || isDecoration(record)) return;
+    const cells = selectCells(record, header);
+    const hasValues = Object.keys(cells).length > 0;
+    if (!hasValues || isRepeatedHeader(record, header) || isDecoration(record)) return;
     if (rows.length === LIMITS.csvRowCount) throw createRowLimitProblem();
     rows.push({
       lineNumber: record.lineNumber,
-      cells: selectCells(record, header),
+      cells,
       cellCount: record.cells.length,
       hasExtraCells: record.cells.slice(header.cells.length).some(Boolean),
     });

@@ -29,8 +29,16 @@ const UPDATED_FIELDS = [
   'lastCountedAt',
 ] as const;
 
-function createImportMovement(productId: string, delta: Big): NewMovement[] {
-  return delta.eq(0) ? [] : [{ productId, delta: delta.toFixed(), reason: 'import' }];
+interface StockUpdate {
+  product: ProductRow;
+  movements: NewMovement[];
+}
+
+function createImportMovement(
+  { id: productId, unit }: Pick<ProductRow, 'id' | 'unit'>,
+  delta: Big,
+): NewMovement[] {
+  return delta.eq(0) ? [] : [{ productId, unit, delta: delta.toFixed(), reason: 'import' }];
 }
 
 export async function insertProducts(write: Write, rows: ProductWrite[]): Promise<void> {
@@ -40,8 +48,8 @@ export async function insertProducts(write: Write, rows: ProductWrite[]): Promis
       return Object.assign(product, { id, identityKey: getProductIdentityKey(product) });
     });
     await bulkInsertRecords(write, products, INSERTED_FIELDS, records);
-    const movements = records.flatMap(({ id, qtyOnHand }) =>
-      createImportMovement(id, new Big(qtyOnHand)),
+    const movements = records.flatMap((record) =>
+      createImportMovement(record, new Big(record.qtyOnHand)),
     );
     await insertMovements(write, movements);
   }
@@ -51,12 +59,27 @@ export async function insertProducts(write: Write, rows: ProductWrite[]): Promis
 function countProduct(
   product: ProductRow,
   count: { countedQty: string; previewedAt: string; movements: StockMovementRow[] },
-): ProductRow {
+): StockUpdate {
   // A product created after the preview must not have its opening stock added to the count.
   const at = count.previewedAt < product.createdAt ? product.createdAt : count.previewedAt;
   const laterMovements = count.movements.filter((movement) => movement.at > at);
   const deltaSinceCount = sumDecimals(laterMovements.map((movement) => movement.delta));
-  return applyStockCount(product, { countedQty: count.countedQty, deltaSinceCount, at });
+  const counted = applyStockCount(product, { countedQty: count.countedQty, deltaSinceCount, at });
+  const delta = new Big(counted.qtyOnHand).minus(product.qtyOnHand);
+  return { product: counted, movements: createImportMovement(product, delta) };
+}
+
+/** Writes off the stock in the old unit and opens it in the new one: the two cannot be netted. */
+function restateProduct(
+  product: ProductRow,
+  stock: Pick<ProductRow, 'unit' | 'qtyOnHand' | 'lastCountedAt'>,
+): StockUpdate {
+  const restated = { ...product, ...stock, needsRecount: false };
+  const movements = [
+    ...createImportMovement(product, new Big(product.qtyOnHand).neg()),
+    ...createImportMovement(restated, new Big(stock.qtyOnHand)),
+  ];
+  return { product: restated, movements };
 }
 
 export async function updateProducts(
@@ -72,19 +95,28 @@ export async function updateProducts(
   for (const batch of splitIntoBatches(rows)) {
     const changesById = new Map(batch.map((row) => [row.id, row.changedValues]));
     const records: ProductRow[] = [];
-    const newMovements: NewMovement[] = [];
-    for (const product of await selectRowsById(write, products, [...changesById.keys()])) {
-      const { qtyOnHand: countedQty, ...fields } = changesById.get(product.id) ?? {};
-      const movements = movementsByProductId.get(product.id) ?? [];
+    const counts: NewMovement[] = [];
+    const restatements: NewMovement[] = [];
+    for (const stored of await selectRowsById(write, products, [...changesById.keys()])) {
+      const { qtyOnHand: countedQty, ...fields } = changesById.get(stored.id) ?? {};
+      let update: StockUpdate = { product: stored, movements: [] };
+      if (fields.unit) {
+        const qtyOnHand = countedQty ?? stored.qtyOnHand;
+        update = restateProduct(stored, { unit: fields.unit, qtyOnHand, lastCountedAt: editedAt });
+        restatements.push(...update.movements);
+      } else if (countedQty) {
+        const movements = movementsByProductId.get(stored.id) ?? [];
+        update = countProduct(stored, { countedQty, previewedAt, movements });
+        counts.push(...update.movements);
+      }
       const edited = {
-        ...(countedQty ? countProduct(product, { countedQty, previewedAt, movements }) : product),
-        ...selectLatestEdits(product.fieldEditedAt, fields, editedAt),
+        ...update.product,
+        ...selectLatestEdits(stored.fieldEditedAt, fields, editedAt),
       };
       records.push({ ...edited, identityKey: getProductIdentityKey(edited) });
-      const delta = new Big(edited.qtyOnHand).minus(product.qtyOnHand);
-      newMovements.push(...createImportMovement(product.id, delta));
     }
     await bulkUpdateRecords(write, products, UPDATED_FIELDS, records);
-    await insertMovements({ ...write, editedAt: previewedAt }, newMovements);
+    await insertMovements({ ...write, editedAt: previewedAt }, counts);
+    await insertMovements({ ...write, editedAt }, restatements);
   }
 }

@@ -5,6 +5,7 @@ import {
   findProduct,
   importCsv,
   listErrors,
+  listItems,
   previewCsv,
 } from '../../../../test/csvImports.ts';
 import { createDraftEstimate, createProduct, createShop } from '../../../../test/factories.ts';
@@ -15,6 +16,7 @@ describe('the cells of an inventory row', () => {
     ['5,Litres,30,7.5,,', { unit: 'ml', containerSize: '5000', qtyOnHand: '7500' }],
     ['1 gal,oz,30,2 qt,,', { unit: 'oz', containerSize: '128', qtyOnHand: '64' }],
     ['500ml,,30,,,', { unit: 'ml', containerSize: '500', qtyOnHand: '0' }],
+    ['16,ｏｚ,9,,,', { unit: 'oz' }],
     ['16,oz,USD 9.5,,,', { costPerContainer: '9.5' }],
     ['16,oz,$ -,,,', { costPerContainer: '0' }],
     ['16,oz,9,0.30000000000000004,,', { qtyOnHand: '0.3' }],
@@ -135,6 +137,19 @@ describe('a row that changes the unit', () => {
     const preview = await previewCsv(api, 'sku,unit,container_size,reorder_level\nCIT-1,ml,3785,0');
 
     expect(listErrors(preview)).toEqual(['2 required_for_unit_change qtyOnHand']);
+  });
+
+  it('writes off the old stock and opens the new, each in its own unit', async () => {
+    const { api } = await createStockedShop();
+
+    await importCsv(api, createInventoryCsv('CIT-1,,,,3785,ml,,7570,900,'));
+
+    const movements = await listItems(api, '/stock-movements');
+    expect(movements.map(({ delta, unit }) => `${delta} ${unit}`).sort()).toEqual([
+      '-256 oz',
+      '256 oz',
+      '7570 ml',
+    ]);
   });
 
   it('drops the dilution when the new unit is each', async () => {
