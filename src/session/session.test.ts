@@ -90,6 +90,28 @@ it('clears the shop and reports the unsent work after a removal', async () => {
   });
 });
 
+it('reopens a lost shop with its unsent work when access comes back', async () => {
+  const accountReply = { data: buildAccount([]) };
+  const phone = await createPhone(accountReply);
+  await phone.queueChange();
+  await phone.session.refreshAccount();
+
+  accountReply.data = buildAccount([SHOP_ID]);
+  await phone.session.refreshAccount();
+
+  expect([phone.getSession().shopId, phone.getQueueLength()]).toEqual([SHOP_ID, 1]);
+});
+
+it("takes no lost shop's unsent work into another shop", async () => {
+  const phone = await createPhone({ data: buildAccount([OTHER_SHOP_ID]) });
+  await phone.queueChange();
+  await phone.session.refreshAccount();
+
+  await phone.session.openShop(OTHER_SHOP_ID);
+
+  expect([phone.getSession().shopId, phone.getQueueLength()]).toEqual([OTHER_SHOP_ID, 0]);
+});
+
 it('opens no other shop by itself after a removal', async () => {
   const phone = await createPhone({ data: buildAccount([OTHER_SHOP_ID]) });
 

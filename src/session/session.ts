@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { ApiClient } from '@/backend/client';
-import { ApiError, ConnectionError } from '@/backend/errors';
+import { ApiError, ignoreRequestError } from '@/backend/errors';
 import { createRequest } from '@/backend/request';
 import type { Schemas } from '@/backend/types';
 import type { Device } from '@/device/adapters';
@@ -44,10 +44,6 @@ export function countUnsentChanges({ mutations }: SyncState): number {
   return mutations.filter(({ state }) => state !== 'acknowledged').length;
 }
 
-export function ignoreRequestError(error: unknown): void {
-  if (!(error instanceof ApiError || error instanceof ConnectionError)) throw error;
-}
-
 function getActiveShopIds(account: Account): string[] {
   return account.memberships
     .filter(({ status }) => status === 'active')
@@ -63,10 +59,12 @@ export function createSession({ store, api, sync, values, device }: SessionDepen
     const previous = store.getState();
     const userId = session.account?.user.id ?? null;
     if (previous.account?.user.id !== userId || previous.shopId !== session.shopId) {
-      await sync.clear();
+      const isSameUser = previous.account?.user.id === userId;
+      const isAccessBack = isSameUser && session.shopId === previous.lostShopId;
+      await sync.clear({ keepsUnsentWork: isAccessBack || session.lostShopId !== undefined });
     }
     await values.setValue(SAVED_SESSION, session);
-    store.setState({ ...session, notice });
+    store.setState({ lostShopId: undefined, ...session, notice });
     device.crashReports.setUserId(userId);
   }
 
@@ -76,7 +74,12 @@ export function createSession({ store, api, sync, values, device }: SessionDepen
     const isSameUser = previous.account?.user.id === account.user.id;
     if (!isSameUser) return saveSession({ account, shopId: activeShopIds[0] ?? null }, null);
 
-    const { shopId, notice } = previous;
+    const { shopId, lostShopId, notice } = previous;
+    if (lostShopId) {
+      return activeShopIds.includes(lostShopId)
+        ? saveSession({ account, shopId: lostShopId }, null)
+        : saveSession({ account, shopId: null, lostShopId }, notice);
+    }
     // After a notice the user picks the next shop, so that none opens in its place unannounced.
     if (!shopId)
       return saveSession({ account, shopId: notice ? null : (activeShopIds[0] ?? null) }, notice);
@@ -85,7 +88,10 @@ export function createSession({ store, api, sync, values, device }: SessionDepen
     const lostMembership = previous.account?.memberships.find((item) => item.shopId === shopId);
     const shopName = lostMembership?.shopName ?? '';
     const unsentCount = countUnsentChanges(sync.store.getState());
-    return saveSession({ account, shopId: null }, { kind: 'accessEnded', shopName, unsentCount });
+    return saveSession(
+      { account, shopId: null, lostShopId: unsentCount > 0 ? shopId : undefined },
+      { kind: 'accessEnded', shopName, unsentCount },
+    );
   }
 
   function startSync(): void {
@@ -144,7 +150,8 @@ export function createSession({ store, api, sync, values, device }: SessionDepen
     async openShop(shopId) {
       let hasUnsentWork = false;
       await fetchAccount((account) => {
-        hasUnsentWork = countUnsentChanges(sync.store.getState()) > 0;
+        hasUnsentWork =
+          store.getState().shopId !== null && countUnsentChanges(sync.store.getState()) > 0;
         const canOpen = !hasUnsentWork && getActiveShopIds(account).includes(shopId);
         return canOpen ? saveSession({ account, shopId }, null) : applyAccount(account);
       });

@@ -7,6 +7,8 @@ export interface SavedSession {
   account: Schemas['Account'] | null;
   /** The shop whose data is on this phone. */
   shopId: string | null;
+  /** A shop that the user lost with work unsent. The work waits in case access comes back. */
+  lostShopId?: string;
 }
 
 export const SAVED_SESSION: StoredValue<SavedSession> = {

@@ -1,8 +1,6 @@
 import type { Statement, Storage } from '@/storage/storage';
 import type { Mutation } from './mutation';
 
-export const DELETE_ALL_MUTATIONS: Statement = { sql: 'DELETE FROM mutations', params: [] };
-
 export async function selectMutations(storage: Storage): Promise<Mutation[]> {
   const rows = await storage.query<{ data: string }>(
     'SELECT data FROM mutations ORDER BY sequence',

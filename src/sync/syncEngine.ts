@@ -1,14 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { ApiError, isRequestError } from '@/backend/errors';
 import type { Unsubscribe } from '@/device/adapters';
+import { clearShopData } from './clearShopData';
 import { loadLargeCollections, loadRecords, loadWorkingSet } from './loadReplica';
 import type { Mutation } from './mutation';
 import { dismissMutation, enqueueMutation, retryMutation } from './mutationQueue';
 import type { MutationPayload, MutationType } from './mutations/registry';
-import { DELETE_ALL_MUTATIONS } from './mutationStorage';
 import { pullChanges } from './pull';
 import { pushPhotos, pushRecords } from './push';
-import { DELETE_ALL_RECORDS, type HistoryCollection } from './recordStorage';
+import type { HistoryCollection } from './recordStorage';
 import { createRetryLoop } from './retryLoop';
 import type { SyncContext, SyncDependencies } from './syncContext';
 import { createSyncStore, type SyncStore } from './syncStore';
@@ -31,14 +31,14 @@ export interface SyncEngine {
   /** Starts syncing in the background. */
   start(): void;
   stop(): void;
-  /** Stops, then removes the shop's records, queue, values and photos from the phone. */
-  clear(): Promise<void>;
+  /** Stops, then removes the shop's data from the phone: all of it, or all but the unsent work. */
+  clear(options?: { keepsUnsentWork: boolean }): Promise<void>;
 }
 
 export async function createSyncEngine(
   dependencies: SyncDependencies & { getUserId(): string },
 ): Promise<SyncEngine> {
-  const { device, values } = dependencies;
+  const { device } = dependencies;
   const store = createSyncStore();
   const context: SyncContext = { ...dependencies, store };
   const mutexes = { queue: new Mutex(), records: new Mutex(), photos: new Mutex() };
@@ -121,14 +121,10 @@ export async function createSyncEngine(
     abortController = new AbortController();
   }
 
-  async function clear(): Promise<void> {
+  async function clear({ keepsUnsentWork } = { keepsUnsentWork: false }): Promise<void> {
     stop();
     await Promise.all([loading, ...Object.values(mutexes).map((mutex) => mutex.waitForUnlock())]);
-    await values.clearShopValues([DELETE_ALL_RECORDS, DELETE_ALL_MUTATIONS]);
-    store.setState({ ...store.getInitialState(), isLoaded: true });
-    for (const storageKey of await device.photoFiles.listStorageKeys()) {
-      await device.photoFiles.deletePhoto(storageKey);
-    }
+    await clearShopData(context, keepsUnsentWork);
   }
 
   return {

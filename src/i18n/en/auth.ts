@@ -46,8 +46,10 @@ export const auth = {
       'Sign in again as {{email}} to send {{count}} changes that are saved on this phone.',
     accessEndedTitle: 'You no longer have access to {{shopName}}',
     accessEnded_zero: 'Its records were removed from this phone.',
-    accessEnded_one: 'Its records were removed from this phone, with {{count}} unsent change.',
-    accessEnded_other: 'Its records were removed from this phone, with {{count}} unsent changes.',
+    accessEnded_one:
+      'Its records were removed from this phone. Your {{count}} unsent change is kept in case your access comes back, until you open another shop or sign out.',
+    accessEnded_other:
+      'Its records were removed from this phone. Your {{count}} unsent changes are kept in case your access comes back, until you open another shop or sign out.',
     shopDeletedTitle: '{{shopName}} is closed',
     shopDeleted:
       'Its data will be erased in {{days}} days. Until then, its owner can sign in and cancel.',

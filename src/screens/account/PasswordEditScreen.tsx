@@ -15,7 +15,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useServerAction } from '@/hooks/useServerAction';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { ignoreRequestError } from '@/session/session';
+import { ignoreRequestError } from '@/backend/errors';
 import { CodeField } from '../auth/CodeField';
 import { NewPasswordField } from '../auth/NewPasswordField';
 import { ResendCodeButton } from '../auth/ResendCodeButton';

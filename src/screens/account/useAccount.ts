@@ -3,7 +3,7 @@ import type { Schemas } from '@/backend/types';
 import { useNow } from '@/hooks/useNow';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
-import { ignoreRequestError } from '@/session/session';
+import { ignoreRequestError } from '@/backend/errors';
 
 const REFRESH_INTERVAL_MS = 15_000;
 

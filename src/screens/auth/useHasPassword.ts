@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createRequest } from '@/backend/request';
 import { useRuntime } from '@/hooks/useRuntime';
-import { ignoreRequestError } from '@/session/session';
+import { ignoreRequestError } from '@/backend/errors';
 
 const LOOKUP_DELAY_MS = 400;
 
