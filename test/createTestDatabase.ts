@@ -16,7 +16,8 @@ export function createTestDatabase(filePath = ':memory:'): TestDatabase {
       return sqlite.prepare(sql).run(params);
     },
     async getAllAsync<Row>(sql: string, params: SqlValue[]) {
-      return sqlite.prepare<[SqlValue[]], Row>(sql).all(params);
+      // The native array is from outside Jest's realm, where prototype checks would reject it.
+      return [...sqlite.prepare<[SqlValue[]], Row>(sql).all(params)];
     },
     // As in expo-sqlite, a transaction is not exclusive, and starting a second one inside it throws.
     async withTransactionAsync(task) {

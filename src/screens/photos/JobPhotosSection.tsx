@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import type { Job } from '@/backend/types';
 import { Row } from '@/components/common/Row';
 import { SectionCard } from '@/components/common/SectionCard';
@@ -21,7 +22,9 @@ export function JobPhotosSection({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('photos');
   const format = useFormat();
   const members = useReplica((replica) => replica.members);
-  const mutations = useSyncState((state) => state.mutations);
+  const mutations = useSyncState(
+    useShallow((state) => state.mutations.filter(({ lane }) => lane === 'photos')),
+  );
   const { isCameraDenied, addPhotos } = usePhotoCapture();
   const [openKey, setOpenKey] = useState<string | null>(null);
   const [isComparing, setIsComparing] = useState(false);
