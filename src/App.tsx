@@ -17,18 +17,26 @@ interface AppProps {
 
 void SplashScreen.preventAutoHideAsync();
 
+async function startRuntime(options: AppProps): Promise<Runtime> {
+  const runtime = await createRuntime(options);
+  await runtime.session.resume();
+  return runtime;
+}
+
 function RunningApp({ device, apiUrl }: AppProps): ReactElement | null {
   const { showBoundary } = useErrorBoundary();
   const hasFonts = useAppFonts();
   const [runtime, setRuntime] = useState<Runtime>();
 
   useEffect(() => {
-    const starting = createRuntime({ device, apiUrl }).then(async (createdRuntime) => {
-      await createdRuntime.session.resume();
-      setRuntime(createdRuntime);
-      return createdRuntime;
-    }, showBoundary);
-    return () => void starting.then((startedRuntime) => startedRuntime?.sync.stop());
+    const starting = startRuntime({ device, apiUrl });
+    starting.then(setRuntime, showBoundary);
+    // A start that failed has been shown, and left nothing to stop.
+    return () =>
+      void starting.then(
+        ({ sync }) => sync.stop(),
+        () => {},
+      );
   }, [device, apiUrl, showBoundary]);
 
   const isReady = runtime !== undefined && hasFonts;
