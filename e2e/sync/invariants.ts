@@ -18,7 +18,6 @@ const CREATED_ID_GETTERS = {
   createClient: getId,
   createVehicle: getId,
   createEstimate: getId,
-  acceptEstimate: ({ jobId }) => jobId,
   createJob: getId,
   addJobPhoto: getId,
   createComment: getId,
@@ -31,6 +30,7 @@ const ACTIVITY_TYPES: Record<string, string> = {
   updateService: 'service.updated',
   updateClient: 'client.updated',
   markEstimateSent: 'estimate.sent',
+  acceptEstimate: 'estimate.accepted',
   recordPayment: 'job.payment_recorded',
   signInspection: 'job.inspected',
 };
@@ -52,7 +52,10 @@ export async function assertWritesAppliedOnce(
   rejectedIds: Set<string>,
 ): Promise<void> {
   const server = await pullServerReplica(api);
-  const records = COLLECTIONS.map((collection) => [...server[collection].values()]);
+  // An accepted estimate's job shares its id, and must not count as a second estimate.
+  const records = COLLECTIONS.flatMap((collection) => [...server[collection].values()]).map(
+    (record) => (record.estimateId ? { ...record, id: null } : record),
+  );
   const serverJson = JSON.stringify([records, await api.list('/stock-movements')]);
   for (const { id, type, payload } of writes) {
     const createdId = CREATED_ID_GETTERS[type]?.(payload);

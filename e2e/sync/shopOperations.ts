@@ -82,7 +82,7 @@ export const SALES_OPERATIONS: Operation[] = [
     if (!estimate) return;
     if (random.getFraction() < 0.2) return mutate('declineEstimate', { id: estimate.id });
     const assigneeId = pickId(random, replica.members) ?? null;
-    const acceptance = { jobId: random.createId(), scheduledAt: SCHEDULED_AT, assigneeId };
+    const acceptance = { scheduledAt: SCHEDULED_AT, assigneeId };
     await mutate('acceptEstimate', { id: estimate.id, ...acceptance });
   },
   async (input) => {

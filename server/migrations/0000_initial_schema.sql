@@ -68,6 +68,7 @@ CREATE TABLE "clients" (
 	"phone" text,
 	"address" text,
 	"preferences" text NOT NULL,
+	"erased_at" timestamp (3) with time zone,
 	CONSTRAINT "clients_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint

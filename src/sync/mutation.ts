@@ -21,6 +21,8 @@ export interface MutationDescription {
 
 export interface MutationDefinition<Payload> {
   lane?: Lane;
+  /** Adds to the payload, as it is queued, what the phone shows now and may not show later. */
+  capture?(payload: Payload, context: MutationContext): Payload;
   createRequest(payload: Payload, photoFiles: PhotoFilesAdapter): ApiRequest | Promise<ApiRequest>;
   /** Predicts the server's result. It runs again after each pull, when its record may be gone. */
   apply(payload: Payload, context: MutationContext): RecordChanges;

@@ -18,7 +18,7 @@ function getEditTime({ clock, store }: SyncContext): string {
 /** Saves a mutation to SQLite, then shows its effect. */
 export async function enqueueMutation(
   context: SyncContext,
-  { type, payload, userId }: Pick<Mutation, 'type' | 'payload' | 'userId'>,
+  { type, payload: input, userId }: Pick<Mutation, 'type' | 'payload' | 'userId'>,
 ): Promise<void> {
   const { store, storage, device } = context;
   const { replica } = store.getState();
@@ -26,6 +26,8 @@ export async function enqueueMutation(
   if (!shop) throw new Error(`Cannot queue ${type} before the shop has synced.`);
   const definition = getMutationDefinition(type);
   const editedAt = getEditTime(context);
+  const mutationContext = { replica, shop, userId, editedAt };
+  const payload = definition.capture?.(input, mutationContext) ?? input;
   const mutation: Mutation = {
     id: device.createId(),
     type,
@@ -35,14 +37,16 @@ export async function enqueueMutation(
     userId,
     editedAt,
     createdIds: definition.getCreatedIds?.(payload) ?? [],
-    description: definition.describe(payload, { replica, shop, userId, editedAt }),
+    description: definition.describe(payload, mutationContext),
     state: 'pending',
     errorCode: null,
   };
+  // A mutation that cannot be applied must throw before it is stored, or every start would.
+  const nextReplica = applyMutation(replica, mutation);
   await storage.write([createInsertStatement(mutation)]);
   store.setState((state) => ({
     mutations: [...state.mutations, mutation],
-    replica: applyMutation(state.replica, mutation),
+    replica: state.replica === replica ? nextReplica : applyMutation(state.replica, mutation),
   }));
 }
 
@@ -65,7 +69,10 @@ export async function rejectMutation(
   errorCode: string,
 ): Promise<void> {
   const pending = context.store.getState().mutations.filter(({ state }) => state === 'pending');
-  const rejected = getWithDependents(pending, mutation).map((member): Mutation => ({
+  // Every phone gives an estimate's job the same id, so work on it applies to the job that won.
+  const group =
+    errorCode === 'estimate_already_accepted' ? [mutation] : getWithDependents(pending, mutation);
+  const rejected = group.map((member): Mutation => ({
     ...member,
     state: 'rejected',
     errorCode: member === mutation ? errorCode : 'dependency_rejected',

@@ -1,4 +1,5 @@
 import type { StoredValue, StoredValues } from '@/storage/storedValues';
+import { LAST_SYNCED_AT } from './syncStore';
 
 const CLOCK_OFFSET_MS: StoredValue<number | null> = {
   key: 'sync.clockOffsetMs',
@@ -17,7 +18,7 @@ export interface ServerClock {
 
 export function createServerClock(values: StoredValues, getPhoneTimeMs: () => number): ServerClock {
   let offsetMs = values.getValue(CLOCK_OFFSET_MS);
-  let lastServerTimeMs = 0;
+  let lastServerTimeMs = new Date(values.getValue(LAST_SYNCED_AT) ?? 0).getTime();
   return {
     // No edit may be dated before one that the server has already stored.
     getNow: () => new Date(Math.max(getPhoneTimeMs() + (offsetMs ?? 0), lastServerTimeMs)),

@@ -50,14 +50,19 @@ export async function selectRowsByColumn<Table extends ShopTable>(
   table: Table,
   column: AnyPgColumn,
   ids: readonly string[],
+  sortColumn: AnyPgColumn = table.id,
 ): Promise<Row<Table>[]> {
   if (ids.length === 0) return [];
   const source: ShopTable = table;
-  const statement = getStatement(db, `select ${getTableName(table)} by any ${column.name}`, () =>
-    db
-      .select()
-      .from(source)
-      .where(and(isInShop(table), sql`${column} = any(${sql.placeholder('ids')}::uuid[])`)),
+  const statement = getStatement(
+    db,
+    `select ${getTableName(table)} by any ${column.name} order ${sortColumn.name}`,
+    () =>
+      db
+        .select()
+        .from(source)
+        .where(and(isInShop(table), sql`${column} = any(${sql.placeholder('ids')}::uuid[])`))
+        .orderBy(sortColumn, table.id),
   );
   return statement.execute({ shopId: shop.id, ids });
 }

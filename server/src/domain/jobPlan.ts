@@ -6,6 +6,7 @@ import type { JobLine, JobSop, JobUsage } from './jobs.ts';
 import {
   getContainerPrice,
   getServiceTerms,
+  getSizedRecipeLines,
   type CatalogProduct,
   type Service,
 } from './services.ts';
@@ -23,16 +24,25 @@ export interface JobPlan {
   usages: JobUsage[];
 }
 
-const EMPTY_PLAN: JobPlan = { lines: [], sops: [], usages: [] };
+/** A plan with all its amounts, which only a detailer's copy of a job lacks. */
+export interface PricedJobPlan extends JobPlan {
+  lines: Required<JobLine>[];
+  usages: Required<JobUsage>[];
+}
 
-function createJobLine(line: EstimateLine, sizeId: string | null, catalog: Catalog): JobLine {
+function createJobLine(
+  line: EstimateLine,
+  sizeId: string | null,
+  catalog: Catalog,
+): Required<JobLine> {
   const service = line.serviceItemId ? catalog.services.get(line.serviceItemId) : undefined;
   if (!service) return { ...line, durationMin: 0, recipeLines: [], sopId: null };
-  const { durationMin, recipeLines } = getServiceTerms(service, sizeId);
+  const { durationMin } = getServiceTerms(service, sizeId);
+  const recipeLines = getSizedRecipeLines(service, sizeId, catalog.products);
   return { ...line, durationMin, recipeLines, sopId: service.sopId };
 }
 
-function createUsage(productId: string, products: Catalog['products']): JobUsage {
+function createUsage(productId: string, products: Catalog['products']): Required<JobUsage> {
   const unitCost = calculateConcentrateUnitCost(getContainerPrice(products.get(productId)));
   return {
     productId,
@@ -54,7 +64,11 @@ function sumConcentrateByProduct(lines: readonly JobLine[]): Map<string, Big> {
   return amounts;
 }
 
-function planUsages(previous: JobUsage[], lines: JobLine[], catalog: Catalog): JobUsage[] {
+function planUsages<Usage extends JobUsage>(
+  previous: Usage[],
+  lines: JobLine[],
+  catalog: Catalog,
+): (Usage | Required<JobUsage>)[] {
   const amounts = sumConcentrateByProduct(lines);
   const editedProductIds = previous.filter((u) => u.isEdited).map((usage) => usage.productId);
   return [...new Set([...amounts.keys(), ...editedProductIds])].map((productId) => {
@@ -87,9 +101,13 @@ export function createJobPlan(
   lines: readonly EstimateLine[],
   sizeId: string | null,
   catalog: Catalog,
-): JobPlan {
+): PricedJobPlan {
   const jobLines = lines.map((line) => createJobLine(line, sizeId, catalog));
-  return replanJob(EMPTY_PLAN, jobLines, catalog);
+  return {
+    lines: jobLines,
+    sops: planSops([], jobLines, catalog),
+    usages: planUsages([], jobLines, catalog),
+  };
 }
 
 /** Adds `line`, or changes the line with its id. Everything already copied stays as it is. */

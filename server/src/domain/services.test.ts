@@ -1,9 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { calculateMarginPercent, calculateRecipeCost, getServiceTerms } from './services.ts';
+import {
+  calculateMarginPercent,
+  calculateRecipeCost,
+  getServiceTerms,
+  getSizedRecipeLines,
+} from './services.ts';
 
 const PRODUCTS = new Map([
-  ['cleaner', { containerSize: '128', costPerContainer: '64' }],
-  ['towel', { containerSize: '12', costPerContainer: '18' }],
+  ['cleaner', { unit: 'oz', containerSize: '128', costPerContainer: '64' }],
+  ['towel', { unit: 'each', containerSize: '12', costPerContainer: '18' }],
 ]);
 const CLEANER_LINE = { id: 'line', productId: 'cleaner', rtuAmount: '32', dilutionN: '10' };
 
@@ -34,7 +39,7 @@ describe('cost and margin', () => {
   });
 });
 
-describe('getServiceTerms', () => {
+describe('vehicle sizes', () => {
   const service = {
     name: 'Full Detail',
     price: '239',
@@ -47,11 +52,10 @@ describe('getServiceTerms', () => {
     ],
   };
 
-  it('follows the price, duration and usage factor of the size', () => {
+  it('follows the price and duration of the size', () => {
     expect(getServiceTerms(service, 'truck')).toMatchObject({
       price: '329',
       durationMin: 240,
-      recipeLines: [{ rtuAmount: '40', dilutionN: '10' }],
     });
   });
 
@@ -59,8 +63,20 @@ describe('getServiceTerms', () => {
     expect(getServiceTerms(service, 'suv')).toMatchObject({
       price: '0',
       durationMin: 180,
-      recipeLines: [{ rtuAmount: '32' }],
     });
+  });
+
+  it.each([
+    ['a volume by the usage factor', 'truck', 'cleaner', '32', '40'],
+    ['nothing without a usage factor', 'suv', 'cleaner', '32', '32'],
+    ['a whole count to the nearest item', 'truck', 'towel', '3', '4'],
+    ['a share of an item exactly', 'truck', 'towel', '0.5', '0.625'],
+  ])('scales %s', (_title, sizeId, productId, rtuAmount, expectedAmount) => {
+    const recipeLines = [{ id: 'line', productId, rtuAmount, dilutionN: '0' }];
+
+    expect(getSizedRecipeLines({ ...service, recipeLines }, sizeId, PRODUCTS)).toMatchObject([
+      { rtuAmount: expectedAmount },
+    ]);
   });
 
   it.each([null, 'van'])('follows the service for the size %s, which has no override', (sizeId) => {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { sumDecimals, toQuantityString, type Decimal } from './decimal.ts';
 import { calculateMixCost, type ContainerPrice } from './dilution.ts';
+import type { ProductUnit } from './units.ts';
 
 export interface VehicleSize {
   id: string;
@@ -33,17 +34,18 @@ export interface SizeOverride {
 export interface ServiceTerms {
   price: string;
   durationMin: number;
-  recipeLines: RecipeLine[];
 }
 
 export interface Service extends ServiceTerms {
   name: string;
   sopId: string | null;
+  recipeLines: RecipeLine[];
   sizeOverrides: SizeOverride[];
 }
 
 /** `costPerContainer` is absent from a detailer's replica, where costs count as zero. */
 export interface CatalogProduct {
+  unit: ProductUnit;
   containerSize: string;
   costPerContainer?: string;
 }
@@ -55,18 +57,32 @@ export function getContainerPrice(product: CatalogProduct | undefined): Containe
   };
 }
 
-/** Returns the price, duration and recipe of `service` for a vehicle of size `sizeId`. */
+function findSizeOverride(service: Service, sizeId: string | null): SizeOverride | undefined {
+  return service.sizeOverrides.find((override) => override.sizeId === sizeId);
+}
+
+/** Returns the price and duration of `service` for a vehicle of size `sizeId`. */
 export function getServiceTerms(service: Service, sizeId: string | null): ServiceTerms {
-  const override = service.sizeOverrides.find((candidate) => candidate.sizeId === sizeId);
-  const usageFactor = new Big(override?.usageFactor ?? 1);
+  const override = findSizeOverride(service, sizeId);
   return {
     price: override?.price ?? service.price,
     durationMin: override?.durationMin ?? service.durationMin,
-    recipeLines: service.recipeLines.map((line) => ({
-      ...line,
-      rtuAmount: toQuantityString(usageFactor.times(line.rtuAmount)),
-    })),
   };
+}
+
+/** Returns the recipe scaled for a vehicle of size `sizeId`. A whole count of items stays whole. */
+export function getSizedRecipeLines(
+  service: Service,
+  sizeId: string | null,
+  products: ReadonlyMap<string, CatalogProduct>,
+): RecipeLine[] {
+  const usageFactor = new Big(findSizeOverride(service, sizeId)?.usageFactor ?? 1);
+  return service.recipeLines.map((line) => {
+    const amount = usageFactor.times(line.rtuAmount);
+    const isWholeCount =
+      products.get(line.productId)?.unit === 'each' && new Big(line.rtuAmount).mod(1).eq(0);
+    return { ...line, rtuAmount: toQuantityString(isWholeCount ? amount.round() : amount) };
+  });
 }
 
 /** Returns the unrounded product cost of a recipe. */

@@ -54,6 +54,8 @@ export const sync = {
     unauthenticated: 'Your session has ended. Sign in again.',
     forbidden: 'Your role does not allow this.',
     not_found: 'It no longer exists, or is no longer assigned to you.',
+    unit_changed: 'The product’s unit was changed since. Enter the amount again.',
+    client_erased: 'This client’s data was erased.',
     id_taken: 'It was already saved.',
     validation_failed: 'One of the values is not valid.',
     text_too_long: 'The text is too long.',

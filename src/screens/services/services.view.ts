@@ -3,6 +3,7 @@ import {
   calculateMarginPercent,
   calculateRecipeCost,
   getServiceTerms,
+  getSizedRecipeLines,
   type CatalogProduct,
   type Service,
 } from '@domain/services';
@@ -23,8 +24,8 @@ export function getServiceFigures(
   sizeId: string | null,
   products: ReadonlyMap<string, CatalogProduct>,
 ): ServiceFigures {
-  const { price, durationMin, recipeLines } = getServiceTerms(service, sizeId);
-  const productCost = calculateRecipeCost(recipeLines, products);
+  const { price, durationMin } = getServiceTerms(service, sizeId);
+  const productCost = calculateRecipeCost(getSizedRecipeLines(service, sizeId, products), products);
   return {
     price,
     durationMin,

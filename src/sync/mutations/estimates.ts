@@ -10,10 +10,17 @@ import type { Estimate, Schemas } from '@/backend/types';
 import { i18n } from '@/i18n/i18n';
 import { defineMutation, type MutationContext } from '../mutation';
 import type { RecordChanges } from '../replica';
-import { addJob } from './jobChanges';
+import { addJob, createJobSnapshot, type JobSnapshot } from './jobChanges';
 import { createRecordFields, formatContent, patchRecord, type Edit, type New } from './recordEdits';
 
 export type EstimateFields = Pick<Estimate, keyof Schemas['EstimatePatch']>;
+
+interface Acceptance {
+  id: string;
+  scheduledAt: string;
+  assigneeId: string | null;
+  terms?: Pick<Estimate, 'clientId' | 'vehicleId' | 'discount'> & { snapshot: JobSnapshot };
+}
 
 function getClientName(estimateId: string, { replica }: MutationContext): { name: string } {
   const estimate = replica.estimates.get(estimateId);
@@ -100,33 +107,30 @@ export const estimateMutations = {
     }),
   }),
 
-  acceptEstimate: defineMutation<{ id: string } & Required<Schemas['EstimateAcceptance']>>({
+  /** The job takes the estimate's id, so two phones that both accept it work on one job. */
+  acceptEstimate: defineMutation<Acceptance>({
+    capture(acceptance, context) {
+      const estimate = context.replica.estimates.get(acceptance.id);
+      if (!estimate) return acceptance;
+      const { clientId, vehicleId, discount } = estimate;
+      const snapshot = createJobSnapshot(estimate, context);
+      return { ...acceptance, terms: { clientId, vehicleId, discount, snapshot } };
+    },
     createRequest: ({ id, ...body }) =>
       createRequest('post', '/estimates/{id}/accept', { params: { id }, body }),
-    apply({ id, jobId, scheduledAt, assigneeId }, context) {
+    apply({ id, terms, ...schedule }, context) {
       const estimate = context.replica.estimates.get(id);
-      if (!estimate || isEstimateClosed(estimate)) return {};
-      const { clientId, vehicleId, lines, discount, taxRate } = estimate;
-      const address = context.replica.clients.get(clientId)?.address ?? null;
-      const terms = { clientId, vehicleId, lines, discount, taxRate };
+      if (!estimate || !terms || isEstimateClosed(estimate)) return {};
+      const address = context.replica.clients.get(terms.clientId)?.address ?? null;
       const site = { address, lat: null, lng: null };
-      const job = {
-        ...terms,
-        ...site,
-        id: jobId,
-        estimateId: id,
-        scheduledAt,
-        assigneeId,
-        notes: '',
-      };
       return {
-        ...addJob(job, context),
-        estimates: [{ ...estimate, status: 'accepted', jobId, updatedAt: context.editedAt }],
+        ...addJob({ ...terms, ...schedule, ...site, id, estimateId: id, notes: '' }, context),
+        estimates: [{ ...estimate, status: 'accepted', jobId: id, updatedAt: context.editedAt }],
       };
     },
     describe: ({ id }, context) => ({
       title: i18n.t('sync:mutations.acceptEstimate', getClientName(id, context)),
     }),
-    getCreatedIds: ({ jobId }) => [jobId],
+    getCreatedIds: ({ id }) => [id],
   }),
 };

@@ -4,7 +4,15 @@ import { createRequest } from '@/backend/request';
 import type { Schemas } from '@/backend/types';
 import { i18n } from '@/i18n/i18n';
 import { defineMutation, type MutationContext } from '../mutation';
-import { createRecordFields, formatContent, patchRecord, type Edit, type New } from './recordEdits';
+import {
+  captureUnit,
+  createRecordFields,
+  formatContent,
+  patchRecord,
+  type Edit,
+  type New,
+  type ProductAmount,
+} from './recordEdits';
 
 export type ProductFields = Required<Schemas['ProductPatch']>;
 
@@ -61,9 +69,8 @@ export const inventoryMutations = {
     }),
   }),
 
-  receiveStock: defineMutation<
-    New<{ productId: string; delta: string; costPerContainer?: string }>
-  >({
+  receiveStock: defineMutation<New<ProductAmount & { delta: string; costPerContainer?: string }>>({
+    capture: captureUnit,
     createRequest: (movement) =>
       createRequest('post', '/stock-movements', { body: { ...movement, reason: 'restock' } }),
     apply: ({ productId, delta, costPerContainer }, { replica, editedAt }) => ({
@@ -75,13 +82,14 @@ export const inventoryMutations = {
         };
       }),
     }),
-    describe: ({ productId, delta }, context) => ({
+    describe: ({ productId, delta, unit }, context) => ({
       title: i18n.t('sync:mutations.receiveStock', getProductName(productId, context)),
-      content: formatContent({ delta, unit: context.replica.products.get(productId)?.unit }),
+      content: formatContent({ delta, unit }),
     }),
   }),
 
-  countStock: defineMutation<New<{ productId: string; countedQty: string }>>({
+  countStock: defineMutation<New<ProductAmount & { countedQty: string }>>({
+    capture: captureUnit,
     createRequest: (movement) =>
       createRequest('post', '/stock-movements', { body: { ...movement, reason: 'adjust' } }),
     apply: ({ productId, countedQty }, { replica, editedAt: at }) => ({
@@ -89,9 +97,9 @@ export const inventoryMutations = {
         applyStockCount(product, { countedQty, deltaSinceCount: '0', at }),
       ),
     }),
-    describe: ({ productId, countedQty }, context) => ({
+    describe: ({ productId, countedQty, unit }, context) => ({
       title: i18n.t('sync:mutations.countStock', getProductName(productId, context)),
-      content: formatContent({ countedQty, unit: context.replica.products.get(productId)?.unit }),
+      content: formatContent({ countedQty, unit }),
     }),
   }),
 };

@@ -1,5 +1,5 @@
 import type { EstimateLine } from '@domain/estimates';
-import { createJobPlan } from '@domain/jobPlan';
+import { createJobPlan, type PricedJobPlan } from '@domain/jobPlan';
 import { getJobStockChanges } from '@domain/jobs';
 import { applyStockChange } from '@domain/stock';
 import type { Job, Schemas } from '@/backend/types';
@@ -8,14 +8,16 @@ import type { RecordChanges } from '../replica';
 import { createRecordFields, patchRecord, type New } from './recordEdits';
 
 export type JobFields = Required<Schemas['JobPatch']>;
+export type JobSnapshot = PricedJobPlan & Pick<Schemas['JobSnapshot'], 'taxRate' | 'laborRate'>;
 export type NewJob = New<
-  JobFields & { clientId: string; vehicleId: string; lines: EstimateLine[] }
+  JobFields & { clientId: string; vehicleId: string; lines: EstimateLine[]; snapshot?: JobSnapshot }
 >;
 
 function withStockEffects(before: Job | null, after: Job, context: MutationContext): RecordChanges {
+  const at = before?.completedAt ?? context.editedAt;
   const products = getJobStockChanges(before, after).flatMap((change) =>
     patchRecord(context.replica.products, change.productId, (product) =>
-      applyStockChange(product, change, context.editedAt),
+      applyStockChange(product, change, at),
     ),
   );
   return { jobs: [after], products };
@@ -31,22 +33,33 @@ export function changeJob(
   return job ? withStockEffects(job, { ...job, ...getChanges(job) }, context) : {};
 }
 
-/** Returns a new scheduled job, snapshotted as the server will, and the products it reserves. */
+/** Copies the catalog and rates as the phone has them now. */
+export function createJobSnapshot(
+  terms: { vehicleId: string; lines: EstimateLine[]; taxRate: string },
+  { replica, shop }: MutationContext,
+): JobSnapshot {
+  const sizeId = replica.vehicles.get(terms.vehicleId)?.sizeId ?? null;
+  return {
+    ...createJobPlan(terms.lines, sizeId, replica),
+    taxRate: terms.taxRate,
+    laborRate: shop.laborRate ?? null,
+  };
+}
+
+/** Returns a new scheduled job and the products that it reserves. */
 export function addJob(
-  input: NewJob & Pick<Job, 'estimateId' | 'taxRate'>,
+  { snapshot, ...input }: Omit<NewJob, 'lines'> & Pick<Job, 'estimateId'>,
   context: MutationContext,
 ): RecordChanges {
-  const { replica, shop } = context;
-  const client = replica.clients.get(input.clientId);
-  const vehicle = replica.vehicles.get(input.vehicleId);
-  if (!client || !vehicle) return {};
+  const client = context.replica.clients.get(input.clientId);
+  const vehicle = context.replica.vehicles.get(input.vehicleId);
+  if (!client || !vehicle || !snapshot) return {};
   const job: Job = {
     ...createRecordFields(context),
     ...input,
-    ...createJobPlan(input.lines, vehicle.sizeId, replica),
+    ...snapshot,
     client,
     vehicle,
-    laborRate: shop.laborRate,
     status: 'scheduled',
     startedAt: null,
     completedAt: null,

@@ -4,14 +4,24 @@ import { applyJobAction, withStepCheck, type JobAction } from '@domain/jobs';
 import { createRequest } from '@/backend/request';
 import { i18n } from '@/i18n/i18n';
 import { defineMutation } from '../mutation';
-import { addJob, changeJob, getJobName, type JobFields, type NewJob } from './jobChanges';
-import { formatContent, type Edit } from './recordEdits';
+import {
+  addJob,
+  changeJob,
+  createJobSnapshot,
+  getJobName,
+  type JobFields,
+  type NewJob,
+} from './jobChanges';
+import { captureUnit, formatContent, type Edit, type ProductAmount } from './recordEdits';
 
 export const jobMutations = {
   createJob: defineMutation<NewJob>({
+    capture: (job, context) => ({
+      ...job,
+      snapshot: createJobSnapshot({ ...job, taxRate: context.shop.taxRate ?? '0' }, context),
+    }),
     createRequest: (body) => createRequest('post', '/jobs', { body }),
-    apply: (job, context) =>
-      addJob({ ...job, estimateId: null, taxRate: context.shop.taxRate }, context),
+    apply: (job, context) => addJob({ ...job, estimateId: null }, context),
     describe: (job, { replica }) => ({
       title: i18n.t('sync:mutations.createJob', {
         name: replica.clients.get(job.clientId)?.name ?? '',
@@ -64,11 +74,12 @@ export const jobMutations = {
     },
   }),
 
-  setUsage: defineMutation<{ jobId: string; productId: string; concentrateUsed: string }>({
-    createRequest: ({ jobId: id, productId, concentrateUsed }) =>
+  setUsage: defineMutation<{ jobId: string; concentrateUsed: string } & ProductAmount>({
+    capture: captureUnit,
+    createRequest: ({ jobId: id, productId, concentrateUsed, unit }) =>
       createRequest('put', '/jobs/{id}/usage/{productId}', {
         params: { id, productId },
-        body: { concentrateUsed },
+        body: { concentrateUsed, unit },
       }),
     apply: (usage, context) =>
       changeJob(usage.jobId, context, (job) => ({

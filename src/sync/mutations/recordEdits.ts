@@ -1,3 +1,4 @@
+import type { ProductUnit } from '@domain/units';
 import type { MutationContext } from '../mutation';
 
 interface RecordFields {
@@ -29,6 +30,19 @@ export function patchRecord<Item>(
   const record = recordsById.get(id);
   if (!record) return [];
   return [{ ...record, ...(typeof changes === 'function' ? changes(record) : changes) }];
+}
+
+export interface ProductAmount {
+  productId: string;
+  unit?: ProductUnit;
+}
+
+/** Notes the unit that an amount was entered in, so that the server can tell if it has changed. */
+export function captureUnit<Payload extends ProductAmount>(
+  payload: Payload,
+  { replica }: MutationContext,
+): Payload {
+  return { ...payload, unit: replica.products.get(payload.productId)?.unit };
 }
 
 function listValues(fields: unknown): string[] {

@@ -1,4 +1,5 @@
 import { pgTable, text } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns.ts';
 import { defineRecordKeys, recordColumns } from '../../db/shopTable.ts';
 
 export const clients = pgTable(
@@ -10,6 +11,7 @@ export const clients = pgTable(
     phone: text(),
     address: text(),
     preferences: text().notNull(),
+    erasedAt: instant(),
   },
   defineRecordKeys,
 );

@@ -2,7 +2,7 @@ import type { ShopContext } from '../../context.ts';
 import { getRow, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import { recordClientActivity } from '../clients/service.ts';
-import { getWorkableJob } from '../jobs/access.ts';
+import { getDocumentableJob } from '../jobs/access.ts';
 import { jobs } from '../jobs/tables.ts';
 import type { Comment, NewComment } from './schemas.ts';
 import { comments } from './tables.ts';
@@ -14,7 +14,7 @@ export async function createComment(
 ): Promise<Comment> {
   const commentId = await writeShop(context, async (write) => {
     const { db, shop, userId, editedAt } = write;
-    const job = await getWorkableJob(write, jobId);
+    const job = await getDocumentableJob(write, jobId);
     await db.insert(comments).values({ shopId: shop.id, id, jobId, userId, text, at: editedAt });
     await updateRecord(write, jobs, jobId);
     await recordClientActivity(write, 'job.commented', job);

@@ -66,7 +66,11 @@ async function eraseRecords(write: Write, clientId: string): Promise<void> {
   const client = await getRow(write, clients, clientId);
   const archivedAt = write.getNow().toISOString();
   const clientValues = withEditTimes(write, client, { ...ERASED_CONTACT, preferences: '' });
-  await updateRecord(write, clients, clientId, { ...clientValues, archivedAt });
+  await updateRecord(write, clients, clientId, {
+    ...clientValues,
+    archivedAt,
+    erasedAt: archivedAt,
+  });
 
   const isClientVehicle = eq(vehicles.clientId, clientId);
   for (const vehicle of await selectRows(write, vehicles, { where: isClientVehicle })) {

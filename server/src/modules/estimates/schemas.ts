@@ -15,6 +15,7 @@ import {
   instantOutput,
   recordFields,
 } from '../../http/outputSchemas.ts';
+import { jobSnapshotSchema } from '../jobs/snapshot.ts';
 import { linesInput } from '../services/lines.ts';
 
 const estimateLineSchema = z
@@ -73,7 +74,18 @@ export const estimatePatchSchema = z.object(estimateFields).partial().meta({ id:
 export const acceptanceSchema = z
   .object({
     scheduledAt: instantInput,
-    jobId: idInput.optional(),
+    jobId: idInput.optional().describe("Defaults to the estimate's id."),
+    terms: z
+      .object({
+        clientId: idInput,
+        vehicleId: idInput,
+        discount: decimalInput,
+        snapshot: jobSnapshotSchema,
+      })
+      .optional()
+      .describe(
+        'What the client accepted on a phone. It replaces edits that the phone had not seen.',
+      ),
     assigneeId: idInput.nullable().default(null),
   })
   .meta({ id: 'EstimateAcceptance' });

@@ -35,6 +35,21 @@ export async function markEstimateSent(context: ShopContext, id: string): Promis
   return getEstimate(context, id);
 }
 
+type Terms = Pick<EstimateRow, 'clientId' | 'vehicleId' | 'lines' | 'discount' | 'taxRate'>;
+
+function getAcceptedTerms(estimate: EstimateRow, { terms }: EstimateAcceptance): Terms {
+  const { clientId, vehicleId, discount } = terms ?? estimate;
+  const { lines, taxRate } = terms?.snapshot ?? estimate;
+  const estimateLines = lines.map(({ id, serviceItemId, description, qty, unitPrice }) => ({
+    id,
+    serviceItemId,
+    description,
+    qty,
+    unitPrice,
+  }));
+  return { clientId, vehicleId, discount, taxRate, lines: estimateLines };
+}
+
 export async function acceptEstimate(
   context: ShopContext,
   id: string,
@@ -42,27 +57,25 @@ export async function acceptEstimate(
 ): Promise<EstimateRow> {
   await writeShop(context, async (write) => {
     const estimate = await getRow(write, estimates, id);
-    assertAwaitingReply(estimate);
+    if (acceptance.terms) assertEstimateOpen(estimate);
+    else assertAwaitingReply(estimate);
     assertNotExpired(write, estimate);
-    const { clientId, vehicleId, lines, discount, taxRate } = estimate;
-    const { address } = await getRow(write, clients, clientId);
+    const terms = getAcceptedTerms(estimate, acceptance);
+    const { address } = await getRow(write, clients, terms.clientId);
     const jobId = await insertJob(write, {
-      id: acceptance.jobId,
+      ...terms,
+      snapshot: acceptance.terms?.snapshot,
+      id: acceptance.jobId ?? id,
       scheduledAt: acceptance.scheduledAt,
       assigneeId: acceptance.assigneeId,
       estimateId: id,
-      clientId,
-      vehicleId,
-      lines,
-      discount,
-      taxRate,
       // Detailers read a job's notes, and an estimate's notes can quote prices.
       notes: '',
       address,
       lat: null,
       lng: null,
     });
-    await updateRecord(write, estimates, id, { status: 'accepted', jobId });
+    await updateRecord(write, estimates, id, { ...terms, status: 'accepted', jobId });
     await recordClientActivity(write, 'estimate.accepted', estimate);
     return id;
   });

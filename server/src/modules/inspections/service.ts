@@ -4,7 +4,7 @@ import { createNotFoundProblem, selectRows, updateRecord, withIds } from '../../
 import { writeShop } from '../../db/writeShop.ts';
 import { Problem } from '../../http/problem.ts';
 import { recordClientActivity } from '../clients/service.ts';
-import { getWorkableJob } from '../jobs/access.ts';
+import { getDocumentableJob } from '../jobs/access.ts';
 import { jobs } from '../jobs/tables.ts';
 import type { InspectionDraft, SignedInspection } from './schemas.ts';
 import { inspections, type InspectionRow } from './tables.ts';
@@ -48,7 +48,7 @@ export async function saveInspectionDraft(
   draft: InspectionDraft,
 ): Promise<InspectionRow> {
   await writeShop(context, async (write) => {
-    await getWorkableJob(write, jobId);
+    await getDocumentableJob(write, jobId);
     const inspection = await findInspection(write, jobId);
     assertUnsigned(inspection);
     const isLatestDraft = !inspection || write.editedAt >= inspection.editedAt;
@@ -65,7 +65,7 @@ export async function signInspection(
   input: SignedInspection,
 ): Promise<InspectionRow> {
   await writeShop(context, async (write) => {
-    const job = await getWorkableJob(write, jobId);
+    const job = await getDocumentableJob(write, jobId);
     assertUnsigned(await findInspection(write, jobId));
     await upsertInspection(write, jobId, { ...input, signedAt: write.editedAt });
     await recordClientActivity(write, 'job.inspected', job);

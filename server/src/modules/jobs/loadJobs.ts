@@ -3,8 +3,7 @@ import type { ShopScope } from '../../context.ts';
 import {
   createNotFoundProblem,
   getRowMap,
-  isAnyOf,
-  selectRows,
+  selectRowsByColumn,
   selectRowsById,
   type Row,
   type ShopTable,
@@ -25,8 +24,7 @@ async function selectChildrenByJobId<Table extends ShopTable & { jobId: AnyPgCol
   jobIds: string[],
   sortColumn: AnyPgColumn,
 ): Promise<Map<unknown, Row<Table>[]>> {
-  const where = isAnyOf(table.jobId, jobIds);
-  const rows = await selectRows(scope, table, { where, orderBy: [sortColumn, table.id] });
+  const rows = await selectRowsByColumn(scope, table, table.jobId, jobIds, sortColumn);
   const rowsByJobId = new Map<unknown, Row<Table>[]>(jobIds.map((jobId) => [jobId, []]));
   for (const row of rows) rowsByJobId.get(row.jobId)?.push(row);
   return rowsByJobId;

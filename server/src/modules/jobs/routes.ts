@@ -3,13 +3,18 @@ import { decimalInput, idInput, idParamsSchema } from '../../http/inputSchemas.t
 import { decimalOutput, idOutput } from '../../http/outputSchemas.ts';
 import { defineRecordRoutes } from '../../http/recordRoutes.ts';
 import { defineRoute } from '../../http/route.ts';
+import { expectedUnitInput } from '../products/schemas.ts';
 import { lineInput } from '../services/lines.ts';
 import { deleteJobLine, setJobLine } from './lines.ts';
-import { jobPatchSchema, jobSchema, newJobSchema } from './schemas.ts';
+import { jobPatchSchema, jobSchema, jobStateSchema, newJobSchema } from './schemas.ts';
 import { createJob, getJob, listJobs, runJobAction, updateJob } from './service.ts';
 import { setStepCheck, setUsage } from './work.ts';
 
-const actionRoute = { method: 'post', params: idParamsSchema, response: jobSchema } as const;
+const actionRoute = {
+  method: 'post',
+  params: idParamsSchema,
+  response: z.union([jobSchema, jobStateSchema]),
+} as const;
 
 const lineRoute = {
   path: '/jobs/:id/lines/:lineId',
@@ -59,9 +64,9 @@ export const jobRoutes = [
     summary: 'Set the concentrate used; after completion the difference moves stock',
     permission: 'job:work',
     params: idParamsSchema.extend({ productId: idInput }),
-    body: z.object({ concentrateUsed: decimalInput }),
+    body: z.object({ concentrateUsed: decimalInput, unit: expectedUnitInput }),
     response: z.object({ productId: idOutput, concentrateUsed: decimalOutput }),
-    handler: ({ context, params, body }) => setUsage(context, params, body.concentrateUsed),
+    handler: ({ context, params, body }) => setUsage(context, params, body),
   }),
   defineRoute({
     method: 'put',

@@ -20,6 +20,7 @@ import { linesInput } from '../services/lines.ts';
 import { recipeLineSchema } from '../services/schemas.ts';
 import { sopStepSchema } from '../sops/schemas.ts';
 import { vehicleDescriptionSchema } from '../vehicles/schemas.ts';
+import { jobSnapshotSchema } from './snapshot.ts';
 
 const jobLineSchema = z.object({
   id: idOutput,
@@ -73,6 +74,9 @@ export const jobSchema = z
   })
   .meta({ id: 'Job' });
 
+/** All that a former assignee gets for a retry of their earlier Start or Complete. */
+export const jobStateSchema = jobSchema.pick({ id: true, status: true }).meta({ id: 'JobState' });
+
 const jobFields = {
   scheduledAt: instantInput,
   assigneeId: idInput.nullable(),
@@ -96,6 +100,7 @@ export const newJobSchema = z
     clientId: idInput,
     vehicleId: idInput,
     lines: linesInput,
+    snapshot: jobSnapshotSchema.optional(),
     assigneeId: jobFields.assigneeId.default(null),
     address: jobFields.address.default(null),
     lat: jobFields.lat.default(null),
@@ -113,5 +118,6 @@ export const jobPatchSchema = z
   .meta({ id: 'JobPatch' });
 
 export type Job = z.infer<typeof jobSchema>;
+export type JobState = z.infer<typeof jobStateSchema>;
 export type NewJob = z.infer<typeof newJobSchema>;
 export type JobPatch = z.infer<typeof jobPatchSchema>;

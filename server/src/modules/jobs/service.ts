@@ -3,7 +3,6 @@ import { selectLatestEdits } from '../../db/fieldEdits.ts';
 import { listRecords, type Page } from '../../db/pages.ts';
 import { getRow, insertRecord, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
-import { createJobPlan } from '../../domain/jobPlan.ts';
 import {
   applyJobAction,
   getJobStockChanges,
@@ -13,15 +12,14 @@ import {
 import type { PageQuery } from '../../http/inputSchemas.ts';
 import { Problem } from '../../http/problem.ts';
 import { recordClientActivity } from '../clients/service.ts';
-import { priceLines } from '../services/lines.ts';
 import { changeStock } from '../stock/ledger.ts';
 import { insertTombstone } from '../sync/tombstones.ts';
 import { getClientVehicle } from '../vehicles/service.ts';
 import { canReadJob, getJobVisibility, getReadableJob, getWorkableJob } from './access.ts';
 import { resolveAssigneeId } from './assignees.ts';
-import { loadCatalog } from './catalog.ts';
 import { assembleJobs, loadJob } from './loadJobs.ts';
-import type { Job, JobPatch, NewJob } from './schemas.ts';
+import type { Job, JobPatch, JobState, NewJob } from './schemas.ts';
+import { assertSnapshotInShop, createSnapshot } from './snapshot.ts';
 import { jobs, type JobRow } from './tables.ts';
 
 const ACTIVITY_TYPE_BY_ACTION = {
@@ -50,23 +48,23 @@ export function assertJobOpen(job: JobRow): void {
 export async function saveJob(write: Write, job: JobRow, changes: Partial<JobRow>): Promise<void> {
   await updateRecord(write, jobs, job.id, changes);
   const stockChanges = getJobStockChanges(job, { ...job, ...changes });
-  await changeStock(write, stockChanges, { reason: 'job', jobId: job.id });
+  // A correction is dated when the product was used, since a later count may already include it.
+  const editedAt = job.completedAt ?? write.editedAt;
+  await changeStock({ ...write, editedAt }, stockChanges, { reason: 'job', jobId: job.id });
 }
 
 /** Inserts a scheduled job with its snapshot, reserves its concentrate, and returns its id. */
 export async function insertJob(
   write: Write,
-  input: NewJob & { estimateId?: string; taxRate: string },
+  { snapshot, ...input }: NewJob & { estimateId?: string; taxRate: string },
 ): Promise<string> {
   const { sizeId } = await getClientVehicle(write, input);
-  const lines = await priceLines(write, input.lines, sizeId);
-  const plan = createJobPlan(lines, sizeId, await loadCatalog(write, lines));
+  if (snapshot) await assertSnapshotInShop(write, snapshot);
   const job = {
     ...input,
-    ...plan,
+    ...(snapshot ?? (await createSnapshot(write, input, sizeId))),
     assigneeId: await resolveAssigneeId(write, input.assigneeId),
     status: 'scheduled' as const,
-    laborRate: write.shop.laborRate,
   };
   const jobId = await insertRecord(write, jobs, job);
   await changeStock(write, getJobStockChanges(null, job), { reason: 'job', jobId });
@@ -114,7 +112,7 @@ export async function runJobAction(
   context: ShopContext,
   id: string,
   action: JobAction,
-): Promise<Job> {
+): Promise<Job | JobState> {
   // A repeated idempotency key skips the access check, so the response is for the key's own job.
   const jobId = await writeShop(context, async (write) => {
     const job = await getWorkableJob(write, id);
@@ -133,5 +131,6 @@ export async function runJobAction(
     }
     return id;
   });
-  return loadJob(context, jobId);
+  const job = await getRow(context, jobs, jobId);
+  return canReadJob(context, job) ? loadJob(context, jobId) : { id: jobId, status: job.status };
 }

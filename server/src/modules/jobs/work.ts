@@ -1,11 +1,12 @@
 import type { ShopContext } from '../../context.ts';
 import { isLatestEdit } from '../../db/fieldEdits.ts';
-import { getRowMap } from '../../db/records.ts';
+import { getRow } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import { withUsage } from '../../domain/jobPlan.ts';
 import { withStepCheck } from '../../domain/jobs.ts';
+import type { ProductUnit } from '../../domain/units.ts';
 import { Problem } from '../../http/problem.ts';
-import { lockProductUnits } from '../products/service.ts';
+import { assertExpectedUnit, lockProductUnits } from '../products/service.ts';
 import { products } from '../products/tables.ts';
 import { getWorkableJob } from './access.ts';
 import { saveJob } from './service.ts';
@@ -38,16 +39,21 @@ export async function setStepCheck(
 export async function setUsage(
   context: ShopContext,
   { id, productId }: { id: string; productId: string },
-  concentrateUsed: string,
+  { concentrateUsed, unit }: { concentrateUsed: string; unit?: ProductUnit },
 ): Promise<{ productId: string; concentrateUsed: string }> {
   await writeShop(context, async (write) => {
     const job = await getWorkableJob(write, id);
-    const productsById = await getRowMap(write, products, [productId]);
+    const product = await getRow(write, products, productId);
+    assertExpectedUnit(product, unit);
     const field = `usages.${productId}`;
     if (!isLatestEdit(job.fieldEditedAt, field, write.editedAt)) return id;
     await lockProductUnits(write, [productId]);
     await saveJob(write, job, {
-      usages: withUsage(job.usages, { productId, concentrateUsed }, productsById),
+      usages: withUsage(
+        job.usages,
+        { productId, concentrateUsed },
+        new Map([[productId, product]]),
+      ),
       fieldEditedAt: { ...job.fieldEditedAt, [field]: write.editedAt },
     });
     return id;

@@ -10,7 +10,7 @@ import type { PhotoImages } from '../../media/normalizePhoto.ts';
 import { deletePhotoFiles, writePhotoFiles } from '../../media/photoFiles.ts';
 import { recordClientActivity } from '../clients/service.ts';
 import { inspections } from '../inspections/tables.ts';
-import { getReadableJob, getWorkableJob } from '../jobs/access.ts';
+import { getReadableJob, getDocumentableJob } from '../jobs/access.ts';
 import { jobs } from '../jobs/tables.ts';
 import type { NewJobPhoto, NewStepPhoto, UploadResult } from './schemas.ts';
 import { photos, type PhotoRow } from './tables.ts';
@@ -41,7 +41,7 @@ async function insertPhoto(
 export async function addJobPhoto(context: ShopContext, input: NewJobPhoto): Promise<UploadResult> {
   const { id = context.createId(), jobId, kind, photo } = input;
   const storageKey = await writeShop(context, async (write) => {
-    const job = await getWorkableJob(write, jobId);
+    const job = await getDocumentableJob(write, jobId);
     const isNew = await insertPhoto(write, { id, jobId, kind }, photo);
     if (isNew) {
       await updateRecord(write, jobs, jobId);

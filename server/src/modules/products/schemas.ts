@@ -33,6 +33,11 @@ export const productSchema = z
   })
   .meta({ id: 'Product' });
 
+export const expectedUnitInput = z
+  .enum(PRODUCT_UNITS)
+  .optional()
+  .describe("The unit that the amount was entered in. Another than the product's is a 409.");
+
 export const productFields = {
   sku: createNullableTextInput(),
   name: nameInput,

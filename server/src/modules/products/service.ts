@@ -26,6 +26,17 @@ export function assertDilutionAllowed(unit: ProductUnit, dilutionN: string | nul
   }
 }
 
+/** Refuses an amount that a phone queued before the product's unit was changed. */
+export function assertExpectedUnit(product: ProductRow, unit: ProductUnit = product.unit): void {
+  if (unit !== product.unit) {
+    throw new Problem(
+      409,
+      'unit_changed',
+      `Product ${product.id} is in ${product.unit}, not ${unit}.`,
+    );
+  }
+}
+
 /** Changes the unit together with the amounts in it, whatever the times of their last edits. */
 async function changeUnit(write: Write, product: ProductRow, patch: ProductPatch): Promise<void> {
   const { unit, containerSize, qtyOnHand, reorderLevel } = patch;

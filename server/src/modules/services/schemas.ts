@@ -35,7 +35,7 @@ export const serviceSchema = z
   })
   .meta({ id: 'Service' });
 
-const recipeLineInput = z.object({
+export const recipeLineInput = z.object({
   id: idInput.optional(),
   productId: idInput,
   rtuAmount: decimalInput,

@@ -28,7 +28,7 @@ export const sopSchema = z
   })
   .meta({ id: 'Sop' });
 
-const stepInput = z.object({
+export const stepInput = z.object({
   id: idInput.optional(),
   text: freeTextInput.min(1),
   photoKey: idInput.nullable().default(null),

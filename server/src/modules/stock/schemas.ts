@@ -8,6 +8,7 @@ import {
   signedDecimalInput,
 } from '../../http/inputSchemas.ts';
 import { decimalOutput, idOutput, instantOutput } from '../../http/outputSchemas.ts';
+import { expectedUnitInput } from '../products/schemas.ts';
 
 export const stockMovementSchema = z
   .object({
@@ -23,7 +24,7 @@ export const stockMovementSchema = z
   })
   .meta({ id: 'StockMovement' });
 
-const movementFields = { id: idInput.optional(), productId: idInput };
+const movementFields = { id: idInput.optional(), productId: idInput, unit: expectedUnitInput };
 
 export const newStockMovementSchema = z
   .discriminatedUnion('reason', [

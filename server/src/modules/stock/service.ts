@@ -5,6 +5,7 @@ import { getRow, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import type { ActivityType } from '../../domain/activity.ts';
 import { recordActivity } from '../activity/service.ts';
+import { assertExpectedUnit } from '../products/service.ts';
 import { products } from '../products/tables.ts';
 import { changeStock, countStock } from './ledger.ts';
 import type { NewStockMovement } from './schemas.ts';
@@ -22,6 +23,7 @@ export async function createStockMovement(
   const movementId = await writeShop(context, async (write) => {
     const { id = write.createId(), productId, reason } = input;
     const product = await getRow(write, products, productId);
+    assertExpectedUnit(product, input.unit);
     if (input.reason === 'adjust' && input.countedQty !== undefined) {
       await countStock(write, product, { id, countedQty: input.countedQty });
     } else if (input.delta !== undefined) {

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import type { Estimate } from '@/backend/types';
 import { showToast } from '@/components/common/showToast';
 import { useConfirm } from '@/components/common/useConfirm';
-import { useDevice } from '@/device/DeviceContext';
 import { useMutate } from '@/hooks/useMutate';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Schedule } from '../../jobs/schedule/schedule.model';
@@ -18,7 +17,6 @@ export interface EstimateTransitions {
 /** The actions on an estimate that queue, and so work offline. */
 export function useEstimateTransitions({ id, jobId }: Estimate): EstimateTransitions {
   const { t } = useTranslation(['estimates', 'common']);
-  const { createId } = useDevice();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const mutate = useMutate();
@@ -29,7 +27,7 @@ export function useEstimateTransitions({ id, jobId }: Estimate): EstimateTransit
     },
 
     async accept(schedule) {
-      const isSaved = await mutate('acceptEstimate', { id, jobId: createId(), ...schedule });
+      const isSaved = await mutate('acceptEstimate', { id, ...schedule });
       if (isSaved) showToast(t('accept.done'), 'success');
     },
 
