@@ -1,11 +1,31 @@
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { getActiveRecords, type Collection, type RecordOf, type Replica } from '@/sync/replica';
 import type { SyncState } from '@/sync/syncStore';
 import { useRuntime } from './useRuntime';
 
-/** `selector` must return a stable value: a record, a map or a primitive, not a new array. */
+/**
+ * `selector` must return a stable value: a record, a map or a primitive, not a new array.
+ * A screen without the focus gets no updates until it regains it. `freezeOnBlur` is not enough,
+ * since it skips the screen directly under the focused one.
+ */
 export function useSyncState<Value>(selector: (state: SyncState) => Value): Value {
-  return useStore(useRuntime().sync.store, selector);
+  const { store } = useRuntime().sync;
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromFocus = navigation?.addListener('focus', onChange);
+      const unsubscribeFromStore = store.subscribe(() => {
+        if (!navigation || navigation.isFocused()) onChange();
+      });
+      return () => {
+        unsubscribeFromFocus?.();
+        unsubscribeFromStore();
+      };
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
 /** `selector` must return a stable value: a record, a map or a primitive, not a new array. */
