@@ -9,6 +9,8 @@ it.each([
   ['ignores accents', 'creme', ['Crème Wax']],
   ['ignores a stroke through a letter', 'luk', ['Łukasz Nowak']],
   ['forgives a typo', 'wheel claener', ['Wheel Cleaner WC-200']],
+  ['forgives a typo in the first letter', 'qheel', ['Wheel Cleaner WC-200']],
+  ['forgives a typo in the last letter', 'glasz', ['Glass Cleaner GC-100']],
   ['does not treat a different code as a typo', 'gc-101', []],
   ['finds nothing for an unrelated word', 'polish', []],
 ])('%s', (_title, query, expected) => {

@@ -1,13 +1,11 @@
-import Fuse from 'fuse.js';
+import { allowsTypos, createTypoMatcher, type TypoMatcher } from './typoMatcher';
 
 export interface SearchIndex<Item> {
   /** Returns the items that match every word of `query`, in their original order. */
   search(query: string): readonly Item[];
 }
 
-const MIN_TYPO_WORD_LENGTH = 4;
-const MAX_TYPO_CANDIDATE_COUNT = 10;
-const TYPO_THRESHOLD = 0.34;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 /** Letters that Unicode decomposition does not reduce to ASCII. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -21,19 +19,17 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 
 export function normalizeText(text: string): string {
+  // On Hermes `normalize` calls into the platform, which is slow for thousands of texts.
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[łøđßæı’]/g, (character) => LETTER_REPLACEMENTS[character] ?? '');
 }
 
-function splitWords(text: string): string[] {
-  return text.split(/\s+/).filter((word) => word !== '');
-}
-
-/** A near miss of a SKU, plate or phone number is another record, so those get no typo matching. */
-function allowsTypos(word: string): boolean {
-  return word.length >= MIN_TYPO_WORD_LENGTH && !/[\d@]/.test(word);
+function containsAny(text: string, spellings: readonly string[]): boolean {
+  for (const spelling of spellings) if (text.includes(spelling)) return true;
+  return false;
 }
 
 /** Creating the index is free: it reads `items` on the first query that is not blank. */
@@ -42,47 +38,31 @@ export function createSearchIndex<Item>(
   getSearchText: (item: Item) => string,
 ): SearchIndex<Item> {
   let entries: { item: Item; text: string }[] | undefined;
-  let wordIndex: Fuse<string> | undefined;
+  let findSimilarWords: TypoMatcher | undefined;
+  const spellingsByWord = new Map<string, string[]>();
 
   function getEntries() {
     entries ??= items.map((item) => ({ item, text: normalizeText(getSearchText(item)) }));
     return entries;
   }
 
-  function findSimilarWords(word: string): string[] {
-    if (!wordIndex) {
-      const distinctWords = new Set(
-        splitWords(
-          getEntries()
-            .map(({ text }) => text)
-            .join(' '),
-        ),
-      );
-      wordIndex = new Fuse([...distinctWords].filter(allowsTypos), {
-        threshold: TYPO_THRESHOLD,
-        ignoreLocation: true,
-      });
-    }
-    return wordIndex.search(word, { limit: MAX_TYPO_CANDIDATE_COUNT }).map(({ item }) => item);
-  }
-
-  function getSpellings(word: string): string[] {
-    const isKnown = getEntries().some(({ text }) => text.includes(word));
-    return isKnown || !allowsTypos(word) ? [word] : findSimilarWords(word);
+  function findSpellings(word: string): string[] {
+    if (!allowsTypos(word) || getEntries().some(({ text }) => text.includes(word))) return [word];
+    findSimilarWords ??= createTypoMatcher(getEntries().map(({ text }) => text));
+    return findSimilarWords(word);
   }
 
   return {
     search(query) {
-      const words = splitWords(normalizeText(query));
-      if (words.length === 0) return items;
-      return words
-        .map(getSpellings)
-        .reduce(
-          (matches, spellings) =>
-            matches.filter(({ text }) => spellings.some((spelling) => text.includes(spelling))),
-          getEntries(),
-        )
-        .map(({ item }) => item);
+      const words = normalizeText(query).match(/\S+/g);
+      if (!words) return items;
+      let matches = getEntries();
+      for (const word of words) {
+        const spellings = spellingsByWord.get(word) ?? findSpellings(word);
+        spellingsByWord.set(word, spellings);
+        matches = matches.filter(({ text }) => containsAny(text, spellings));
+      }
+      return matches.map(({ item }) => item);
     },
   };
 }
