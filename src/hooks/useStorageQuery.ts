@@ -6,7 +6,7 @@ import { useRuntime } from './useRuntime';
 
 /**
  * Returns the result of `query` on the phone's SQLite, or undefined until it has one. The query
- * must be a stable function; it runs again when a pull stores a job or an estimate.
+ * must be a stable function; it runs again when a pull stores a new or closed job or estimate.
  */
 export function useStorageQuery<Result>(
   query: (storage: Storage) => Promise<Result>,

@@ -147,3 +147,22 @@ describe('a closed job', () => {
     expect(phone.getState().replica.jobs.get(closedJob.id)).toEqual(closedJob);
   });
 });
+
+describe('the history version', () => {
+  const openJob = buildJob();
+  const completedJob = { ...openJob, status: 'completed', completedAt: '2026-06-02T12:00:00.000Z' };
+
+  it.each([
+    ['stays the same when an open job is edited', { ...openJob, notes: 'Gate code 12' }, 0],
+    ['increases when an open job is completed', completedJob, 1],
+    ['increases when a new job arrives', buildJob(), 1],
+  ])('%s', async (_title, pulledJob, expectedIncrease) => {
+    const phone = await createPhone({ jobs: [openJob] });
+    const { historyVersion } = phone.getState();
+    phone.pages.push({ cursor: 'next', changes: { jobs: [pulledJob] } });
+
+    await phone.sync.syncRecords();
+
+    expect(phone.getState().historyVersion - historyVersion).toBe(expectedIncrease);
+  });
+});

@@ -40,6 +40,16 @@ function mergePage(replica: Replica, page: SyncPage, neededIds: Set<string>): Re
   });
 }
 
+/** An edit of a record that stays open, such as a tick, changes no query of closed records. */
+function changesHistory({ isReset, changes, tombstones }: SyncPage, confirmed: Replica): boolean {
+  const staysOpen = (record: Job | Estimate): boolean => {
+    const previous = confirmed.jobs.get(record.id) ?? confirmed.estimates.get(record.id);
+    return previous !== undefined && getClosedAt(previous) === null && getClosedAt(record) === null;
+  };
+  const { jobs = [], estimates = [] } = changes;
+  return isReset || tombstones.length > 0 || ![...jobs, ...estimates].every(staysOpen);
+}
+
 /** Stores `pages` and drops the `acknowledged` mutations that they contain, in one transaction. */
 async function storePages(
   { values, store }: SyncContext,
@@ -54,10 +64,7 @@ async function storePages(
 
   const { confirmed, mutations, historyVersion } = store.getState();
   const neededIds = new Set(mutations.flatMap(getMentionedIds));
-  const hasHistoryChanges = pages.some(
-    ({ isReset, changes, tombstones }) =>
-      isReset || changes.jobs?.length || changes.estimates?.length || tombstones.length,
-  );
+  const hasHistoryChanges = pages.some((page) => changesHistory(page, confirmed));
   setStateAndReplay(store, {
     confirmed: pages.reduce((replica, page) => mergePage(replica, page, neededIds), confirmed),
     mutations: withoutMutations(mutations, acknowledged),

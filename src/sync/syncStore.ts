@@ -33,7 +33,7 @@ export interface SyncState extends Pick<PullState, 'role' | 'download'> {
   mutations: Mutation[];
   /** False while the large collections are still loading from SQLite. */
   isLoaded: boolean;
-  /** Incremented when a pull stores a job or an estimate, so that queries on SQLite run again. */
+  /** Incremented when a pull stores a new or closed job or estimate, so that SQLite queries rerun. */
   historyVersion: number;
   /** Why the last sync failed: a problem code, or `offline`. Null after a success. */
   errorCode: string | null;

@@ -1,11 +1,13 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { calculateClientBalance } from '@domain/payments';
 import { DetailRow } from '@/components/common/DetailRow';
 import { Pill } from '@/components/common/Pill';
 import { SectionCard } from '@/components/common/SectionCard';
 import { Stack } from '@/components/common/Stack';
+import { useReplica } from '@/hooks/useReplica';
 import { useFormat } from '@/i18n/useFormat';
 import { getUnpaidJobs } from './history/billingQueries';
 import { listClientJobs, type JobHistory } from './history/storedJobs';
@@ -18,21 +20,25 @@ const MAX_ROW_COUNT = 5;
 export function ClientBalanceSection({ clientId }: { clientId: string }): ReactElement | null {
   const { t } = useTranslation('billing');
   const format = useFormat();
-  const { result, isLoading } = useJobHistoryQuery(
+  const loadedJobs = useReplica(
+    useShallow(({ jobs }) => [...jobs.values()].filter((job) => job.clientId === clientId)),
+  );
+  const { result } = useJobHistoryQuery(
     useCallback(
       async (history: JobHistory) => {
         const { currency } = history.shop;
-        const jobs = await listClientJobs(history, clientId);
+        const jobs = await listClientJobs({ ...history, pendingJobs: loadedJobs }, clientId);
         if (jobs.length === 0) return null;
         return {
+          clientId,
           ...calculateClientBalance(jobs, currency),
           unpaidJobs: getUnpaidJobs(jobs, currency),
         };
       },
-      [clientId],
+      [clientId, loadedJobs],
     ),
   );
-  if (!result || isLoading) return null;
+  if (result?.clientId !== clientId) return null;
 
   const { owed, deposits, credit, unpaidJobs } = result;
   return (

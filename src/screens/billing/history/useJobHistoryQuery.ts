@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { useShallow } from 'zustand/react/shallow';
 import { useMembership } from '@/hooks/useMembership';
 import { useSyncState } from '@/hooks/useReplica';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -14,7 +15,10 @@ interface JobHistoryAnswer<Result> {
   isLoading: boolean;
 }
 
-/** Runs `query`, which must be a stable function, after each pull or mutation that changes a job. */
+/**
+ * Runs `query`, which must be a stable function, after each mutation of a job and each pull of a new
+ * or closed one. A query that reads open jobs must take them from the replica.
+ */
 export function useJobHistoryQuery<Result>(
   query: JobHistoryQuery<Result>,
 ): JobHistoryAnswer<Result> {
@@ -22,19 +26,21 @@ export function useJobHistoryQuery<Result>(
   const { showBoundary } = useErrorBoundary();
   const { currency, timeZone } = useMembership().shop;
   const historyVersion = useSyncState((state) => state.historyVersion);
-  const jobs = useSyncState((state) => state.replica.jobs);
-  const confirmedJobs = useSyncState((state) => state.confirmed.jobs);
+  const pendingJobs = useSyncState(
+    useShallow(({ replica, confirmed }) =>
+      [...replica.jobs.values()].filter((job) => job !== confirmed.jobs.get(job.id)),
+    ),
+  );
   const [answer, setAnswer] = useState<{ query: unknown; result: Result }>();
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const pendingJobs = [...jobs.values()].filter((job) => job !== confirmedJobs.get(job.id));
     query({ storage, shop: { currency, timeZone }, pendingJobs }, signal).then((result) => {
       if (!signal.aborted) setAnswer({ query, result });
     }, showBoundary);
     return () => controller.abort();
-  }, [query, storage, currency, timeZone, historyVersion, jobs, confirmedJobs, showBoundary]);
+  }, [query, storage, currency, timeZone, historyVersion, pendingJobs, showBoundary]);
 
   return { result: answer?.result, isLoading: answer?.query !== query };
 }
