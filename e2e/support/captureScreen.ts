@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { rootDirectory } from '../../dev/paths.ts';
@@ -22,17 +22,17 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return frame;
 }
 
-async function reportViolations(page: Page, label: string): Promise<void> {
+async function findAxeViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     // These concern the browser's document and keyboard, which a phone does not have.
     .disableRules(['document-title', 'meta-viewport', 'scrollable-region-focusable'])
     .analyze();
-  for (const { id, help, nodes } of violations) {
+  return violations.map(({ id, help, nodes }) => {
     const example = nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200);
-    console.warn(`axe ${label}: ${id} (${nodes.length}): ${help}\n    ${example}`);
-  }
+    return `${id} (${nodes.length}): ${help}: ${example}`;
+  });
 }
 
 /** Saves `page` in both color schemes, in a directory named after `scenarioFile`. */
@@ -43,6 +43,7 @@ export async function captureScreen(page: Page, scenarioFile: string, name: stri
     await page.emulateMedia({ colorScheme });
     const fileName = `${name}-${colorScheme}.png`;
     await writeFile(path.join(outputDirectory, fileName), await takeStableScreenshot(page));
-    await reportViolations(page, fileName);
+    // Soft, so that the scenario still saves its remaining screenshots before it fails.
+    expect.soft(await findAxeViolations(page), `axe violations in ${fileName}`).toEqual([]);
   }
 }

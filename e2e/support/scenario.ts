@@ -6,6 +6,7 @@ import { createMember, createOwner, createUser } from './accounts.ts';
 import { captureScreen } from './captureScreen.ts';
 import { test as appTest, type AppFixtures } from './fixtures.ts';
 import { startTestBackend, type TestBackend } from './testBackend.ts';
+import { applyTextScale } from './textScale.ts';
 
 interface Scenario {
   name: string;
@@ -36,6 +37,7 @@ function findMorningTimeZone(): string {
 }
 
 const timeZone = findMorningTimeZone();
+const textScale = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
 
 /** Each scenario file has its own backend, so one file's writes never reach another's pictures. */
 let fileState: FileState | undefined;
@@ -85,6 +87,7 @@ export function defineScenario(
         ? (state.demo ??= await loadDemoShop(backend, timeZone))
         : { owner: await createOwner(backend, { timeZone }) };
     const page = await openApp(await getAccount(scenario, backend, team));
+    if (textScale !== 1) await applyTextScale(page, textScale);
     const capture = (name: string): Promise<void> => captureScreen(page, state.file, name);
     await run({ page, capture, backend, openApp, owner: team.owner, api: team.owner.api });
   });

@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+/** React's record of an element. `return` is its parent. */
+interface Fiber {
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+  return: Fiber | null;
+}
+
+/** Runs in the page, so it cannot use anything else in this module. */
+function observeTextElements(textScale: number): void {
+  const scaledFontSizes = new WeakMap<HTMLElement, string>();
+
+  // react-native-web does not copy these props to the DOM, so they are read from the React tree.
+  function getMaxScale(element: HTMLElement): number {
+    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
+    for (let fiber: Fiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return Infinity;
+  }
+
+  function scaleElement(element: HTMLElement): void {
+    if (scaledFontSizes.get(element) === element.style.fontSize) return;
+    const scale = Math.min(textScale, getMaxScale(element));
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    scaledFontSizes.set(element, element.style.fontSize);
+  }
+
+  function scaleAllElements(): void {
+    document
+      .querySelectorAll<HTMLElement>('[style*="font-size"], input, textarea')
+      .forEach(scaleElement);
+  }
+
+  scaleAllElements();
+  new MutationObserver(scaleAllElements).observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['style'],
+  });
+}
+
+/** Multiplies font sizes and line heights by `textScale`, as a phone's text size setting does. */
+export async function applyTextScale(page: Page, textScale: number): Promise<void> {
+  await page.evaluate(observeTextElements, textScale);
+}
