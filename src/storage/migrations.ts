@@ -25,6 +25,14 @@ export const MIGRATIONS = [
      scope TEXT NOT NULL,
      data TEXT NOT NULL
    );`,
+
+  // These let the history lists filter and count without reading any record's JSON.
+  `DROP INDEX records_by_closed_at;
+   CREATE INDEX records_by_closed_at ON records (collection, closed_at, status);
+   CREATE INDEX closed_estimate_summaries ON records (
+     collection, closed_at, id, status, client_id, data ->> '$.archivedAt',
+     data ->> '$.vehicleId', data ->> '$.number', data ->> '$.createdAt'
+   ) WHERE collection = 'estimates' AND closed_at IS NOT NULL;`,
 ];
 
 /** Applies the missing migrations, each in its own transaction. */

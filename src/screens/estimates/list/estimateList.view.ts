@@ -23,24 +23,34 @@ export function getEstimateGroup(estimate: Estimate): EstimateGroup {
 }
 
 function compareSummaries(a: EstimateSummary, b: EstimateSummary): number {
-  const groupOrder = ESTIMATE_GROUPS.indexOf(a.group) - ESTIMATE_GROUPS.indexOf(b.group);
-  return groupOrder || (a.createdAt < b.createdAt ? 1 : -1);
+  if (a.group === b.group) return a.createdAt < b.createdAt ? 1 : -1;
+  return ESTIMATE_GROUPS.indexOf(a.group) - ESTIMATE_GROUPS.indexOf(b.group);
 }
 
-/** Lists every estimate by group, newest first. The replica has unsent edits, so it wins. */
+/** A closed estimate's other summary fields never change. */
+export function matchesSummary(estimate: Estimate, summary: EstimateSummary | undefined): boolean {
+  return (
+    estimate.archivedAt === null &&
+    isEstimateClosed(estimate) &&
+    estimate.status === summary?.status
+  );
+}
+
+/** Lists every estimate by group, newest first. `estimates` have unsent edits, so they win. */
 export function listSummaries(
-  estimatesById: Replica['estimates'],
+  estimates: readonly Estimate[],
   storedSummaries: readonly EstimateSummary[],
   today: string,
 ): EstimateSummary[] {
-  const loadedSummaries = [...estimatesById.values()]
+  const loadedSummaries = estimates
     .filter((estimate) => estimate.archivedAt === null)
     .map((estimate) => ({
       ...estimate,
       status: getEstimateStatus(estimate, today),
       group: getEstimateGroup(estimate),
     }));
-  const otherSummaries = storedSummaries.filter(({ id }) => !estimatesById.has(id));
+  const loadedIds = new Set(estimates.map(({ id }) => id));
+  const otherSummaries = storedSummaries.filter(({ id }) => !loadedIds.has(id));
   return [...loadedSummaries, ...otherSummaries].sort(compareSummaries);
 }
 

@@ -1,11 +1,15 @@
 import type { Storage } from '@/storage/storage';
 import type { EstimateSummary } from './estimateList.view';
 
-export function selectClosedSummaries(storage: Storage): Promise<EstimateSummary[]> {
-  return storage.query(
-    `SELECT id, status, client_id AS clientId, data ->> '$.vehicleId' AS vehicleId,
-            data ->> '$.number' AS number, data ->> '$.createdAt' AS createdAt, 'closed' AS "group"
+/** Reads only the index `closed_estimate_summaries`, so its expressions must match that index's. */
+export async function selectClosedSummaries(storage: Storage): Promise<EstimateSummary[]> {
+  const rows = await storage.query<{ json: string }>(
+    `SELECT json_group_array(json_object(
+       'id', id, 'status', status, 'clientId', client_id, 'vehicleId', data ->> '$.vehicleId',
+       'number', data ->> '$.number', 'createdAt', data ->> '$.createdAt', 'group', 'closed'
+     )) AS json
      FROM records
      WHERE collection = 'estimates' AND closed_at IS NOT NULL AND data ->> '$.archivedAt' IS NULL`,
   );
+  return rows.flatMap(({ json }) => JSON.parse(json));
 }

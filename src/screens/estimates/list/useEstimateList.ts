@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { useShallow } from 'zustand/react/shallow';
 import type { Estimate } from '@/backend/types';
 import { createSearchIndex } from '@/components/list/searchIndex';
 import { useIsLoading, useReplica } from '@/hooks/useReplica';
@@ -10,6 +11,7 @@ import {
   filterByStatus,
   getSearchText,
   listSummaries,
+  matchesSummary,
   type EstimateSummary,
   type StatusFilter,
 } from './estimateList.view';
@@ -25,6 +27,26 @@ interface EstimateList {
   estimates: Estimate[];
   isLoading: boolean;
   loadMore(): void;
+}
+
+/** The result stays the same when a page of closed estimates loads, so no search index is rebuilt. */
+function useSummaries(closedSummaries: EstimateSummary[] | undefined): EstimateSummary[] {
+  const today = useToday();
+  const closedSummariesById = useMemo(
+    () => new Map(closedSummaries?.map((summary) => [summary.id, summary])),
+    [closedSummaries],
+  );
+  const differingEstimates = useReplica(
+    useShallow(({ estimates }) =>
+      [...estimates.values()].filter(
+        (estimate) => !matchesSummary(estimate, closedSummariesById.get(estimate.id)),
+      ),
+    ),
+  );
+  return useMemo(
+    () => listSummaries(differingEstimates, closedSummaries ?? [], today),
+    [differingEstimates, closedSummaries, today],
+  );
 }
 
 function useMatches(summaries: EstimateSummary[], query: string): readonly EstimateSummary[] {
@@ -45,16 +67,12 @@ function useMatches(summaries: EstimateSummary[], query: string): readonly Estim
 export function useEstimateList(query: string, filter: StatusFilter): EstimateList {
   const { sync } = useRuntime();
   const { showBoundary } = useErrorBoundary();
-  const today = useToday();
   const estimatesById = useReplica((replica) => replica.estimates);
   const isDownloading = useIsLoading('estimates');
   const closedSummaries = useStorageQuery(selectClosedSummaries);
   const [limit, setLimit] = useState(PAGE_SIZE);
 
-  const summaries = useMemo(
-    () => listSummaries(estimatesById, closedSummaries ?? [], today),
-    [estimatesById, closedSummaries, today],
-  );
+  const summaries = useSummaries(closedSummaries);
   const matches = useMatches(summaries, query);
   const visibleIds = useMemo(
     () =>
