@@ -2,11 +2,11 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isLowStock } from '@domain/stock';
 import { Row } from '@/components/common/Row';
 import { StatCard } from '@/components/common/StatCard';
 import { useActiveRecords, useIsLoading } from '@/hooks/useReplica';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { isProductLow } from '@/screens/inventory/product.view';
 import type { Agenda } from './dashboard.view';
 
 function JobsTodayStat({ agenda }: { agenda: Agenda }): ReactElement {
@@ -36,7 +36,7 @@ function LowStockStat(): ReactElement {
   const navigation = useAppNavigation();
   const products = useActiveRecords('products');
   const isLoading = useIsLoading('products');
-  const count = useMemo(() => products.filter(isLowStock).length, [products]);
+  const count = useMemo(() => products.filter(isProductLow).length, [products]);
   const caption = count > 0 ? t('stats.toReorder') : t('stats.nothingLow');
   return (
     <StatCard

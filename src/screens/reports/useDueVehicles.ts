@@ -1,9 +1,15 @@
 import { useCallback, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useReplica, useSyncState } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 import type { JobHistory } from '../billing/history/storedJobs';
 import { useJobHistoryQuery } from '../billing/history/useJobHistoryQuery';
-import { getDueVehicles, listLastServices, type DueVehicle } from './due/dueVehicles.model';
+import {
+  getBookedKeys,
+  getDueVehicles,
+  listLastServices,
+  type DueVehicle,
+} from './due/dueVehicles.model';
 
 /** Returns the vehicles that are due, upcoming or lapsed, in that order; undefined while loading. */
 export function useDueVehicles(): DueVehicle[] | undefined {
@@ -12,7 +18,7 @@ export function useDueVehicles(): DueVehicle[] | undefined {
   const services = useReplica((replica) => replica.services);
   const vehicles = useReplica((replica) => replica.vehicles);
   const clients = useReplica((replica) => replica.clients);
-  const jobs = useReplica((replica) => replica.jobs);
+  const bookedKeys = useReplica(useShallow(getBookedKeys));
 
   const { result: lastServices } = useJobHistoryQuery(
     useCallback(
@@ -32,8 +38,8 @@ export function useDueVehicles(): DueVehicle[] | undefined {
   return useMemo(
     () =>
       lastServices && isLoaded
-        ? getDueVehicles(lastServices, { services, vehicles, clients, jobs }, today)
+        ? getDueVehicles(lastServices, { services, vehicles, clients }, bookedKeys, today)
         : undefined,
-    [lastServices, isLoaded, services, vehicles, clients, jobs, today],
+    [lastServices, isLoaded, services, vehicles, clients, bookedKeys, today],
   );
 }

@@ -2,7 +2,7 @@ import { buildCompletedJob, createJobHistory } from '@test/billingRecords';
 import { buildClient, buildJob, buildService, buildVehicle } from '@test/records';
 import type { Service } from '@/backend/types';
 import { EMPTY_REPLICA, mergeChanges, type RecordChanges } from '@/sync/replica';
-import { getDueVehicles, listLastServices } from './dueVehicles.model';
+import { getBookedKeys, getDueVehicles, listLastServices } from './dueVehicles.model';
 
 const client = buildClient();
 const vehicle = buildVehicle({ clientId: client.id });
@@ -47,7 +47,8 @@ describe('getDueVehicles', () => {
       serviceId: id,
       date: '2026-06-01',
     }));
-    return getDueVehicles(lastServices, mergeChanges(EMPTY_REPLICA, records), '2026-07-10');
+    const replica = mergeChanges(EMPTY_REPLICA, records);
+    return getDueVehicles(lastServices, replica, getBookedKeys(replica), '2026-07-10');
   }
 
   it('lists a vehicle whose interval has passed', () => {

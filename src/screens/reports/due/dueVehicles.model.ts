@@ -60,17 +60,22 @@ function compareDue(a: ServiceDue, b: ServiceDue): number {
   );
 }
 
-/** Leaves out archived records, and a service that an open job has booked already. */
-export function getDueVehicles(
-  lastServices: readonly LastService[],
-  replica: Pick<Replica, 'services' | 'vehicles' | 'clients' | 'jobs'>,
-  today: string,
-): DueVehicle[] {
-  const bookedKeys = new Set(
-    [...replica.jobs.values()]
+/** Returns a key for each vehicle and service that an open job has booked. */
+export function getBookedKeys({ jobs }: Replica): Set<string> {
+  return new Set(
+    [...jobs.values()]
       .filter(isJobOpen)
       .flatMap((job) => job.lines.map((line) => getKey(job.vehicleId, line.serviceItemId))),
   );
+}
+
+/** Leaves out archived records, and the services in `bookedKeys`. */
+export function getDueVehicles(
+  lastServices: readonly LastService[],
+  replica: Pick<Replica, 'services' | 'vehicles' | 'clients'>,
+  bookedKeys: ReadonlySet<string>,
+  today: string,
+): DueVehicle[] {
   const entries = lastServices.flatMap(({ vehicleId, serviceId, date }): DueVehicle | [] => {
     const service = replica.services.get(serviceId);
     const vehicle = replica.vehicles.get(vehicleId);
