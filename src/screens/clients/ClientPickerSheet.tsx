@@ -26,8 +26,13 @@ export function ClientPickerSheet({
         value: entry.client.id,
         label: entry.client.name,
         avatarName: entry.client.name,
-        description: formatVehicleTitles(entry.vehicles) || formatContact(entry.client),
-        keywords: getClientSearchText(entry),
+        // Getters, so that opening the sheet builds text only for the visible rows.
+        get description() {
+          return formatVehicleTitles(entry.vehicles) || formatContact(entry.client);
+        },
+        get keywords() {
+          return getClientSearchText(entry);
+        },
       })),
     [entries],
   );

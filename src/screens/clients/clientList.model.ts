@@ -38,16 +38,15 @@ function removeHyphens(text: string): string {
   return text.replaceAll('-', '');
 }
 
+function getVehicleSearchText({ make, model, plate }: Vehicle): string {
+  return plate ? `${make} ${model} ${plate} ${plate.replace(/[\s-]/g, '')}` : `${make} ${model}`;
+}
+
 /** Returns what a client can be found by, with the phone number and plates also unformatted. */
 export function getClientSearchText({ client, vehicles }: ClientEntry): string {
   const { name, email, phone } = client;
-  const vehicleTexts = vehicles.flatMap(({ make, model, plate }) => [
-    make,
-    model,
-    plate,
-    plate?.replace(/[\s-]/g, ''),
-  ]);
-  return [name, email, phone, phone && getDigits(phone), ...vehicleTexts].join(' ');
+  const phoneText = phone ? `${phone} ${getDigits(phone)}` : '';
+  return `${name} ${email ?? ''} ${phoneText} ${vehicles.map(getVehicleSearchText).join(' ')}`;
 }
 
 function normalizeQuery(query: string): string {
