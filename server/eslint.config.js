@@ -23,6 +23,15 @@ export default defineConfig([
     },
   },
   {
+    files: ['src/{modules,tasks}/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'transaction', message: 'Use runTransaction from db/transaction.ts.' },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     ignores: ['**/*.test.ts'],
     rules: {

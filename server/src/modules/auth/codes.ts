@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Dependencies, PublicContext } from '../../context.ts';
 import type { Database } from '../../db/client.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import {
   CODE_ATTEMPT_LIMIT,
   CODE_LENGTH,
@@ -50,7 +51,7 @@ function assertNotSuspended(failureTimes: string[], now: Date): void {
 
 async function startCooldown(dependencies: Dependencies, emailHash: string): Promise<void> {
   const now = dependencies.getNow();
-  await dependencies.db.transaction(async (db) => {
+  await runTransaction(dependencies, async (db) => {
     await db
       .insert(signInCodes)
       .values({ emailHash, expiresAt: now.toISOString() })
@@ -100,7 +101,7 @@ export async function consumeCode(
   const emailHash = createKeyedHash(config, email);
   const now = dependencies.getNow();
   // A wrong code returns its problem, because throwing it would roll back the counted attempt.
-  const problem = await dependencies.db.transaction(async (db) => {
+  const problem = await runTransaction(dependencies, async (db) => {
     const row = await lockCodeRow(db, emailHash);
     assertNotSuspended(row?.failureTimes ?? [], now);
     if (!row?.codeHash || row.expiresAt <= now.toISOString()) {

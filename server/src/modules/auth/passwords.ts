@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Dependencies, UserContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { Problem } from '../../http/problem.ts';
 import { enforceRateLimit, resetRateLimit } from '../../http/rateLimit.ts';
 import { consumeCode } from './codes.ts';
@@ -32,7 +33,7 @@ export async function storePassword(
   keptTokenHash?: string,
 ): Promise<void> {
   const passwordHash = await hash(password);
-  await dependencies.db.transaction(async (db) => {
+  await runTransaction(dependencies, async (db) => {
     await updateUser({ ...dependencies, db }, user.id, { passwordHash });
     // Adding a first password replaces no secret, so the user's other phones stay signed in.
     if (user.passwordHash) await endOtherSessions({ ...dependencies, db }, user.id, keptTokenHash);

@@ -1,4 +1,5 @@
 import type { PublicContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { enforceRateLimit } from '../../http/rateLimit.ts';
 import { getAccount } from '../account/service.ts';
 import { provisionClubMember } from './club.ts';
@@ -14,7 +15,7 @@ function startSession(
   email: string,
   region?: PhoneRegion,
 ): Promise<SignInResult> {
-  return context.db.transaction(async (db) => {
+  return runTransaction(context, async (db) => {
     const transaction = { ...context, db };
     const user = await upsertUser(transaction, email);
     await updateUser(transaction, user.id, { isPlaceholder: false });

@@ -1,5 +1,5 @@
 import type { ShopContext } from '../../context.ts';
-import { getRow, updateRecord } from '../../db/records.ts';
+import { getRow, insertRow, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import { recordClientActivity } from '../clients/service.ts';
 import { getDocumentableJob } from '../jobs/access.ts';
@@ -13,9 +13,9 @@ export async function createComment(
   { id = context.createId(), text }: NewComment,
 ): Promise<Comment> {
   const commentId = await writeShop(context, async (write) => {
-    const { db, shop, userId, editedAt } = write;
+    const { userId, editedAt } = write;
     const job = await getDocumentableJob(write, jobId);
-    await db.insert(comments).values({ shopId: shop.id, id, jobId, userId, text, at: editedAt });
+    await insertRow(write, comments, { id, jobId, userId, text, at: editedAt });
     await updateRecord(write, jobs, jobId);
     await recordClientActivity(write, 'job.commented', job);
     return id;

@@ -6,6 +6,7 @@ import { PassThrough, type Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 import type { ShopScope } from '../../context.ts';
 import { selectRows } from '../../db/records.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { describeError } from '../../logging.ts';
 import { getPhotoPaths } from '../../media/mediaPaths.ts';
 import { exportClients } from '../imports/clients/export.ts';
@@ -35,7 +36,8 @@ async function listPhotoEntries(scope: ShopScope): Promise<ArchiveEntry[]> {
 async function spoolEntries(scope: ShopScope, spoolDirectory: string): Promise<ArchiveEntry[]> {
   await writeFile(path.join(spoolDirectory, 'inventory.csv'), await exportInventory(scope));
   await writeFile(path.join(spoolDirectory, 'clients.csv'), await exportClients(scope));
-  const photoEntries = await scope.db.transaction(
+  const photoEntries = await runTransaction(
+    scope,
     async (db) => {
       await writeRecordFiles({ ...scope, db }, spoolDirectory);
       return listPhotoEntries({ ...scope, db });

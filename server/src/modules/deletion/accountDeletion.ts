@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { UserContext, Write } from '../../context.ts';
 import { updateRecord } from '../../db/records.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { Problem } from '../../http/problem.ts';
 import { writeUserShops } from '../account/service.ts';
 import { activities } from '../activity/tables.ts';
@@ -40,7 +41,7 @@ async function purgeOwnedShops(context: UserContext): Promise<void> {
 export async function deleteAccount(context: UserContext): Promise<void> {
   const { userId } = context;
   await purgeOwnedShops(context);
-  await context.db.transaction(async (db) => {
+  await runTransaction(context, async (db) => {
     await writeUserShops({ ...context, db }, userId, (write) => anonymizeMember(write, userId));
     await db.delete(users).where(eq(users.id, userId));
   });

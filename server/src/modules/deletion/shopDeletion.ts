@@ -2,6 +2,7 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import { rm } from 'node:fs/promises';
 import type { Dependencies, ShopContext, UserContext } from '../../context.ts';
 import { createNotFoundProblem } from '../../db/records.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import { getPurgeTime, SHOP_PURGE_DELAY_MS } from '../../domain/deletion.ts';
 import { getShopMediaDirectory } from '../../media/mediaPaths.ts';
@@ -70,7 +71,7 @@ export async function purgeShop(dependencies: Dependencies, shopId: string): Pro
     eq(shops.id, shopId),
     lte(shops.deletionRequestedAt, getPurgeCutoff(dependencies)),
   );
-  await dependencies.db.transaction(async (db) => {
+  await runTransaction(dependencies, async (db) => {
     const [shop] = await db.select({ id: shops.id }).from(shops).where(isDue).for('update');
     if (!shop) return;
     await rm(getShopMediaDirectory(dependencies.config, shopId), { recursive: true, force: true });

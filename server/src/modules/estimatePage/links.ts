@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
-import type { Dependencies } from '../../context.ts';
+import type { Dependencies, ShopScope } from '../../context.ts';
+import { insertRow } from '../../db/records.ts';
 import type { EstimateRow } from '../estimates/tables.ts';
 import { estimateLinks, type EstimateLinkRow } from './tables.ts';
 
@@ -9,19 +10,15 @@ export const ESTIMATE_PAGE_PATH = '/estimate';
 const TOKEN_BYTES = 24;
 
 /** Returns a new URL of the client's page for the current revision of `estimate`. */
-export async function createEstimateLink(
-  { db, config, createId }: Dependencies,
-  estimate: EstimateRow,
-): Promise<string> {
+export async function createEstimateLink(scope: ShopScope, estimate: EstimateRow): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString('hex');
-  await db.insert(estimateLinks).values({
-    shopId: estimate.shopId,
-    id: createId(),
+  await insertRow(scope, estimateLinks, {
+    id: scope.createId(),
     tokenHash: hash('sha256', token),
     estimateId: estimate.id,
     revision: estimate.revision,
   });
-  return `${config.PUBLIC_URL}${ESTIMATE_PAGE_PATH}/${token}`;
+  return `${scope.config.PUBLIC_URL}${ESTIMATE_PAGE_PATH}/${token}`;
 }
 
 export async function findEstimateLink(

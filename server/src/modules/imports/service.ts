@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { ShopContext, ShopScope, Write } from '../../context.ts';
-import { createNotFoundProblem, getRow } from '../../db/records.ts';
+import { createNotFoundProblem, getRow, insertRow } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import type { ImportKind, ImportRowStatus } from '../../domain/imports.ts';
 import { recordActivity } from '../activity/service.ts';
@@ -45,9 +45,8 @@ export async function previewImport<PendingRow>(
   const { rows, pendingRows, ignoredColumns } = await importer.previewFile(context, bytes);
   const id = context.createId();
   const errorCount = countRows(rows, 'error');
-  await context.db.insert(importPreviews).values({
+  await insertRow(context, importPreviews, {
     id,
-    shopId: context.shop.id,
     kind: importer.kind,
     pendingRows: JSON.stringify(pendingRows),
     errorCount,

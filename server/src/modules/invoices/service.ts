@@ -1,7 +1,7 @@
 import { and, eq, max } from 'drizzle-orm';
 import type { ShopContext, Write } from '../../context.ts';
 import { isLatestEdit } from '../../db/fieldEdits.ts';
-import { getRow, updateRecord } from '../../db/records.ts';
+import { getRow, insertRow, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import { addDaysToDate, getLocalDate } from '../../domain/dates.ts';
 import {
@@ -59,9 +59,8 @@ export async function issueInvoice(
     const issuedAt = write.getNow().toISOString();
     const issueDate = getLocalDate(issuedAt, shop.timeZone);
     const { year, make, model, color, plate } = job.vehicle;
-    await write.db.insert(invoices).values({
+    await insertRow(write, invoices, {
       id,
-      shopId: shop.id,
       jobId,
       number: await getNextInvoiceNumber(write),
       issuedAt,

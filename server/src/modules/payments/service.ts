@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { ShopContext } from '../../context.ts';
-import { getRow, updateRecord } from '../../db/records.ts';
+import { getRow, insertRow, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import { roundMoney } from '../../domain/money.ts';
 import { Problem } from '../../http/problem.ts';
@@ -30,7 +30,7 @@ export async function recordPayment(
     assertWholeMinorUnits(input.amount, write.shop.currency);
     const id = input.id ?? write.createId();
     const paidAt = input.paidAt && input.paidAt < write.editedAt ? input.paidAt : write.editedAt;
-    await write.db.insert(payments).values({ ...input, id, shopId: write.shop.id, jobId, paidAt });
+    await insertRow(write, payments, { ...input, id, jobId, paidAt });
     await updateRecord(write, jobs, jobId);
     await recordClientActivity(write, 'job.payment_recorded', job);
     return id;

@@ -2,7 +2,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { ShopContext, Write } from '../../context.ts';
-import { getRow, selectRows, selectRowsById, updateRecord } from '../../db/records.ts';
+import { getRow, insertRow, selectRows, selectRowsById, updateRecord } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import { Problem } from '../../http/problem.ts';
 import { getPhotoPaths } from '../../media/mediaPaths.ts';
@@ -21,7 +21,7 @@ async function insertPhoto(
   { id, jobId, kind }: Pick<PhotoRow, 'id' | 'jobId' | 'kind'>,
   images: PhotoImages,
 ): Promise<boolean> {
-  const { db, config, shop, userId, editedAt: takenAt } = write;
+  const { config, shop, userId, editedAt: takenAt } = write;
   const checksum = createHash('sha256').update(images.original).digest('hex');
   const [existing] = await selectRowsById(write, photos, [id]);
   if (existing) {
@@ -30,9 +30,7 @@ async function insertPhoto(
     }
     throw new Problem(409, 'id_taken', `Another photo has the id ${id}.`);
   }
-  await db
-    .insert(photos)
-    .values({ shopId: shop.id, id, storageKey: id, checksum, jobId, kind, userId, takenAt });
+  await insertRow(write, photos, { id, storageKey: id, checksum, jobId, kind, userId, takenAt });
   // The shop's lock is held, so no other upload can claim `id` and write to the same paths.
   await writePhotoFiles(config, shop.id, id, images);
   return true;

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Dependencies, ShopContext, ShopScope } from '../../context.ts';
 import { selectLatestEdits } from '../../db/fieldEdits.ts';
 import { createNotFoundProblem, insertRecord } from '../../db/records.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { writeShop } from '../../db/writeShop.ts';
 import { recordActivity } from '../activity/service.ts';
 import { memberships } from '../team/tables.ts';
@@ -36,7 +37,7 @@ export async function createShop(
 ): Promise<ShopRow> {
   const id = input.id ?? dependencies.createId();
   const createdAt = dependencies.getNow().toISOString();
-  await dependencies.db.transaction(async (db) => {
+  await runTransaction(dependencies, async (db) => {
     await db.insert(shops).values({ ...input, id, ownerId, createdAt });
     const shop = await getShop({ ...dependencies, db }, id);
     await writeShop(createShopScope({ ...dependencies, db }, shop, ownerId), async (write) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ShopContext } from '../../context.ts';
 import { selectRowsById } from '../../db/records.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { decodeCursor, encodeCursor } from '../../http/cursor.ts';
 import { clients } from '../clients/tables.ts';
 import { estimates } from '../estimates/tables.ts';
@@ -99,7 +100,7 @@ export async function pullChanges(context: ShopContext, query: SyncQuery): Promi
     };
   }
   // One snapshot for all tables: a write is either wholly before the new cursor or after it.
-  return context.db.transaction((db) => readPage({ ...context, db }, position, query.limit), {
+  return runTransaction(context, (db) => readPage({ ...context, db }, position, query.limit), {
     isolationLevel: 'repeatable read',
     accessMode: 'read only',
   });
