@@ -65,10 +65,11 @@ describe('GET /sync', () => {
 
     const { pages } = await pullAll(api, '', 1);
 
-    const ids = pages
-      .flatMap(({ changes }) => Object.values({ ...changes, shops: [] }).flat())
-      .map(({ id }) => id);
-    expect([ids.length, new Set(ids).size, pages[0].totalCount]).toEqual([8, 8, 8]);
+    // A job has the id of its estimate, so only the collection and the id identify a record.
+    const keys = pages
+      .flatMap(({ changes }) => Object.entries<{ id: string }[]>({ ...changes, shops: [] }))
+      .flatMap(([collection, records]) => records.map(({ id }) => `${collection}/${id}`));
+    expect([keys.length, new Set(keys).size, pages[0].totalCount]).toEqual([8, 8, 8]);
   });
 
   it("returns the shop's settings when they change", async () => {
