@@ -10,12 +10,17 @@ export interface WinRate {
   percent: Big | null;
 }
 
-/** `today` is the date in the shop's time zone. Drafts do not count. */
+/**
+ * `today` is the date in the shop's time zone. Neither a draft nor an estimate that was deleted
+ * before its reply counts.
+ */
 export function calculateWinRate(
-  estimates: readonly { status: EstimateStatus; validUntil: string }[],
+  estimates: readonly { status: EstimateStatus; validUntil: string; archivedAt?: string | null }[],
   today: string,
 ): WinRate {
-  const statuses = estimates.map((estimate) => getEstimateStatus(estimate, today));
+  const statuses = estimates
+    .filter(({ status, archivedAt }) => !(archivedAt && status === 'sent'))
+    .map((estimate) => getEstimateStatus(estimate, today));
   const countStatus = (expected: EstimateStatus): number =>
     statuses.filter((status) => status === expected).length;
   const acceptedCount = countStatus('accepted');
