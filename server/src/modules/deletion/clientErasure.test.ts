@@ -60,6 +60,19 @@ it('ignores an edit that a phone queued before the erasure', async () => {
   expect(response.body.phone).toBe(null);
 });
 
+it('keeps a payment that arrives after the erasure, without its reference', async () => {
+  const { api, client, job } = await createPopulatedShop();
+  await post(api, `/clients/${client.id}/erase`);
+
+  const payment = await post(api, `/jobs/${job.id}/payments`, {
+    amount: '25',
+    method: 'transfer',
+    reference: 'From Marisol Vega',
+  });
+
+  expect(payment).toMatchObject({ amount: '25', reference: null });
+});
+
 it('leaves other clients alone', async () => {
   const { api, client } = await createPopulatedShop();
   const other = await createClientWithVehicle(api);

@@ -5,6 +5,7 @@ import { writeShop } from '../../db/writeShop.ts';
 import { roundMoney } from '../../domain/money.ts';
 import { Problem } from '../../http/problem.ts';
 import { recordClientActivity } from '../clients/service.ts';
+import { clients } from '../clients/tables.ts';
 import { jobs } from '../jobs/tables.ts';
 import type { NewPayment } from './schemas.ts';
 import { payments, type PaymentRow } from './tables.ts';
@@ -30,7 +31,10 @@ export async function recordPayment(
     assertWholeMinorUnits(input.amount, write.shop.currency);
     const id = input.id ?? write.createId();
     const paidAt = input.paidAt && input.paidAt < write.editedAt ? input.paidAt : write.editedAt;
-    await insertRow(write, payments, { ...input, id, jobId, paidAt });
+    // A reference can name the payer, so it must not outlive the client's erasure.
+    const { erasedAt } = await getRow(write, clients, job.clientId);
+    const reference = erasedAt ? null : input.reference;
+    await insertRow(write, payments, { ...input, id, jobId, paidAt, reference });
     await updateRecord(write, jobs, jobId);
     await recordClientActivity(write, 'job.payment_recorded', job);
     return id;
