@@ -7,7 +7,7 @@ import type { Email } from './mailer.ts';
 export interface EmailContent {
   to: string;
   subject: string;
-  /** The shop on whose behalf the email goes. It heads the email and receives the replies. */
+  /** The shop on whose behalf the email goes. It heads and signs the email. */
   shop?: Pick<ShopRow, 'name' | 'email' | 'phone' | 'address'>;
   heading: string;
   paragraphs: string[];
@@ -23,18 +23,14 @@ const renderText = Handlebars.compile(TEXT_TEMPLATE, { noEscape: true });
 
 function getFooterLines(shop: EmailContent['shop']): string[] {
   if (!shop) return ['Glossbay · Run your detailing shop'];
-  const contactLines = [shop.address, shop.phone, shop.email].filter((line) => line !== null);
+  const contactLines = [shop.address, shop.phone, shop.email].flatMap(
+    (detail) => detail?.split(/[\r\n]+/) ?? [],
+  );
   return [shop.name, ...contactLines, 'Sent with Glossbay'];
 }
 
 export function renderEmail(content: EmailContent): Email {
   const { to, subject, shop } = content;
   const values = { ...content, footerLines: getFooterLines(shop) };
-  return {
-    to,
-    subject,
-    html: renderHtml(values),
-    text: renderText(values),
-    replyTo: shop?.email ? { name: shop.name, address: shop.email } : undefined,
-  };
+  return { to, subject, html: renderHtml(values), text: renderText(values) };
 }

@@ -1,10 +1,9 @@
-import { getVehicleTitle } from '../domain/vehicles.ts';
+import { createDetailBlocks, createShopBlocks, createVehicleBlocks } from './blocks.ts';
 import {
   COLORS,
   createLabel,
   drawBlocks,
   getContentColumn,
-  joinLines,
   MARGINS,
   measureWidth,
   type Column,
@@ -17,10 +16,6 @@ const SECTION_GAP = 26;
 const NUMBER_COLUMN_WIDTH = 150;
 const PANEL = { height: 78, padding: 18, dateWidth: 118 };
 const BADGE = { height: 18, padding: 9 };
-
-function createDetailBlocks(details: (string | null)[], style: TextBlock['style']): TextBlock[] {
-  return details.flatMap((detail) => (detail ? { text: joinLines(detail), style } : []));
-}
 
 /** Draws a pill at the right edge of `column`, and returns the y coordinate below it. */
 function drawBadge(pdf: Pdf, badge: PdfContent['badge'], column: Column, top: number): number {
@@ -39,11 +34,7 @@ function drawBadge(pdf: Pdf, badge: PdfContent['badge'], column: Column, top: nu
 function drawLetterhead(pdf: Pdf, { kind, number, shop, badge }: PdfContent): void {
   const { x, width } = getContentColumn(pdf);
   const shopColumn = { x, width: width - NUMBER_COLUMN_WIDTH - SECTION_GAP };
-  const shopBlocks: TextBlock[] = [
-    { text: joinLines(shop.name), style: 'title' },
-    ...createDetailBlocks([shop.address, shop.phone, shop.email], 'caption'),
-  ];
-  const shopBottom = drawBlocks(pdf, shopBlocks, shopColumn, MARGINS.top);
+  const shopBottom = drawBlocks(pdf, createShopBlocks(shop), shopColumn, MARGINS.top);
 
   const numberColumn: Column = {
     x: x + width - NUMBER_COLUMN_WIDTH,
@@ -85,11 +76,7 @@ function drawClientAndVehicle(pdf: Pdf, { kind, client, vehicle }: PdfContent): 
     ...createDetailBlocks([client.name], 'strong'),
     ...createDetailBlocks([client.address, client.phone, client.email], 'body'),
   ];
-  const vehicleBlocks = [
-    createLabel('Vehicle'),
-    ...createDetailBlocks([getVehicleTitle(vehicle)], 'strong'),
-    ...createDetailBlocks([vehicle.color, vehicle.plate && `Plate ${vehicle.plate}`], 'body'),
-  ];
+  const vehicleBlocks = createVehicleBlocks(vehicle);
   const vehicleX = x + columnWidth + SECTION_GAP;
   const clientBottom = drawBlocks(pdf, clientBlocks, { x, width: columnWidth }, top);
   const vehicleBottom = drawBlocks(pdf, vehicleBlocks, { x: vehicleX, width: columnWidth }, top);

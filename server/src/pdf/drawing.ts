@@ -35,6 +35,9 @@ const TEXT_STYLES = {
 };
 
 const LINE_GAP = 2.5;
+const SECTION_MARGIN = 20;
+/** The height of a section's label with the first lines below it, which stay on one page. */
+const MIN_SECTION_HEIGHT = 60;
 
 export interface TextBlock {
   text: string;
@@ -62,6 +65,11 @@ function applyStyle(pdf: Pdf, block: TextBlock, column?: Column): PDFKit.Mixins.
   };
 }
 
+/** Inter has no glyph for a control character, such as a tab or a carriage return. */
+function getPrintableText({ text }: TextBlock): string {
+  return text.replace(/\r\n?/g, '\n').replace(/(?!\n)\p{Control}/gu, ' ');
+}
+
 export function createLabel(text: string, color?: string): TextBlock {
   return { text: text.toUpperCase(), style: 'label', color };
 }
@@ -73,20 +81,20 @@ export function getContentColumn(pdf: Pdf): Column {
 /** Returns the width of a column that holds each of `blocks` on one line. */
 export function measureWidth(pdf: Pdf, blocks: TextBlock[]): number {
   const widths = blocks.map((block) =>
-    pdf.widthOfString(block.text, { ...applyStyle(pdf, block), features: ['tnum'] }),
+    pdf.widthOfString(getPrintableText(block), { ...applyStyle(pdf, block), features: ['tnum'] }),
   );
   return Math.ceil(Math.max(...widths)) + 2;
 }
 
 export function measureHeight(pdf: Pdf, block: TextBlock, column: Column): number {
-  return pdf.heightOfString(block.text, applyStyle(pdf, block, column));
+  return pdf.heightOfString(getPrintableText(block), applyStyle(pdf, block, column));
 }
 
 /** Draws `blocks` one under another from `top`, and returns the y coordinate below the last. */
 export function drawBlocks(pdf: Pdf, blocks: TextBlock[], column: Column, top: number): number {
   let y = top;
   for (const block of blocks) {
-    pdf.text(block.text, column.x, y, applyStyle(pdf, block, column));
+    pdf.text(getPrintableText(block), column.x, y, applyStyle(pdf, block, column));
     y = pdf.y + (block.style === 'label' ? 3 : 0);
   }
   return y;
@@ -98,6 +106,13 @@ export function drawRule(pdf: Pdf, column: Column, y: number, color = COLORS.rul
 
 export function hasRoomFor(pdf: Pdf, height: number): boolean {
   return pdf.y + height <= pdf.page.height - MARGINS.bottom;
+}
+
+/** Draws `blocks` under `label`, across the page and below what is already drawn. */
+export function drawSection(pdf: Pdf, label: string, blocks: TextBlock[]): void {
+  pdf.y += SECTION_MARGIN;
+  if (!hasRoomFor(pdf, MIN_SECTION_HEIGHT)) pdf.addPage();
+  pdf.y = drawBlocks(pdf, [createLabel(label), ...blocks], getContentColumn(pdf), pdf.y) + 4;
 }
 
 /** Joins the lines of a name or an address, so that its height is bounded by its length. */

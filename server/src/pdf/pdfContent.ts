@@ -1,5 +1,10 @@
 import type { LabeledValue } from './formats.ts';
 
+export interface PdfFile {
+  fileName: string;
+  content: Buffer;
+}
+
 export interface PdfParty {
   name: string;
   email: string | null;

@@ -5,8 +5,8 @@ import { renderPdf } from './renderPdf.ts';
 
 const contact = { email: null, phone: null, address: null };
 
-function renderEstimate(fields: Partial<PdfContent> = {}) {
-  return renderPdf({
+async function renderEstimate(fields: Partial<PdfContent> = {}) {
+  const { content } = await renderPdf({
     kind: 'Estimate',
     number: 7,
     shop: { ...contact, name: 'Shine Works', currency: 'USD' },
@@ -17,6 +17,7 @@ function renderEstimate(fields: Partial<PdfContent> = {}) {
     lines: [{ description: 'Full Detail', qty: 1, unitPrice: '150' }],
     ...fields,
   });
+  return content;
 }
 
 describe('renderPdf', () => {
@@ -28,6 +29,12 @@ describe('renderPdf', () => {
       expect(await readPdfText(pdf)).toContain(name);
     },
   );
+
+  it('prints a tab in a description as a space', async () => {
+    const lines = [{ description: 'Wash\tand wax', qty: 1, unitPrice: '150' }];
+
+    expect(await readPdfText(await renderEstimate({ lines }))).toContain('Wash and wax');
+  });
 
   it('prints rupee amounts with their symbol', async () => {
     const pdf = await renderEstimate({ shop: { ...contact, name: 'Chamak', currency: 'INR' } });

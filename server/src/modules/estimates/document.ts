@@ -1,10 +1,9 @@
 import type { ShopScope } from '../../context.ts';
 import { getRow } from '../../db/records.ts';
 import { getLocalDate } from '../../domain/dates.ts';
-import type { FileResult } from '../../http/responseFormats.ts';
 import { formatDate, formatTotal } from '../../pdf/formats.ts';
-import type { PdfContent } from '../../pdf/pdfContent.ts';
-import { getPdfFileName, renderPdf } from '../../pdf/renderPdf.ts';
+import type { PdfFile } from '../../pdf/pdfContent.ts';
+import { renderPdf } from '../../pdf/renderPdf.ts';
 import { clients, type ClientRow } from '../clients/tables.ts';
 import type { ShopRow } from '../shops/tables.ts';
 import { vehicles, type VehicleRow } from '../vehicles/tables.ts';
@@ -31,12 +30,12 @@ export async function loadEstimateDocument(
   };
 }
 
-export async function renderEstimatePdf(
+export function renderEstimatePdf(
   { shop, estimate, client, vehicle }: EstimateDocument,
   issuedAt: string,
-): Promise<{ fileName: string; content: Buffer }> {
+): Promise<PdfFile> {
   const { number, lines, discount, taxRate, notes } = estimate;
-  const pdfContent: PdfContent = {
+  return renderPdf({
     kind: 'Estimate',
     number,
     shop,
@@ -51,11 +50,10 @@ export async function renderEstimatePdf(
     discount,
     taxRate,
     notes,
-  };
-  return { fileName: getPdfFileName(pdfContent), content: await renderPdf(pdfContent) };
+  });
 }
 
-export async function downloadEstimatePdf(scope: ShopScope, id: string): Promise<FileResult> {
+export async function downloadEstimatePdf(scope: ShopScope, id: string): Promise<PdfFile> {
   const document = await loadEstimateDocument(scope, id);
   const { sentAt, updatedAt } = document.estimate;
   return renderEstimatePdf(document, sentAt ?? updatedAt);

@@ -10,7 +10,7 @@ import {
   estimateSchema,
   newEstimateSchema,
 } from './schemas.ts';
-import { sendEstimate } from './send.ts';
+import { sendEstimate } from './sendEstimate.ts';
 import { archiveEstimate, createEstimate, getEstimate, listEstimates } from './service.ts';
 import { acceptEstimate, declineEstimate, markEstimateSent } from './transitions.ts';
 

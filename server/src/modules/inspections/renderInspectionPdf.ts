@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
 import {
   getMarkTitle,
   INSPECTION_AGREEMENT,
@@ -7,25 +5,26 @@ import {
   type DamageMark,
   type Signature,
 } from '../../domain/inspections.ts';
-import { getVehicleTitle } from '../../domain/vehicles.ts';
+import { createDetailBlocks, createShopBlocks, createVehicleBlocks } from '../../pdf/blocks.ts';
+import { createPdf } from '../../pdf/createPdf.ts';
 import {
   COLORS,
   createLabel,
   drawBlocks,
   drawRule,
+  drawSection,
   getContentColumn,
   hasRoomFor,
-  joinLines,
   MARGINS,
   measureHeight,
   type Pdf,
   type TextBlock,
 } from '../../pdf/drawing.ts';
-import type { PdfContent, PdfParty } from '../../pdf/pdfContent.ts';
+import type { PdfContent, PdfFile } from '../../pdf/pdfContent.ts';
 import { BADGE_RADIUS, drawMarkBadge, drawOutline, drawSignature } from './drawFigures.ts';
 
 export interface InspectionReport {
-  shop: PdfParty;
+  shop: PdfContent['shop'];
   clientName: string;
   vehicle: PdfContent['vehicle'];
   /** `photos` holds JPEG bytes. */
@@ -36,22 +35,13 @@ export interface InspectionReport {
   signedAtText: string;
 }
 
-/** The width of A4 and the height of US Letter, which prints on either. */
-const PAGE_SIZE = [595, 792];
 const SUMMARY_WIDTH = 180;
 const SECTION_GAP = 20;
 const ROW_GAP = 10;
 const PHOTO_HEIGHT = 108;
-/** The height of a label with the first lines below it, which stay on one page. */
-const MIN_SECTION_HEIGHT = 60;
 
-function createLines(lines: (string | null)[], style: TextBlock['style']): TextBlock[] {
-  return lines.flatMap((line) => (line ? { text: joinLines(line), style } : []));
-}
-
-/** Inter has no glyph for a tab or a carriage return. */
 function createParagraph(text: string): TextBlock {
-  return { text: text.replace(/[\t\r]/g, ' '), style: 'body' };
+  return { text, style: 'body' };
 }
 
 function drawSummary(pdf: Pdf, report: InspectionReport): void {
@@ -60,24 +50,21 @@ function drawSummary(pdf: Pdf, report: InspectionReport): void {
   const column = { x: page.x, width: SUMMARY_WIDTH };
   const letterhead: TextBlock[] = [
     createLabel('Check-in inspection', COLORS.accent),
-    ...createLines([shop.name], 'title'),
-    ...createLines([shop.address, shop.phone, shop.email], 'caption'),
+    ...createShopBlocks(shop),
   ];
   const top = drawBlocks(pdf, letterhead, page, MARGINS.top) + SECTION_GAP;
   const outlineBottom = drawOutline(pdf, report.marks, page.x + SUMMARY_WIDTH + 26, top);
 
-  const clientBlocks = [createLabel('Client'), ...createLines([report.clientName], 'strong')];
-  const vehicleBlocks = [
-    createLabel('Vehicle'),
-    ...createLines([getVehicleTitle(vehicle)], 'strong'),
-    ...createLines([vehicle.color, vehicle.plate && `Plate ${vehicle.plate}`], 'body'),
+  const clientBlocks = [
+    createLabel('Client'),
+    ...createDetailBlocks([report.clientName], 'strong'),
   ];
   const signerBlocks = [
-    ...createLines([report.signerName], 'strong'),
-    ...createLines([report.signedAtText], 'caption'),
+    ...createDetailBlocks([report.signerName], 'strong'),
+    ...createDetailBlocks([report.signedAtText], 'caption'),
   ];
   let y = drawBlocks(pdf, clientBlocks, column, top) + SECTION_GAP;
-  y = drawBlocks(pdf, vehicleBlocks, column, y) + SECTION_GAP;
+  y = drawBlocks(pdf, createVehicleBlocks(vehicle), column, y) + SECTION_GAP;
   y = drawBlocks(pdf, [createLabel('Signature'), createParagraph(INSPECTION_AGREEMENT)], column, y);
   y = drawSignature(pdf, report.signature, column, y);
   drawRule(pdf, column, y, COLORS.heading);
@@ -90,9 +77,9 @@ function drawMarkRow(pdf: Pdf, mark: InspectionReport['marks'][number], index: n
   const column = { x: page.x + indent, width: page.width - indent };
   const isPhotoMissing = mark.photos.length < mark.photoKeys.length;
   const blocks = [
-    ...createLines([getMarkTitle(mark)], 'strong'),
-    ...createLines([mark.note.replace(/\s+/g, ' ')], 'body'),
-    ...createLines(
+    ...createDetailBlocks([getMarkTitle(mark)], 'strong'),
+    ...createDetailBlocks([mark.note.replace(/\s+/g, ' ')], 'body'),
+    ...createDetailBlocks(
       [isPhotoMissing ? 'Not every photo was available for this copy.' : null],
       'caption',
     ),
@@ -113,26 +100,17 @@ function drawMarkRow(pdf: Pdf, mark: InspectionReport['marks'][number], index: n
   pdf.y = textBottom + photosHeight + ROW_GAP;
 }
 
-function drawSection(pdf: Pdf, label: string, blocks: TextBlock[]): void {
-  pdf.y += ROW_GAP;
-  if (!hasRoomFor(pdf, MIN_SECTION_HEIGHT)) pdf.addPage();
-  pdf.y = drawBlocks(pdf, [createLabel(label), ...blocks], getContentColumn(pdf), pdf.y) + 4;
-}
-
-export function renderInspectionPdf(report: InspectionReport): Promise<Buffer> {
-  const pdf = new PDFDocument({
-    size: PAGE_SIZE,
-    margins: MARGINS,
-    displayTitle: true,
-    lang: 'en',
-    info: { Title: 'Check-in inspection', Author: report.shop.name, Creator: 'Glossbay' },
+export async function renderInspectionPdf(report: InspectionReport): Promise<PdfFile> {
+  const { shop, marks, notes } = report;
+  const content = await createPdf(shop, 'Check-in inspection', (pdf) => {
+    drawSummary(pdf, report);
+    drawSection(
+      pdf,
+      'Existing damage',
+      marks.length > 0 ? [] : [createParagraph('None was found.')],
+    );
+    marks.forEach((mark, index) => drawMarkRow(pdf, mark, index));
+    if (notes) drawSection(pdf, 'Notes', [createParagraph(notes)]);
   });
-  pdf.rect(0, 0, pdf.page.width, 8).fill(COLORS.brand);
-  drawSummary(pdf, report);
-  const emptyBlocks = report.marks.length === 0 ? [createParagraph('None was found.')] : [];
-  drawSection(pdf, 'Existing damage', emptyBlocks);
-  report.marks.forEach((mark, index) => drawMarkRow(pdf, mark, index));
-  if (report.notes) drawSection(pdf, 'Notes', [createParagraph(report.notes)]);
-  pdf.end();
-  return buffer(pdf);
+  return { fileName: 'Check-in-inspection.pdf', content };
 }

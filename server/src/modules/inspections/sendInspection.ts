@@ -6,9 +6,7 @@ import { DAMAGE_KIND_LABELS } from '../../domain/inspections.ts';
 import { getAreaAt, VEHICLE_AREA_LABELS } from '../../domain/vehicleAreas.ts';
 import { getVehicleTitle } from '../../domain/vehicles.ts';
 import { Problem } from '../../http/problem.ts';
-import { enforceRateLimit, type RateLimit } from '../../http/rateLimit.ts';
-import type { Email } from '../../mail/mailer.ts';
-import { renderEmail } from '../../mail/renderEmail.ts';
+import { sendClientEmail, type ClientMessage } from '../../mail/clientEmail.ts';
 import { getReadableJob } from '../jobs/access.ts';
 import { loadJob } from '../jobs/loadJobs.ts';
 import type { Job } from '../jobs/schemas.ts';
@@ -17,12 +15,6 @@ import { readPhoto } from '../photos/service.ts';
 import { renderInspectionPdf, type InspectionReport } from './renderInspectionPdf.ts';
 import { getInspection } from './service.ts';
 import { inspections, type InspectionRow } from './tables.ts';
-
-export const SEND_LIMIT: RateLimit = {
-  name: 'inspection_email',
-  requestCount: 30,
-  durationSeconds: 3600,
-};
 
 function formatInstant(instant: string, timeZone: string): string {
   const options = { dateStyle: 'long', timeStyle: 'short', timeZone } as const;
@@ -58,12 +50,10 @@ async function loadReport(context: ShopContext, job: Job): Promise<InspectionRep
   };
 }
 
-async function createEmail(to: string, report: InspectionReport): Promise<Email> {
-  const { shop, marks } = report;
+async function createMessage(report: InspectionReport): Promise<ClientMessage> {
+  const { marks } = report;
   const vehicleTitle = getVehicleTitle(report.vehicle);
-  const email = renderEmail({
-    to,
-    shop,
+  return {
     subject: `Check-in inspection of your ${vehicleTitle}`,
     heading: 'Your check-in inspection',
     paragraphs: [
@@ -76,24 +66,15 @@ async function createEmail(to: string, report: InspectionReport): Promise<Email>
       value: DAMAGE_KIND_LABELS[mark.kind],
     })),
     footnote: `Signed by ${report.signerName} on ${report.signedAtText}.`,
-  });
-  const attachment = {
-    filename: 'Check-in-inspection.pdf',
-    content: await renderInspectionPdf(report),
-    contentType: 'application/pdf',
+    pdf: await renderInspectionPdf(report),
   };
-  return { ...email, attachments: [attachment] };
 }
 
 export async function sendInspection(context: ShopContext, jobId: string): Promise<InspectionRow> {
   await getReadableJob(context, jobId);
   const job = await loadJob(context, jobId);
-  if (!job.client.email) {
-    throw new Problem(422, 'client_has_no_email', `Client ${job.clientId} has no email address.`);
-  }
   const report = await loadReport(context, job);
-  await enforceRateLimit(context, SEND_LIMIT, context.shop.id);
-  await context.mailer.sendEmail(await createEmail(job.client.email, report));
+  await sendClientEmail(context, job.client.email, () => createMessage(report));
 
   await writeShop(context, async (write) => {
     await write.db

@@ -3,8 +3,8 @@ import { idParamsSchema } from '../../http/inputSchemas.ts';
 import { createFileFormat } from '../../http/responseFormats.ts';
 import { defineRoute } from '../../http/route.ts';
 import { jobSchema } from '../jobs/schemas.ts';
-import { sendInvoice } from './invoiceEmail.ts';
-import { renderInvoicePdf } from './invoicePdf.ts';
+import { sendInvoice } from './sendInvoice.ts';
+import { renderInvoicePdf } from './renderInvoicePdf.ts';
 import {
   invoiceRecipientSchema,
   invoiceSchema,

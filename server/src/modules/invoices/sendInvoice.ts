@@ -6,30 +6,28 @@ import { calculateJobBalance } from '../../domain/payments.ts';
 import { calculateTotals } from '../../domain/totals.ts';
 import { getVehicleTitle } from '../../domain/vehicles.ts';
 import { Problem } from '../../http/problem.ts';
-import { enforceRateLimit, type RateLimit } from '../../http/rateLimit.ts';
-import { renderEmail, type EmailContent } from '../../mail/renderEmail.ts';
+import { sendClientEmail, type ClientMessage } from '../../mail/clientEmail.ts';
 import { formatDate, formatDeduction, formatMoney } from '../../pdf/formats.ts';
 import { loadJob } from '../jobs/loadJobs.ts';
-import { renderInvoicePdf } from './invoicePdf.ts';
+import { renderInvoicePdf } from './renderInvoicePdf.ts';
 import { markInvoice } from './service.ts';
 import { invoices, type InvoiceRow } from './tables.ts';
 
-const EMAILS_PER_SHOP: RateLimit = {
-  name: 'invoice_email',
-  requestCount: 100,
-  durationSeconds: 3600,
-};
-
 /** Unlike the PDF, the message counts the payments made since issue: `paid` is their current sum. */
-function describeInvoice(invoice: InvoiceRow, paid: Big): Omit<EmailContent, 'to' | 'subject'> {
+async function createMessage(
+  invoice: InvoiceRow,
+  paid: Big,
+  shopName: string,
+): Promise<ClientMessage> {
   const { currency } = invoice;
   const { total } = calculateTotals(invoice, currency);
   const isSettled = paid.gte(total);
   const vehicleTitle = getVehicleTitle(invoice.vehicle);
   return {
+    subject: `Invoice #${invoice.number} from ${shopName}`,
     heading: `Invoice #${invoice.number}`,
     paragraphs: [
-      `Hi ${invoice.billTo.name},`,
+      `Hello ${invoice.billTo.name},`,
       `Thank you for trusting us with your ${vehicleTitle}. Your invoice for the work completed on ${formatDate(invoice.serviceDate)} is attached.`,
       isSettled
         ? 'It is paid in full, so there is nothing more to do.'
@@ -45,6 +43,7 @@ function describeInvoice(invoice: InvoiceRow, paid: Big): Omit<EmailContent, 'to
       },
     ],
     footnote: invoice.notes || undefined,
+    pdf: await renderInvoicePdf(invoice),
   };
 }
 
@@ -53,23 +52,13 @@ export async function sendInvoice(
   id: string,
   email: string | undefined,
 ): Promise<InvoiceRow> {
-  const { shop } = context;
   const invoice = await getRow(context, invoices, id);
   if (invoice.voidedAt) throw new Problem(409, 'invoice_void', `Invoice ${id} is void.`);
   const job = await loadJob(context, invoice.jobId);
-  const to = email ?? job.client.email;
-  if (!to) {
-    throw new Problem(422, 'client_email_missing', `Client ${job.clientId} has no email address.`);
-  }
-  await enforceRateLimit(context, EMAILS_PER_SHOP, shop.id);
-
   const { paid } = calculateJobBalance(job, invoice.currency);
-  const subject = `Invoice #${invoice.number} from ${shop.name}`;
-  const { fileName, content } = await renderInvoicePdf(invoice);
-  await context.mailer.sendEmail({
-    ...renderEmail({ ...describeInvoice(invoice, paid), to, subject, shop }),
-    attachments: [{ filename: fileName, content, contentType: 'application/pdf' }],
-  });
+  await sendClientEmail(context, email ?? job.client.email, () =>
+    createMessage(invoice, paid, context.shop.name),
+  );
 
   await writeShop(context, async (write) => {
     await markInvoice(write, invoice, { sentAt: write.getNow().toISOString() });

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import type { ShopContext } from '../../context.ts';
 import { createNotFoundProblem, getRow } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
@@ -6,29 +5,25 @@ import { isEstimateClosed } from '../../domain/estimates.ts';
 import { calculateLineTotal } from '../../domain/totals.ts';
 import { getVehicleTitle } from '../../domain/vehicles.ts';
 import { Problem } from '../../http/problem.ts';
-import { enforceRateLimit } from '../../http/rateLimit.ts';
-import type { Email } from '../../mail/mailer.ts';
-import { renderEmail } from '../../mail/renderEmail.ts';
+import { sendClientEmail, type ClientMessage } from '../../mail/clientEmail.ts';
 import { formatDate, formatMoney, formatSubtotalRows, formatTotal } from '../../pdf/formats.ts';
-import { users } from '../auth/tables.ts';
 import { createEstimateLink } from '../estimatePage/links.ts';
 import { loadEstimateDocument, renderEstimatePdf, type EstimateDocument } from './document.ts';
 import { assertEstimateOpen, assertNotExpired, getEstimate } from './service.ts';
 import { estimates, type EstimateRow } from './tables.ts';
 import { saveAsSent } from './transitions.ts';
 
-export const SEND_LIMIT = { name: 'estimate_email', requestCount: 60, durationSeconds: 3600 };
-
-function renderEstimateEmail(document: EstimateDocument, to: string, pageUrl: string): Email {
+async function createMessage(
+  context: ShopContext,
+  document: EstimateDocument,
+): Promise<ClientMessage> {
   const { shop, estimate, client, vehicle } = document;
   const lineRows = estimate.lines.map((line) => ({
     label: line.qty === 1 ? line.description : `${line.qty} × ${line.description}`,
     value: formatMoney(calculateLineTotal(line, shop.currency), shop.currency),
   }));
   const totalRow = { label: 'Total', value: formatTotal(estimate, shop.currency) };
-  return renderEmail({
-    to,
-    shop,
+  return {
     subject: `Estimate #${estimate.number} from ${shop.name}`,
     heading: `Your estimate: ${totalRow.value}`,
     paragraphs: [
@@ -41,16 +36,10 @@ function renderEstimateEmail(document: EstimateDocument, to: string, pageUrl: st
       ...formatSubtotalRows(estimate, shop.currency),
       { ...totalRow, isEmphasized: true },
     ],
-    action: { label: 'Review and reply', url: pageUrl },
+    action: { label: 'Review and reply', url: await createEstimateLink(context, estimate) },
     footnote: 'A PDF copy is attached. Questions? Just reply to this email.',
-  });
-}
-
-/** Replies go to the shop's address or, while it has none, to the member who sends the email. */
-async function getReplyTo({ db, shop, userId }: ShopContext): Promise<Email['replyTo']> {
-  if (shop.email) return { name: shop.name, address: shop.email };
-  const [sender] = await db.select().from(users).where(eq(users.id, userId));
-  return sender && { name: shop.name, address: sender.email };
+    pdf: await renderEstimatePdf(document, context.editedAt),
+  };
 }
 
 /** Marks the estimate as sent, unless it was edited or closed while the email was in transit. */
@@ -73,18 +62,7 @@ export async function sendEstimate(context: ShopContext, id: string): Promise<Es
   if (estimate.archivedAt || client.archivedAt) throw createNotFoundProblem(estimates, id);
   assertEstimateOpen(estimate);
   assertNotExpired(context, estimate);
-  if (!client.email) {
-    throw new Problem(422, 'client_email_missing', `Client ${client.id} has no email.`);
-  }
-  await enforceRateLimit(context, SEND_LIMIT, context.shop.id);
-
-  const pdf = await renderEstimatePdf(document, context.editedAt);
-  const pageUrl = await createEstimateLink(context, estimate);
-  await context.mailer.sendEmail({
-    ...renderEstimateEmail(document, client.email, pageUrl),
-    replyTo: await getReplyTo(context),
-    attachments: [{ filename: pdf.fileName, content: pdf.content, contentType: 'application/pdf' }],
-  });
+  await sendClientEmail(context, client.email, () => createMessage(context, document));
   await recordSent(context, estimate);
   return getEstimate(context, id);
 }

@@ -1,7 +1,7 @@
 import { calculateInvoiceAmountDue } from '../../domain/invoices.ts';
 import { formatDate, formatDeduction, formatMoney } from '../../pdf/formats.ts';
-import type { PdfContent } from '../../pdf/pdfContent.ts';
-import { getPdfFileName, renderPdf } from '../../pdf/renderPdf.ts';
+import type { PdfContent, PdfFile } from '../../pdf/pdfContent.ts';
+import { renderPdf } from '../../pdf/renderPdf.ts';
 import type { InvoiceRow } from './tables.ts';
 
 function getHeadline(invoice: InvoiceRow): PdfContent['headline'] {
@@ -30,11 +30,9 @@ function getSettlement(invoice: InvoiceRow): PdfContent['settlement'] {
 }
 
 /** Reads nothing but `invoice`, so the PDF shows what was frozen at issue. */
-export async function renderInvoicePdf(
-  invoice: InvoiceRow,
-): Promise<{ fileName: string; content: Buffer }> {
+export function renderInvoicePdf(invoice: InvoiceRow): Promise<PdfFile> {
   const { currency } = invoice;
-  const content: PdfContent = {
+  return renderPdf({
     ...invoice,
     kind: 'Invoice',
     shop: { ...invoice.seller, currency },
@@ -46,6 +44,5 @@ export async function renderInvoicePdf(
     ],
     badge: getBadge(invoice),
     settlement: getSettlement(invoice),
-  };
-  return { fileName: getPdfFileName(content), content: await renderPdf(content) };
+  });
 }
