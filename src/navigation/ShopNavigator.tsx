@@ -13,18 +13,12 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 const syncBanner = <SyncBanner />;
 
-/** A component of its own, so that the hook's updates after each sync render no screen. */
-function PhotoPrefetcher(): null {
-  usePhotoPrefetch();
-  return null;
-}
-
 export function ShopNavigator(): ReactElement {
   const { role } = useMembership();
+  usePhotoPrefetch();
   const screens = STACK_SCREENS.filter(({ permission }) => hasPermission(role, permission));
   return (
     <ScreenBannerContext value={syncBanner}>
-      <PhotoPrefetcher />
       <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screens.map(({ name, component }) => (

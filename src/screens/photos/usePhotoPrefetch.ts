@@ -2,9 +2,7 @@ import { useEffect } from 'react';
 import { showToast } from '@/components/common/showToast';
 import type { Device } from '@/device/adapters';
 import { useDevice } from '@/device/DeviceContext';
-import { useSyncState } from '@/hooks/useReplica';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useStoredValue } from '@/hooks/useStoredValue';
 import { i18n } from '@/i18n/i18n';
 import type { Runtime } from '@/session/runtime';
 import { LAST_SYNCED_AT } from '@/sync/syncStore';
@@ -31,22 +29,30 @@ async function restorePhotoFiles(device: Device, { sync, values }: Runtime): Pro
 export function usePhotoPrefetch(): void {
   const device = useDevice();
   const runtime = useRuntime();
-  const [lastSyncedAt] = useStoredValue(LAST_SYNCED_AT);
-  const isDownloading = useSyncState(({ download }) => download !== null);
 
   useEffect(() => {
     void restorePhotoFiles(device, runtime);
   }, [device, runtime]);
 
+  // A subscription instead of state, so that a pull with no changes renders nothing.
   useEffect(() => {
-    if (isDownloading) return undefined;
-    const controller = new AbortController();
-    const variants = listOfflinePhotos(runtime.sync.store.getState().replica);
-    void prefetchPhotos(
-      { api: runtime.api, photoFiles: device.photoFiles },
-      variants,
-      controller.signal,
-    );
-    return () => controller.abort();
-  }, [device, runtime, lastSyncedAt, isDownloading]);
+    const { api, sync, values } = runtime;
+    let controller = new AbortController();
+    function restartPrefetch(): void {
+      controller.abort();
+      controller = new AbortController();
+      const { download, replica } = sync.store.getState();
+      if (download) return;
+      const variants = listOfflinePhotos(replica);
+      void prefetchPhotos({ api, photoFiles: device.photoFiles }, variants, controller.signal);
+    }
+    restartPrefetch();
+    const unsubscribe = values.store.subscribe((current, previous) => {
+      if (current[LAST_SYNCED_AT.key] !== previous[LAST_SYNCED_AT.key]) restartPrefetch();
+    });
+    return () => {
+      unsubscribe();
+      controller.abort();
+    };
+  }, [device, runtime]);
 }
