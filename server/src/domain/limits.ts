@@ -17,6 +17,8 @@ export const LIMITS = {
   usageFactor: 10,
   repeatIntervalDays: 3650,
   jsonBytes: 1024 * 1024,
+  /** Array items in one JSON body, at any depth. */
+  jsonItemCount: 20_000,
   csvBytes: 2 * 1024 * 1024,
   csvRowCount: 5000,
   photoBytes: 15 * 1024 * 1024,

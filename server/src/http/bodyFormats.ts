@@ -41,8 +41,37 @@ export function createBodyFormat(
   };
 }
 
-export const jsonBodyFormat = createBodyFormat(
+function countArrayItems(json: unknown): number {
+  const unvisited = [json];
+  let count = 0;
+  while (unvisited.length > 0 && count <= LIMITS.jsonItemCount) {
+    const value = unvisited.pop();
+    if (Array.isArray(value)) count += value.length;
+    if (typeof value === 'object' && value !== null) {
+      for (const child of Object.values(value)) unvisited.push(child);
+    }
+  }
+  return count;
+}
+
+const jsonParserFormat = createBodyFormat(
   'application/json',
   express.json({ limit: LIMITS.jsonBytes }),
   'body_too_large',
 );
+
+export const jsonBodyFormat: BodyFormat = {
+  contentType: jsonParserFormat.contentType,
+  async read(request, response) {
+    const body = await jsonParserFormat.read(request, response);
+    // A schema reports on every item, which for a megabyte of `{},` takes hundreds of megabytes.
+    if (countArrayItems(body) > LIMITS.jsonItemCount) {
+      throw new Problem(
+        413,
+        'body_too_large',
+        `The body has over ${LIMITS.jsonItemCount} array items.`,
+      );
+    }
+    return body;
+  },
+};

@@ -39,6 +39,7 @@ describe('a refusal', () => {
       JSON.stringify({ name: 'A', preferences: 'a'.repeat(5001) }),
       'text_too_long',
     ],
+    ['over 20,000 array items', JSON.stringify({ a: [Array(20_000).fill({})] }), 'body_too_large'],
     ['NUL in text', JSON.stringify({ name: 'A\0' }), 'validation_failed'],
     ['a lone surrogate', JSON.stringify({ name: 'A\ud800' }), 'validation_failed'],
   ])('of %s has its own code', async (_title, body, code) => {
