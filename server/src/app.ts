@@ -1,6 +1,6 @@
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express, type RequestHandler } from 'express';
+import express, { Router, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './context.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
@@ -20,13 +20,28 @@ function createRequestLogger({ logger, getNow, createId }: Dependencies): Reques
       logger.info({
         requestId,
         method: request.method,
-        route: request.route?.path,
+        route: response.locals.routePath,
         status: response.statusCode,
         durationMs: Math.round(performance.now() - startTime),
       });
     });
     next();
   };
+}
+
+/** Groups the routes by their first path segment, so that a request is matched against few. */
+function createRouters(dependencies: Dependencies): Map<string, Router> {
+  const routersByPrefix = new Map<string, Router>();
+  for (const route of routes) {
+    const prefix = `/${route.path.split('/')[1]}`;
+    const router = routersByPrefix.get(prefix) ?? Router();
+    routersByPrefix.set(prefix, router);
+    router[route.method](route.path.slice(prefix.length) || '/', (request, response) => {
+      response.locals.routePath = route.path;
+      return route.handle({ ...dependencies, ipAddress: request.ip ?? '' }, request, response);
+    });
+  }
+  return routersByPrefix;
 }
 
 export function createApp(dependencies: Dependencies): Express {
@@ -39,11 +54,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(cors({ exposedHeaders: ['X-Server-Time', 'Retry-After'], maxAge: 7200 }));
   app.use(compression({ threshold: '32kb' }));
 
-  for (const route of routes) {
-    app[route.method](route.path, (request, response) =>
-      route.handle({ ...dependencies, ipAddress: request.ip ?? '' }, request, response),
-    );
-  }
+  for (const [prefix, router] of createRouters(dependencies)) app.use(prefix, router);
 
   app.use((request) => {
     throw new Problem(404, 'route_not_found', `No route matches this ${request.method} request.`);

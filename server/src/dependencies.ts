@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 import type { Config } from './config.ts';
 import type { Dependencies } from './context.ts';
 import { createDatabase, createPool } from './db/client.ts';
@@ -7,7 +7,7 @@ import { describeError } from './logging.ts';
 import { createMailer } from './mail/mailer.ts';
 
 export function createDependencies(config: Config): Dependencies {
-  const logger = pino({ level: config.LOG_LEVEL });
+  const logger = pino({ level: config.LOG_LEVEL }, destination({ sync: false }));
   const pool = createPool(config.DATABASE_URL);
   // Without listeners, a lost connection would end the process. The pool reconnects on demand.
   const logConnectionError = (error: Error): void =>
