@@ -9,6 +9,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { useSyncState } from '@/hooks/useReplica';
 import { useRuntime } from '@/hooks/useRuntime';
 import { getCodeMessage } from '@/i18n/errorMessages';
+import { countUnsentChanges } from '@/session/session';
 import { useTheme } from '@/theme/useTheme';
 import { CenteredScreen } from './CenteredScreen';
 
@@ -18,6 +19,8 @@ export function FirstSyncScreen(): ReactElement {
   const { colors } = useTheme();
   const { session } = useRuntime();
   const errorCode = useSyncState((state) => state.errorCode);
+  const hasUnsentWork = useSyncState(countUnsentChanges) > 0;
+  const signOutAction = { label: t('firstSync.signOut'), onPress: () => session.signOut() };
   const refresh = useRefresh();
   return (
     <CenteredScreen>
@@ -26,7 +29,7 @@ export function FirstSyncScreen(): ReactElement {
           title={t('firstSync.failedTitle')}
           message={getCodeMessage(errorCode)}
           onRetry={refresh}
-          secondaryAction={{ label: t('firstSync.signOut'), onPress: session.signOut }}
+          secondaryAction={hasUnsentWork ? undefined : signOutAction}
         />
       ) : (
         <Stack align="center" gap="lg">

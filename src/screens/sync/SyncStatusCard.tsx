@@ -50,8 +50,8 @@ export function SyncStatusCard(counts: SyncStatusCardProps): ReactElement {
   const [lastSyncedAt] = useStoredValue(LAST_SYNCED_AT);
   const errorCode = useSyncState((state) => state.errorCode);
   const status = getStatus(useIsOffline(), counts);
-  const hint =
-    status === 'offline' ? t('status.offlineHint') : errorCode && getCodeMessage(errorCode);
+  const serverProblem = errorCode && errorCode !== 'offline' ? getCodeMessage(errorCode) : null;
+  const hint = status === 'offline' ? t('status.offlineHint') : serverProblem;
   return (
     <Card gap="lg">
       <Row>

@@ -84,7 +84,7 @@ export const inventoryMutations = {
     }),
     describe: ({ productId, delta, unit }, context) => ({
       title: i18n.t('sync:mutations.receiveStock', getProductName(productId, context)),
-      content: formatContent({ delta, unit }),
+      content: `${delta} ${unit}`,
     }),
   }),
 
@@ -99,7 +99,7 @@ export const inventoryMutations = {
     }),
     describe: ({ productId, countedQty, unit }, context) => ({
       title: i18n.t('sync:mutations.countStock', getProductName(productId, context)),
-      content: formatContent({ countedQty, unit }),
+      content: `${countedQty} ${unit}`,
     }),
   }),
 };

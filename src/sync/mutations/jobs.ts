@@ -89,7 +89,10 @@ export const jobMutations = {
       const product = context.replica.products.get(productId);
       return {
         title: i18n.t('sync:mutations.setUsage', getJobName(jobId, context)),
-        content: formatContent({ name: product?.name, concentrateUsed, unit: product?.unit }),
+        content: formatContent({
+          name: product?.name,
+          amount: `${concentrateUsed} ${product?.unit}`,
+        }),
       };
     },
   }),
