@@ -97,10 +97,6 @@ export const estimates = {
     notesHint: 'The client sees these.',
     sentWarning:
       'Saving a change returns this estimate to draft. The client’s link and reply no longer count.',
-    repriced: 'Prices updated for this vehicle’s size',
-    clientRequired: 'Choose a client.',
-    vehicleRequired: 'Choose a vehicle.',
-    linesRequired: 'Add at least one service or custom line.',
     datePast: 'Choose today or a later date.',
     invalid: 'Check the highlighted fields.',
   },

@@ -159,10 +159,6 @@ export const jobs = {
     extras: 'Discount and notes',
     details: 'Site and notes',
     invalid: 'Check the highlighted fields.',
-    repriced: 'Prices updated for this vehicle’s size',
-    clientRequired: 'Choose a client.',
-    vehicleRequired: 'Choose a vehicle.',
-    linesRequired: 'Add at least one service.',
     closed: 'This job was closed, so its services can no longer change.',
   },
   errors: {

@@ -68,6 +68,12 @@ export const services = {
     title: 'Add a service',
     empty: 'Create a service once, then pick it here for any vehicle.',
   },
+  work: {
+    repriced: 'Prices updated for this vehicle’s size',
+    clientRequired: 'Choose a client.',
+    vehicleRequired: 'Choose a vehicle.',
+    linesRequired: 'Add at least one service or custom line.',
+  },
   lines: {
     empty: 'Add a service from your menu, or a custom line for extras such as pet hair.',
     addCustom: 'Custom line',

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { calculateTotals } from '@domain/totals';
 import type { Estimate } from '@/backend/types';
@@ -18,13 +18,13 @@ import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { MarginFooter } from '../../services/MarginFooter';
+import { WorkFields } from '../../services/WorkFields';
 import { DiscountField } from '../DiscountField';
 import { ShortageBanner } from '../ShortageBanner';
 import { TotalsRows } from '../TotalsRows';
 import { useEstimateCosts } from '../useEstimateCosts';
 import { createEstimateSchema, getLiveTerms, type EstimateForm } from './estimateForm.model';
 import { useSaveEstimate } from './useSaveEstimate';
-import { WorkSections } from './WorkSections';
 
 interface EstimateEditorProps {
   /** Absent for a new estimate. */
@@ -37,10 +37,11 @@ export function EstimateEditor({ estimate, defaultValues }: EstimateEditorProps)
   const format = useFormat();
   const navigation = useAppNavigation();
   const today = useToday();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(createEstimateSchema(format, today)),
     defaultValues,
   });
+  const { control, handleSubmit, formState } = form;
   const saveEstimate = useSaveEstimate(estimate, formState.isDirty);
 
   const [lines, discount, taxRate, sizeId] = useWatch({
@@ -60,7 +61,9 @@ export function EstimateEditor({ estimate, defaultValues }: EstimateEditorProps)
       footer={<MarginFooter total={total} netTotal={netTotal} productCost={productCost} />}
     >
       {estimate?.status === 'sent' && <Banner message={t('form.sentWarning')} />}
-      <WorkSections control={control} />
+      <FormProvider {...form}>
+        <WorkFields />
+      </FormProvider>
       <ShortageBanner shortages={shortages} />
 
       <SectionCard title={t('form.pricing')} icon={Tag}>

@@ -1,14 +1,15 @@
 import { z } from 'zod';
-import { getDefaultValidUntil, type EstimateLine } from '@domain/estimates';
+import { getDefaultValidUntil } from '@domain/estimates';
 import { calculateTotals, type PricedDocument } from '@domain/totals';
 import type { Estimate } from '@/backend/types';
 import { createDecimalSchema } from '@/components/forms/numberSchemas';
 import { allowBlank, createOptionalTextSchema } from '@/components/forms/textSchemas';
 import type { Formatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
+import { findInitialVehicle, workSchema, type WorkForm } from '@/screens/services/work.model';
 import { getChangedFields } from '@/sync/changedFields';
 import type { EstimateFields } from '@/sync/mutations/estimates';
-import { getActiveRecords, type Replica } from '@/sync/replica';
+import type { Replica } from '@/sync/replica';
 import {
   discountInputSchema,
   parseDiscount,
@@ -16,12 +17,7 @@ import {
   type DiscountInput,
 } from '../discount.model';
 
-export interface EstimateForm {
-  clientId: string | null;
-  vehicleId: string | null;
-  /** The vehicle size that `lines` are priced for. It stays while no vehicle is chosen. */
-  sizeId: string | null;
-  lines: EstimateLine[];
+export interface EstimateForm extends WorkForm {
   discount: DiscountInput;
   taxRate: string;
   validUntil: string;
@@ -40,10 +36,6 @@ const taxRateSchema = allowBlank(createDecimalSchema({ max: 100 })).transform(
   (rate) => rate ?? '0',
 );
 
-function createChoiceSchema(message: string): z.ZodType<string, string | null> {
-  return z.string().nullable().pipe(z.string(message));
-}
-
 function toTaxRateText(taxRate: string): string {
   return taxRate === '0' ? '' : taxRate;
 }
@@ -52,12 +44,8 @@ export function createEstimateSchema(
   format: Formatter,
   today: string,
 ): z.ZodType<EstimateFields, EstimateForm> {
-  return z
-    .object({
-      clientId: createChoiceSchema(i18n.t('estimates:form.clientRequired')),
-      vehicleId: createChoiceSchema(i18n.t('estimates:form.vehicleRequired')),
-      sizeId: z.string().nullable(),
-      lines: z.array(z.custom<EstimateLine>()).min(1, i18n.t('estimates:form.linesRequired')),
+  return workSchema
+    .extend({
       discount: discountInputSchema,
       taxRate: taxRateSchema,
       validUntil: z.string().refine((date) => date >= today, i18n.t('estimates:form.datePast')),
@@ -77,10 +65,7 @@ export function createNewForm(
   { clientId, vehicleId }: { clientId?: string; vehicleId?: string },
   { vehicles, taxRate, today }: FormSources,
 ): EstimateForm {
-  const candidates = getActiveRecords(vehicles).filter((vehicle) =>
-    vehicleId ? vehicle.id === vehicleId : vehicle.clientId === clientId,
-  );
-  const vehicle = candidates.length === 1 ? candidates[0] : undefined;
+  const vehicle = findInitialVehicle({ clientId, vehicleId }, vehicles);
   return {
     clientId: vehicle?.clientId ?? clientId ?? null,
     vehicleId: vehicle?.id ?? null,

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createJobPlan } from '@domain/jobPlan';
 import { calculateJobDurationMin, calculateJobProductCost } from '@domain/jobs';
@@ -20,9 +20,9 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
 import { MarginFooter } from '@/screens/services/MarginFooter';
+import { WorkFields } from '@/screens/services/WorkFields';
 import { ScheduleFields } from '../schedule/ScheduleFields';
-import { createNewJobForm, newJobSchema, type NewJobValues } from './newJob.model';
-import { NewJobWorkFields } from './NewJobWorkFields';
+import { createNewJobForm, getNextAddress, newJobSchema, type NewJobValues } from './newJob.model';
 
 export function JobCreateScreen(): ReactElement {
   const { t } = useTranslation('jobs');
@@ -31,21 +31,25 @@ export function JobCreateScreen(): ReactElement {
   const params = useRouteParams<'JobCreate'>();
   const mutate = useMutate();
   const { createId } = useDevice();
-  const { clock } = useRuntime();
+  const { clock, sync } = useRuntime();
   const { taxRate, currency } = useMembership().shop;
   const replica = useReplica((currentReplica) => currentReplica);
   const [defaultValues] = useState(() =>
     createNewJobForm(params, { replica, format, createId, now: clock.getNow() }),
   );
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(newJobSchema),
-    defaultValues,
-  });
+  const form = useForm({ resolver: zodResolver(newJobSchema), defaultValues });
+  const { control, handleSubmit, formState } = form;
   const markSaved = useDiscardGuard(formState.isDirty);
   const scheduleField = useController({ control, name: 'schedule' }).field;
   const [lines, sizeId] = useWatch({ control, name: ['lines', 'sizeId'] });
   const plan = createJobPlan(lines, sizeId, replica);
   const { total, netTotal } = calculateTotals({ lines, taxRate }, currency);
+
+  function updateAddress(clientId: string | null): void {
+    // Read from the store: a client created in the picker is newer than this render.
+    const { clients } = sync.store.getState().replica;
+    form.setValue('address', getNextAddress(form.getValues(), clientId, clients));
+  }
 
   async function bookJob(values: NewJobValues): Promise<void> {
     const { clientId, vehicleId, schedule, address, notes } = values;
@@ -72,7 +76,9 @@ export function JobCreateScreen(): ReactElement {
         />
       }
     >
-      <NewJobWorkFields control={control} />
+      <FormProvider {...form}>
+        <WorkFields onClientChange={updateAddress} />
+      </FormProvider>
       <SectionCard icon={CalendarClock} title={t('schedule.title')}>
         <ScheduleFields
           value={scheduleField.value}

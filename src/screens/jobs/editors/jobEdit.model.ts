@@ -4,10 +4,11 @@ import type { EstimateLine } from '@domain/estimates';
 import { withJobLine, withoutJobLine, type Catalog, type JobPlan } from '@domain/jobPlan';
 import type { Job } from '@/backend/types';
 import { discountInputSchema, toDiscountInput } from '@/screens/estimates/discount.model';
-import { linesSchema, notesSchema } from './jobFields.model';
+import { workSchema } from '@/screens/services/work.model';
+import { notesSchema } from './jobFields.model';
 
 export const jobEditSchema = z.object({
-  lines: linesSchema,
+  lines: workSchema.shape.lines,
   discount: discountInputSchema,
   notes: notesSchema,
 });

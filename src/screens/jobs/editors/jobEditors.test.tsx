@@ -20,7 +20,7 @@ describe('a walk-in', () => {
     await press('Book');
 
     expect(screen.getByText('Choose a client.')).toBeTruthy();
-    expect(screen.getByText('Add at least one service.')).toBeTruthy();
+    expect(screen.getByText('Add at least one service or custom line.')).toBeTruthy();
   });
 
   it("takes the client's address and the price for their vehicle's size", async () => {

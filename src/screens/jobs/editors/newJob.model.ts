@@ -1,26 +1,16 @@
 import { z } from 'zod';
 import type { EstimateLine } from '@domain/estimates';
 import { getServiceTerms } from '@domain/services';
-import type { Job, Vehicle } from '@/backend/types';
 import type { Formatter } from '@/i18n/formatter';
-import { i18n } from '@/i18n/i18n';
-import { getActiveRecords, type Replica } from '@/sync/replica';
+import { findInitialVehicle, workSchema } from '@/screens/services/work.model';
+import type { Replica } from '@/sync/replica';
 import type { JobParams } from '../params';
 import { createDefaultSchedule, type Schedule } from '../schedule/schedule.model';
-import { addressSchema, linesSchema, notesSchema } from './jobFields.model';
+import { addressSchema, notesSchema } from './jobFields.model';
 
 const OPENING_TIME = '09:00';
 
-function createChoiceSchema(message: string): z.ZodType<string, string | null> {
-  return z.string().nullable().pipe(z.string(message));
-}
-
-export const newJobSchema = z.object({
-  clientId: createChoiceSchema(i18n.t('jobs:form.clientRequired')),
-  vehicleId: createChoiceSchema(i18n.t('jobs:form.vehicleRequired')),
-  /** The vehicle size that `lines` are priced for. It stays while no vehicle is chosen. */
-  sizeId: z.string().nullable(),
-  lines: linesSchema,
+export const newJobSchema = workSchema.extend({
   schedule: z.custom<Schedule>(),
   address: addressSchema,
   notes: notesSchema,
@@ -57,17 +47,6 @@ function createLines(
   });
 }
 
-/** Returns the vehicle `vehicleId`, or the only vehicle of `clientId`, unless it was deleted. */
-function findVehicle(
-  { clientId, vehicleId }: Partial<Pick<Job, 'clientId' | 'vehicleId'>>,
-  replica: Replica,
-): Vehicle | undefined {
-  const vehicles = getActiveRecords(replica.vehicles).filter((vehicle) =>
-    vehicleId ? vehicle.id === vehicleId : vehicle.clientId === clientId,
-  );
-  return vehicles.length === 1 ? vehicles[0] : undefined;
-}
-
 function createSchedule(date: string | undefined, { format, now }: FormSources): Schedule {
   if (!date || date === format.toLocalDate(now)) return createDefaultSchedule(now);
   return { scheduledAt: format.toInstant(date, OPENING_TIME), assigneeId: null };
@@ -77,7 +56,7 @@ export function createNewJobForm(params: JobParams['JobCreate'], sources: FormSo
   const { replica } = sources;
   const sourceJob = replica.jobs.get(params.sourceJobId ?? '');
   const origin = sourceJob ?? params;
-  const vehicle = findVehicle(origin, replica);
+  const vehicle = findInitialVehicle(origin, replica.vehicles);
   const originClient = replica.clients.get(vehicle?.clientId ?? origin.clientId ?? '');
   const client = originClient?.archivedAt ? undefined : originClient;
   const sizeId = vehicle?.sizeId ?? null;
@@ -92,4 +71,15 @@ export function createNewJobForm(params: JobParams['JobCreate'], sources: FormSo
     address: (client && (sourceJob ?? client).address) ?? '',
     notes: '',
   };
+}
+
+/** Returns the address after the client changes to `nextClientId`. One that the user typed stays. */
+export function getNextAddress(
+  { clientId, address }: Pick<NewJobForm, 'clientId' | 'address'>,
+  nextClientId: string | null,
+  clients: Replica['clients'],
+): string {
+  const getSavedAddress = (id: string | null): string => clients.get(id ?? '')?.address ?? '';
+  const isTyped = address !== '' && address !== getSavedAddress(clientId);
+  return isTyped ? address : getSavedAddress(nextClientId);
 }

@@ -1,26 +1,30 @@
 import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { repriceLines } from '@domain/estimateLines';
 import { SectionCard } from '@/components/common/SectionCard';
 import { showToast } from '@/components/common/showToast';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { EstimateFields } from '@/sync/mutations/estimates';
 import {
   ClientVehiclePicker,
   type ClientVehicleSelection,
-} from '../../clients/ClientVehiclePicker';
-import { LinesEditor } from '../../services/LinesEditor';
-import type { EstimateForm } from './estimateForm.model';
+} from '@/screens/clients/ClientVehiclePicker';
+import { LinesEditor } from './LinesEditor';
+import type { WorkForm } from './work.model';
 
-interface WorkSectionsProps {
-  control: Control<EstimateForm, unknown, EstimateFields>;
+interface WorkFieldsProps {
+  /** Runs before the form takes `clientId`. */
+  onClientChange?: (clientId: string | null) => void;
 }
 
-/** The client, the vehicle and the lines, whose prices follow the vehicle's size. */
-export function WorkSections({ control }: WorkSectionsProps): ReactElement {
-  const { t } = useTranslation('estimates');
+/**
+ * The client, the vehicle and the lines, whose prices follow the vehicle's size. It needs a
+ * `FormProvider` whose schema extends `workSchema`.
+ */
+export function WorkFields({ onClientChange }: WorkFieldsProps): ReactElement {
+  const { t } = useTranslation('services');
+  const { control } = useFormContext<WorkForm>();
   const { sync } = useRuntime();
   const client = useController({ control, name: 'clientId' });
   const vehicle = useController({ control, name: 'vehicleId' });
@@ -28,6 +32,7 @@ export function WorkSections({ control }: WorkSectionsProps): ReactElement {
   const lines = useController({ control, name: 'lines' });
 
   function changeSelection({ clientId, vehicleId }: ClientVehicleSelection): void {
+    if (clientId !== client.field.value) onClientChange?.(clientId);
     client.field.onChange(clientId);
     vehicle.field.onChange(vehicleId);
     if (!vehicleId) return;
@@ -40,7 +45,7 @@ export function WorkSections({ control }: WorkSectionsProps): ReactElement {
     size.field.onChange(toSizeId);
     if (isEqual(repricedLines, lines.field.value)) return;
     lines.field.onChange(repricedLines);
-    showToast(t('form.repriced'), 'info');
+    showToast(t('work.repriced'), 'info');
   }
 
   return (
