@@ -6,6 +6,7 @@ export const jobs = {
   formerMember: 'Former team member',
   noServices: 'No services yet',
   list: {
+    search: 'Client, vehicle or plate',
     tabs: 'Job status',
     upcoming: 'Upcoming',
     history: 'Completed or cancelled',

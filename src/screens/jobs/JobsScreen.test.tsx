@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press } from '@test/press';
-import { buildJob, buildVehicle } from '@test/records';
+import { buildClient, buildJob, buildVehicle } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import type { Job } from '@/backend/types';
 import { JobsScreen } from './JobsScreen';
@@ -81,5 +81,42 @@ describe('the jobs list', () => {
 
     expect(screen.queryByText(/\$/)).toBeNull();
     expect(screen.queryByRole('button', { name: 'Book a job' })).toBeNull();
+  });
+});
+
+describe('the jobs search', () => {
+  async function searchJobs(query: string) {
+    fireEvent.changeText(screen.getByRole('searchbox'), query);
+    await screen.findAllByText(/^Make /);
+  }
+
+  it("lists a client's open jobs, then their closed jobs, latest first", async () => {
+    const client = buildClient({ name: 'Wren Walker' });
+    await renderJobs([
+      buildModelJob('Older', {
+        client,
+        status: 'completed',
+        completedAt: '2025-01-01T15:00:00.000Z',
+      }),
+      buildModelJob('Newer', { client, status: 'cancelled', cancelledAt: NOW }),
+      buildModelJob('Open', { client }),
+      buildModelJob('Other', {}),
+    ]);
+
+    await searchJobs('wren');
+
+    await waitFor(() => expect(getRowTitles()).toEqual(['Make Open', 'Make Newer', 'Make Older']));
+  });
+
+  it('finds by plate a job that is older than the loaded history', async () => {
+    const vehicle = buildVehicle({ year: null, make: 'Make', model: 'Oldest', plate: 'KX 204' });
+    await renderJobs([
+      buildJob({ vehicle, status: 'completed', completedAt: '2020-01-01T15:00:00.000Z' }),
+      ...Array.from({ length: 40 }, () => buildJob({ status: 'completed', completedAt: NOW })),
+    ]);
+
+    await searchJobs('kx 204');
+
+    expect(getRowTitles()).toEqual(['Make Oldest']);
   });
 });

@@ -3,9 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobStatus } from '@domain/jobs';
-import { ChipRow } from '@/components/common/ChipRow';
 import type { EmptyStateProps } from '@/components/common/EmptyState';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { ListScreen } from '@/components/list/ListScreen';
 import { usePermission } from '@/hooks/useMembership';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -13,11 +11,12 @@ import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { JobRow } from './JobRow';
+import { JobListFilters } from './list/JobListFilters';
 import { useJobList } from './list/useJobList';
-import { WeekStrip } from './list/WeekStrip';
+import { useJobSearch } from './list/useJobSearch';
 
 export function JobsScreen(): ReactElement {
-  const { t } = useTranslation(['jobs', 'common']);
+  const { t } = useTranslation('jobs');
   const format = useFormat();
   const navigation = useAppNavigation();
   const refresh = useRefresh();
@@ -27,7 +26,8 @@ export function JobsScreen(): ReactElement {
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const date = status === 'scheduled' ? selectedDate : null;
   const list = useJobList(status, date);
-  const isHistory = status === 'completed' || status === 'cancelled';
+  const [query, setQuery] = useState('');
+  const search = useJobSearch(query);
 
   const bookAction = {
     icon: Plus,
@@ -48,40 +48,6 @@ export function JobsScreen(): ReactElement {
     };
   }
 
-  const listHeader = (
-    <>
-      <SegmentedControl<JobStatus>
-        label={t('list.tabs')}
-        options={[
-          { value: 'scheduled', label: t('list.upcoming'), count: list.scheduledCount },
-          { value: 'in_progress', label: t('common:status.in_progress'), count: list.startedCount },
-          { value: 'completed', label: t('common:status.completed') },
-        ]}
-        value={isHistory ? 'completed' : status}
-        onChange={setStatus}
-      />
-      {status === 'scheduled' && (
-        <WeekStrip
-          today={today}
-          getJobCount={list.getJobCount}
-          selectedDate={selectedDate}
-          onSelect={setSelectedDate}
-        />
-      )}
-      {isHistory && (
-        <ChipRow<JobStatus>
-          label={t('list.history')}
-          options={[
-            { value: 'completed', label: t('list.finished') },
-            { value: 'cancelled', label: t('common:status.cancelled') },
-          ]}
-          value={status}
-          onChange={setStatus}
-        />
-      )}
-    </>
-  );
-
   return (
     <ListScreen
       title={t('title')}
@@ -89,14 +55,25 @@ export function JobsScreen(): ReactElement {
         date: format.date(today, 'weekdayAndDate'),
         count: list.getJobCount(today),
       })}
-      listHeader={listHeader}
-      items={list.entries}
+      search={{ value: query, onChangeText: setQuery, placeholder: t('list.search') }}
+      listHeader={
+        !search && (
+          <JobListFilters
+            list={list}
+            status={status}
+            onStatusChange={setStatus}
+            date={date}
+            onDateChange={setSelectedDate}
+          />
+        )
+      }
+      items={search?.jobs ?? list.entries}
       getKey={(job) => job.id}
-      renderItem={(job) => <JobRow job={job} isTimeOnly={list.isUnderDayHeading(job)} />}
+      renderItem={(job) => <JobRow job={job} isTimeOnly={!search && list.isUnderDayHeading(job)} />}
       emptyState={getEmptyState()}
-      isLoading={list.isLoading}
-      onEndReached={list.loadMore}
-      isLoadingMore={list.hasMore}
+      isLoading={(search ?? list).isLoading}
+      onEndReached={(search ?? list).loadMore}
+      isLoadingMore={!search && list.hasMore}
       onRefresh={refresh}
       fab={canBook ? bookAction : undefined}
     />

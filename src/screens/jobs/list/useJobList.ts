@@ -14,7 +14,7 @@ import {
   type JobListEntry,
 } from './jobList.view';
 
-interface JobList {
+export interface JobList {
   entries: JobListEntry[];
   scheduledCount: number;
   startedCount: number;

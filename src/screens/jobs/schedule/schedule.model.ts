@@ -46,7 +46,10 @@ export function findOverlappingJobs(jobs: Iterable<Job>, booking: Booking): Job[
     .sort(compareScheduledAt);
 }
 
-export function compareScheduledAt(first: Schedule, second: Schedule): number {
+export function compareScheduledAt(
+  first: Pick<Job, 'scheduledAt'>,
+  second: Pick<Job, 'scheduledAt'>,
+): number {
   return Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt);
 }
 
