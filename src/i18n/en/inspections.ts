@@ -2,9 +2,8 @@ import { INSPECTION_AGREEMENT } from '@domain/inspections';
 
 export const inspections = {
   title: 'Check-in inspection',
-  missingJob: 'This job is no longer on this phone',
   section: {
-    prompt: 'Record existing damage with the customer before you start.',
+    prompt: 'Record existing damage with the client before you start.',
     start: 'Start inspection',
     signedBy: 'Signed by {{name}}',
     unsigned: 'Not signed yet',
@@ -52,7 +51,7 @@ export const inspections = {
     instructions: 'Please check what we noted, then sign at the bottom.',
     agreementTitle: 'Your agreement',
     agreement: INSPECTION_AGREEMENT,
-    name: 'Customer’s name',
+    name: 'Client’s name',
     pad: 'Signature pad',
     prompt: 'Sign above the line',
     clear: 'Clear',

@@ -103,7 +103,7 @@ export const jobs = {
     summary_one: '{{doneCount}} of {{count}} step',
     summary_other: '{{doneCount}} of {{count}} steps',
     empty: 'None of this job’s services has an SOP.',
-    photo: 'Photo for step {{number}}',
+    photo: 'Photo of step {{number}}',
     startTimer: 'Start the {{duration}} timer for step {{number}}',
     stopTimer: '{{remaining}}. Stop the timer for step {{number}}',
     timeUp: 'Time’s up',

@@ -34,6 +34,7 @@ export const sops = {
     titlePlaceholder: 'e.g. Two-Bucket Wash',
     category: 'Category',
     categoryPlaceholder: 'e.g. Exterior',
+    categorySuggestions: 'Categories in use',
     stepPlaceholder: 'What to do, and what to watch for',
     minutes: 'Time',
     minutesLabel: 'Time for step {{number}}',

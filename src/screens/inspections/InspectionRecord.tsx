@@ -5,7 +5,7 @@ import { MarksSection } from './MarksSection';
 import { NotesSection } from './NotesSection';
 import { VehicleOutline } from './VehicleOutline';
 
-/** The read-only inspection, which looks the same before and after the customer signs it. */
+/** The read-only inspection, which looks the same before and after the client signs it. */
 export function InspectionRecord({ marks, notes }: InspectionContent): ReactElement {
   return (
     <>

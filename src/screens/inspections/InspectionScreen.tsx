@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useHistoryRecord } from '@/hooks/useHistory';
 import { useRouteParams } from '@/navigation/useAppNavigation';
+import { MissingJobScreen } from '@/screens/jobs/MissingJobScreen';
 import { DraftInspection } from './DraftInspection';
-import { MissingInspectionScreen } from './MissingInspectionScreen';
 import { SignedInspection } from './SignedInspection';
 
 export function InspectionScreen(): ReactElement {
   const { jobId } = useRouteParams<'Inspection'>();
   const { record: job, isLoading } = useHistoryRecord('jobs', jobId);
-  if (!job) return <MissingInspectionScreen isLoading={isLoading} />;
+  if (!job) return <MissingJobScreen isLoading={isLoading} />;
 
   const { signerName, signature, signedAt } = job.inspection ?? {};
   return signerName && signature && signedAt ? (

@@ -17,13 +17,13 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useHistoryRecord } from '@/hooks/useHistory';
 import { useMutate } from '@/hooks/useMutate';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
+import { MissingJobScreen } from '@/screens/jobs/MissingJobScreen';
 import {
   getInspectionContent,
   signatureFormSchema,
   type SignatureFormValues,
 } from './inspection.model';
 import { InspectionRecord } from './InspectionRecord';
-import { MissingInspectionScreen } from './MissingInspectionScreen';
 import { SignatureField } from './SignatureField';
 
 function SignatureForm({ job }: { job: Job }): ReactElement {
@@ -46,7 +46,7 @@ function SignatureForm({ job }: { job: Job }): ReactElement {
     navigation.goBack();
   }
 
-  // The button is not in a footer, so the customer scrolls past everything that they agree to.
+  // The button is not in a footer, so the client scrolls past everything that they agree to.
   return (
     <Screen
       title={t('sign.title')}
@@ -82,5 +82,5 @@ function SignatureForm({ job }: { job: Job }): ReactElement {
 export function InspectionSignScreen(): ReactElement {
   const { jobId } = useRouteParams<'InspectionSign'>();
   const { record: job, isLoading } = useHistoryRecord('jobs', jobId);
-  return job ? <SignatureForm job={job} /> : <MissingInspectionScreen isLoading={isLoading} />;
+  return job ? <SignatureForm job={job} /> : <MissingJobScreen isLoading={isLoading} />;
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { EstimateLine } from '@domain/estimates';
@@ -9,37 +9,12 @@ import { LIMITS } from '@domain/limits';
 import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
 import { DecimalField } from '@/components/forms/DecimalField';
-import { Field } from '@/components/forms/Field';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { createIntegerSchema, createMoneySchema } from '@/components/forms/numberSchemas';
-import { Stepper } from '@/components/forms/Stepper';
+import { StepperField } from '@/components/forms/StepperField';
 import { TextField } from '@/components/forms/TextField';
 import { nameSchema } from '@/components/forms/textSchemas';
 import { useFormat } from '@/i18n/useFormat';
-
-type LineFields = Pick<EstimateLine, 'description' | 'qty' | 'unitPrice'>;
-type LineValues = Record<keyof LineFields, string>;
-
-function QuantityField({
-  control,
-}: {
-  control: Control<LineValues, unknown, LineFields>;
-}): ReactElement {
-  const { t } = useTranslation('services');
-  const { field, fieldState } = useController({ control, name: 'qty' });
-  return (
-    <Field label={t('lines.quantity')} error={fieldState.error?.message}>
-      <Stepper
-        label={t('lines.quantity')}
-        value={field.value}
-        onChange={field.onChange}
-        min={1}
-        max={LIMITS.lineQty}
-        isInvalid={fieldState.invalid}
-      />
-    </Field>
-  );
-}
 
 interface LineSheetProps {
   /** A new custom line has a blank `description` and `unitPrice`. */
@@ -93,7 +68,13 @@ export function LineSheet({
         />
       )}
       <Row align="flex-start">
-        <QuantityField control={control} />
+        <StepperField
+          control={control}
+          name="qty"
+          label={t('lines.quantity')}
+          min={1}
+          max={LIMITS.lineQty}
+        />
         <DecimalField
           control={control}
           name="unitPrice"

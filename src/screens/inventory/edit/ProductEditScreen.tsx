@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Tag from 'lucide-react-native/icons/tag';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@/backend/types';
 import { SectionCard } from '@/components/common/SectionCard';
 import { showToast } from '@/components/common/showToast';
+import { SuggestionField } from '@/components/forms/SuggestionField';
 import { TextField } from '@/components/forms/TextField';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useDevice } from '@/device/DeviceContext';
@@ -16,8 +17,8 @@ import { useActiveRecords, useRecord } from '@/hooks/useReplica';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
 import type { ProductFields } from '@/sync/mutations/inventory';
 import { DeleteProductButton } from '../DeleteProductButton';
+import { listCategories } from '../list/inventoryList.view';
 import { ProductNotFoundScreen } from '../ProductNotFoundScreen';
-import { CategoryField } from './CategoryField';
 import { ProductAmountSections } from './ProductAmountSections';
 import {
   createBlankValues,
@@ -37,6 +38,7 @@ function ProductForm({ original, initialName }: ProductFormProps): ReactElement 
   const mutate = useMutate();
   const { createId } = useDevice();
   const products = useActiveRecords('products');
+  const categories = useMemo(() => listCategories(products).map(({ name }) => name), [products]);
   // The shop's units as they were when the form opened, so that untouched amounts stay untouched.
   const [shop] = useState(useMembership().shop);
   const initialValues = original
@@ -78,7 +80,15 @@ function ProductForm({ original, initialName }: ProductFormProps): ReactElement 
     >
       <SectionCard title={t('editor.product')} icon={Tag}>
         <TextField control={control} name="name" label={t('editor.name')} autoCapitalize="words" />
-        <CategoryField control={control} />
+        <SuggestionField
+          control={control}
+          name="category"
+          label={t('editor.category')}
+          suggestions={categories}
+          suggestionsLabel={t('editor.categorySuggestions')}
+          autoCapitalize="words"
+          isOptional
+        />
         <TextField
           control={control}
           name="brand"

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import type { Product } from '@/backend/types';
 import { DetailRow } from '@/components/common/DetailRow';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { Sheet } from '@/components/common/Sheet';
 import { showToast } from '@/components/common/showToast';
 import { Stack } from '@/components/common/Stack';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { StepperField } from '@/components/forms/StepperField';
 import { useDevice } from '@/device/DeviceContext';
 import { useMutate } from '@/hooks/useMutate';
 import { useFormat } from '@/i18n/useFormat';
 import { getContainerUnit } from '../measure/measure.model';
 import { MeasureField } from '../measure/MeasureField';
 import { formatContainerSize, formatDelta } from '../product.view';
-import { StepperField } from './StepperField';
 import { createCountSchema, toCountValues } from './stockForms.model';
 import { StockPreview } from './StockPreview';
 
@@ -55,16 +55,13 @@ export function CountStockSheet({ product, onClose }: CountStockSheetProps): Rea
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
       title={t('count.title')}
       subtitle={product.name}
-      action={{
-        label: t('count.save'),
-        isLoading: formState.isSubmitting,
-        onPress: handleSubmit(saveCount),
-      }}
+      saveLabel={t('count.save')}
+      formState={formState}
+      onSave={handleSubmit(saveCount)}
     >
       <StepperField
         control={control}
@@ -86,7 +83,11 @@ export function CountStockSheet({ product, onClose }: CountStockSheetProps): Rea
               remainder.unit === 'bottle' || remainder.amount === '0' ? remainder.amount : null
             }
             onChange={(amount) =>
-              setValue('remainder', { amount, unit: 'bottle' }, { shouldValidate: true })
+              setValue(
+                'remainder',
+                { amount, unit: 'bottle' },
+                { shouldDirty: true, shouldValidate: true },
+              )
             }
           />
         )}
@@ -104,6 +105,6 @@ export function CountStockSheet({ product, onClose }: CountStockSheetProps): Rea
           />
         </StockPreview>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,16 +5,16 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@/backend/types';
 import { DetailRow } from '@/components/common/DetailRow';
-import { Sheet } from '@/components/common/Sheet';
 import { showToast } from '@/components/common/showToast';
 import { DecimalField } from '@/components/forms/DecimalField';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { StepperField } from '@/components/forms/StepperField';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { useDevice } from '@/device/DeviceContext';
 import { useMutate } from '@/hooks/useMutate';
 import { useFormat } from '@/i18n/useFormat';
 import { toCostText } from '../edit/productForm.model';
 import { formatOrder } from '../product.view';
-import { StepperField } from './StepperField';
 import { createReceiptSchema, type Receipt } from './stockForms.model';
 import { StockPreview } from './StockPreview';
 
@@ -61,16 +61,13 @@ export function ReceiveStockSheet({
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
       title={t('receive.title')}
       subtitle={product.name}
-      action={{
-        label: t('receive.save'),
-        isLoading: formState.isSubmitting,
-        onPress: handleSubmit(saveReceipt),
-      }}
+      saveLabel={t('receive.save')}
+      formState={formState}
+      onSave={handleSubmit(saveReceipt)}
     >
       <StepperField
         control={control}
@@ -107,6 +104,6 @@ export function ReceiveStockSheet({
           />
         </StockPreview>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
@@ -16,14 +17,12 @@ import { useChecklistProgress } from './checklist/useChecklistProgress';
 import { CompleteSheet } from './CompleteSheet';
 import type { UsageBuffer } from './usage/usageBuffer';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-
 function WorkSummary({ job, startedAt }: { job: Job; startedAt: string }): ReactElement {
   const { t } = useTranslation('jobs');
   const format = useFormat();
   const { doneCount, stepCount } = useChecklistProgress(job.id, job.sops);
   const elapsedMs = Math.max(0, useNow().getTime() - Date.parse(startedAt));
-  const duration = format.duration(Math.floor(elapsedMs / MILLISECONDS_PER_MINUTE));
+  const duration = format.duration(Math.floor(elapsedMs / millisecondsInMinute));
   return (
     <Stack flex={2} gap="none">
       {stepCount > 0 && (

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getLocalDate } from '@domain/dates';
 import { calculateJobDurationMin, isJobOpen } from '@domain/jobs';
 import type { Job } from '@/backend/types';
@@ -9,8 +10,7 @@ export type Schedule = Pick<Job, 'scheduledAt' | 'assigneeId'>;
 /** A schedule with its length. `jobId` is set when the job already exists. */
 export type Booking = Schedule & { durationMin: number; jobId?: string };
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-const SLOT_MS = 15 * MILLISECONDS_PER_MINUTE;
+const SLOT_MS = 15 * millisecondsInMinute;
 const FALLBACK_DURATION_MIN = 60;
 
 /** Returns an unassigned schedule at the next quarter hour. */
@@ -21,7 +21,7 @@ export function createDefaultSchedule(now: Date): Schedule {
 
 /** A `durationMin` of 0, as with custom lines only, still occupies an hour. */
 export function getEndTime(scheduledAt: string, durationMin: number): string {
-  const durationMs = (durationMin || FALLBACK_DURATION_MIN) * MILLISECONDS_PER_MINUTE;
+  const durationMs = (durationMin || FALLBACK_DURATION_MIN) * millisecondsInMinute;
   return new Date(Date.parse(scheduledAt) + durationMs).toISOString();
 }
 

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '@/components/common/Chip';
-import { Row } from '@/components/common/Row';
 import { SectionCard } from '@/components/common/SectionCard';
-import { Stack } from '@/components/common/Stack';
+import { SuggestionField } from '@/components/forms/SuggestionField';
 import { TextField } from '@/components/forms/TextField';
 import { useActiveRecords } from '@/hooks/useReplica';
 import { listCategories, type SopControl } from '../sop.model';
@@ -12,7 +9,6 @@ import { listCategories, type SopControl } from '../sop.model';
 export function SopDetailsSection({ control }: { control: SopControl }): ReactElement {
   const { t } = useTranslation('sops');
   const categories = listCategories(useActiveRecords('sops'));
-  const { field } = useController({ control, name: 'category' });
   return (
     <SectionCard>
       <TextField
@@ -22,28 +18,16 @@ export function SopDetailsSection({ control }: { control: SopControl }): ReactEl
         placeholder={t('editor.titlePlaceholder')}
         autoCapitalize="words"
       />
-      <Stack gap="xs">
-        <TextField
-          control={control}
-          name="category"
-          label={t('editor.category')}
-          placeholder={t('editor.categoryPlaceholder')}
-          autoCapitalize="words"
-          isOptional
-        />
-        {categories.length > 0 && (
-          <Row wrap gap="sm" style={{ rowGap: 0 }}>
-            {categories.map((category) => (
-              <Chip
-                key={category}
-                label={category}
-                isSelected={category === field.value}
-                onPress={() => field.onChange(category)}
-              />
-            ))}
-          </Row>
-        )}
-      </Stack>
+      <SuggestionField
+        control={control}
+        name="category"
+        label={t('editor.category')}
+        placeholder={t('editor.categoryPlaceholder')}
+        suggestions={categories}
+        suggestionsLabel={t('editor.categorySuggestions')}
+        autoCapitalize="words"
+        isOptional
+      />
     </SectionCard>
   );
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { StoredValue } from '@/storage/storedValues';
 
 /** The end of each running countdown by timer id, in epoch milliseconds. */
@@ -10,9 +11,6 @@ export const STEP_TIMERS: StoredValue<StepTimers> = {
   defaultValue: {},
 };
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-const RETENTION_MS = 24 * 60 * MILLISECONDS_PER_MINUTE;
-
 /** Starts the timer `timerId`, and drops those that ended over a day before `now`. */
 export function withTimer(
   timers: StepTimers,
@@ -21,9 +19,9 @@ export function withTimer(
   now: Date,
 ): StepTimers {
   const recentTimers = Object.entries(timers).filter(
-    ([, endsAtMs]) => endsAtMs > now.getTime() - RETENTION_MS,
+    ([, endsAtMs]) => endsAtMs > now.getTime() - millisecondsInDay,
   );
-  const endsAtMs = now.getTime() + minutes * MILLISECONDS_PER_MINUTE;
+  const endsAtMs = now.getTime() + minutes * millisecondsInMinute;
   return { ...Object.fromEntries(recentTimers), [timerId]: endsAtMs };
 }
 

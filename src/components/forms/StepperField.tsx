@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Field, type BoundFieldProps } from '@/components/forms/Field';
-import { Stepper } from '@/components/forms/Stepper';
+import { Field, type BoundFieldProps } from './Field';
+import { Stepper } from './Stepper';
 
 export function StepperField<Values extends FieldValues, Output>({
   control,
   name,
   min,
+  max,
   ...fieldProps
-}: BoundFieldProps<Values, Output> & { min?: number }): ReactElement {
+}: BoundFieldProps<Values, Output> & { min?: number; max?: number }): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
@@ -18,6 +19,7 @@ export function StepperField<Values extends FieldValues, Output>({
         onChange={field.onChange}
         onBlur={field.onBlur}
         min={min}
+        max={max}
         isInvalid={fieldState.invalid}
       />
     </Field>
