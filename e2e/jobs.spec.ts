@@ -1,15 +1,9 @@
-import type { Page } from '@playwright/test';
 import type { Schemas } from '../dev/api/apiClient.ts';
 import { createMember } from './support/accounts.ts';
 import { getDeviceState, setDeviceState } from './support/deviceState.ts';
 import { expect, test } from './support/fixtures.ts';
+import { openJob } from './support/jobScreens.ts';
 import { createScheduledJob, createService } from './support/records.ts';
-
-async function openJob(page: Page, tabName = 'Upcoming'): Promise<void> {
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await page.getByRole('radio', { name: tabName }).click();
-  await page.getByRole('button', { name: 'Toyota Tacoma' }).click();
-}
 
 test('acceptance check 8: completing a job lowers stock, and the low-stock badge appears', async ({
   owner,

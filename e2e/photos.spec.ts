@@ -5,12 +5,8 @@ import { uploadPhoto } from '../dev/demo/photos/uploadPhoto.ts';
 import { choosePhoto } from './support/choosePhoto.ts';
 import { getDeviceState, setDeviceState } from './support/deviceState.ts';
 import { expect, test } from './support/fixtures.ts';
+import { openJob } from './support/jobScreens.ts';
 import { createScheduledJob } from './support/records.ts';
-
-async function openJob(page: Page) {
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await page.getByRole('button', { name: 'Tacoma' }).click();
-}
 
 async function dragAcross(page: Page, fromX: number, toX: number) {
   await page.mouse.move(fromX, 400);

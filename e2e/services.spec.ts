@@ -1,5 +1,6 @@
 import type { Schemas } from '../dev/api/apiClient.ts';
 import { expect, test } from './support/fixtures.ts';
+import { openJobs } from './support/jobScreens.ts';
 import { createProduct } from './support/records.ts';
 
 test('acceptance check 5: a 150 service with 32 oz at 1:10 shows cost 1.45 and margin 99.0%', async ({
@@ -34,4 +35,29 @@ test('acceptance check 5: a 150 service with 32 oz at 1:10 shows cost 1.45 and m
   await expect
     .poll(() => api.list<Schemas['Service']>('/services'))
     .toMatchObject([{ price: '150', recipeLines: [{ rtuAmount: '32', dilutionN: '10' }] }]);
+});
+
+test('a service and its product, created from their pickers, are chosen on return', async ({
+  owner,
+  openApp,
+}) => {
+  const page = await openApp(owner);
+  await openJobs(page);
+  await page.getByRole('button', { name: 'Book a job' }).click();
+  await page.getByRole('button', { name: 'Add service' }).click();
+  await page.getByRole('button', { name: 'New service' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Hand Wash');
+  await page.getByRole('textbox', { name: 'Price' }).fill('60');
+
+  await page.getByRole('button', { name: 'Add product' }).click();
+  await page.getByRole('button', { name: 'New product' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Car Shampoo');
+  await page.getByRole('textbox', { name: 'Container size' }).fill('128');
+  await page.getByRole('textbox', { name: 'Cost per container' }).fill('64');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('textbox', { name: 'Ready to use' }).fill('4');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /^Hand Wash/ })).toContainText('1 × $60.00');
+  await expect(page.getByRole('group', { name: 'Product cost, $2.00' })).toBeVisible();
 });

@@ -8,6 +8,7 @@ import {
   type PickerSheetProps,
 } from '@/components/common/PickerSheet';
 import { usePermission } from '@/hooks/useMembership';
+import { useRecordCreation } from '@/hooks/useRecordCreation';
 import { useActiveRecords } from '@/hooks/useReplica';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormat } from '@/i18n/useFormat';
@@ -49,10 +50,10 @@ function OpenProductPickerSheet({
   excludedIds,
   isLiquidOnly,
   clearAction,
-}: ProductPickerSheetProps): ReactElement {
+  onCreate,
+}: ProductPickerSheetProps & { onCreate: (name: string) => void }): ReactElement {
   const { t } = useTranslation('inventory');
   const format = useFormat();
-  const navigation = useAppNavigation();
   const canManage = usePermission('product:manage');
   const products = useActiveRecords('products');
   const options = useMemo(
@@ -68,10 +69,6 @@ function OpenProductPickerSheet({
     if (product) onSelect(product);
   }
 
-  function openEditor(name: string): void {
-    navigation.navigate('ProductEdit', { name });
-  }
-
   return (
     <PickerSheet
       isOpen
@@ -80,14 +77,26 @@ function OpenProductPickerSheet({
       options={options}
       value={value}
       onSelect={selectProduct}
-      createAction={canManage ? { label: t('picker.create'), onPress: openEditor } : undefined}
+      createAction={canManage ? { label: t('picker.create'), onPress: onCreate } : undefined}
       clearAction={clearAction}
       emptyMessage={t('picker.empty')}
     />
   );
 }
 
-/** Lists the active products with their available quantities. Closes itself on a choice. */
+/**
+ * Lists the active products with their available quantities. Closes itself on a choice. A product
+ * that is created from the sheet becomes the choice.
+ */
 export function ProductPickerSheet(props: ProductPickerSheetProps): ReactElement | null {
-  return props.isOpen ? <OpenProductPickerSheet {...props} /> : null;
+  const navigation = useAppNavigation();
+  const reserveProductId = useRecordCreation('products', (product) => {
+    if (!props.isLiquidOnly || product.unit !== 'each') props.onSelect(product);
+  });
+
+  function openEditor(name: string): void {
+    navigation.navigate('ProductEdit', { name, newProductId: reserveProductId() });
+  }
+
+  return props.isOpen ? <OpenProductPickerSheet {...props} onCreate={openEditor} /> : null;
 }

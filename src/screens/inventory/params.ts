@@ -1,7 +1,7 @@
 export type InventoryParams = {
   ProductDetail: { productId: string };
-  /** `name` prefills a new product. */
-  ProductEdit: { productId?: string; name?: string };
+  /** A new product starts with `name`, and takes the id `newProductId`. */
+  ProductEdit: { productId?: string; name?: string; newProductId?: string };
   StockHistory: { productId: string };
   Reorder: undefined;
 };

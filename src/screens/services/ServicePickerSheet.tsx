@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getServiceTerms } from '@domain/services';
 import type { Service } from '@/backend/types';
 import { PickerSheet } from '@/components/common/PickerSheet';
+import { useRecordCreation } from '@/hooks/useRecordCreation';
 import { useActiveRecords } from '@/hooks/useReplica';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -18,6 +19,7 @@ interface ServicePickerSheetProps {
   onSelect: (service: Service) => void;
 }
 
+/** A service that is created from the sheet becomes the choice. */
 export function ServicePickerSheet({
   isOpen,
   onClose,
@@ -28,6 +30,7 @@ export function ServicePickerSheet({
   const format = useFormat();
   const navigation = useAppNavigation();
   const services = useActiveRecords('services');
+  const reserveServiceId = useRecordCreation('services', onSelect);
   if (!isOpen) return null;
 
   const options = sortServices(services).map((service) => {
@@ -56,7 +59,7 @@ export function ServicePickerSheet({
       onSelect={selectService}
       createAction={{
         label: t('editor.newTitle'),
-        onPress: () => navigation.navigate('ServiceEdit', {}),
+        onPress: () => navigation.navigate('ServiceEdit', { newServiceId: reserveServiceId() }),
       }}
       emptyMessage={t('picker.empty')}
     />

@@ -30,9 +30,10 @@ import {
 interface ProductFormProps {
   original: Product | undefined;
   initialName: string;
+  newProductId?: string;
 }
 
-function ProductForm({ original, initialName }: ProductFormProps): ReactElement {
+function ProductForm({ original, initialName, newProductId }: ProductFormProps): ReactElement {
   const { t } = useTranslation('inventory');
   const navigation = useAppNavigation();
   const mutate = useMutate();
@@ -52,7 +53,7 @@ function ProductForm({ original, initialName }: ProductFormProps): ReactElement 
   const markSaved = useDiscardGuard(formState.isDirty);
 
   async function saveFields(fields: ProductFields): Promise<boolean> {
-    if (!original) return mutate('createProduct', { ...fields, id: createId() });
+    if (!original) return mutate('createProduct', { ...fields, id: newProductId ?? createId() });
     const changes = getProductChanges(original, fields);
     return (
       Object.keys(changes).length === 0 || mutate('updateProduct', { id: original.id, changes })
@@ -112,8 +113,8 @@ function ProductForm({ original, initialName }: ProductFormProps): ReactElement 
 }
 
 export function ProductEditScreen(): ReactElement {
-  const { productId, name = '' } = useRouteParams<'ProductEdit'>();
+  const { productId, name = '', newProductId } = useRouteParams<'ProductEdit'>();
   const [original] = useState(useRecord('products', productId));
   if (productId && original?.archivedAt !== null) return <ProductNotFoundScreen />;
-  return <ProductForm original={original} initialName={name} />;
+  return <ProductForm original={original} initialName={name} newProductId={newProductId} />;
 }

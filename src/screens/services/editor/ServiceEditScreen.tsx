@@ -30,7 +30,7 @@ import { SizesSection } from './SizesSection';
 
 export function ServiceEditScreen(): ReactElement {
   const { t } = useTranslation('services');
-  const { serviceId, copyOfId } = useRouteParams<'ServiceEdit'>();
+  const { serviceId, copyOfId, newServiceId } = useRouteParams<'ServiceEdit'>();
   const navigation = useAppNavigation();
   const { createId } = useDevice();
   const mutate = useMutate();
@@ -57,7 +57,7 @@ export function ServiceEditScreen(): ReactElement {
   }
 
   async function queueSave(fields: ServiceFields): Promise<boolean> {
-    if (!original) return mutate('createService', { id: createId(), ...fields });
+    if (!original) return mutate('createService', { id: newServiceId ?? createId(), ...fields });
     const changes = getChangedFields(original, fields);
     return (
       Object.keys(changes).length === 0 || mutate('updateService', { id: original.id, changes })
