@@ -1,22 +1,18 @@
+import { openJob } from '../support/jobScreens.ts';
 import { defineScenario } from '../support/scenario.ts';
 import { drawSignature } from '../support/signature.ts';
 
 defineScenario({ name: 'signed', role: 'detailer', shop: 'demo' }, async ({ page, capture }) => {
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await page.getByRole('radio', { name: /^In progress/ }).click();
-  await page
-    .getByRole('button', { name: /Model Y/ })
-    .first()
-    .click();
+  await openJob(page, 'In progress', 'Model Y');
   await page.getByRole('button', { name: /3 damage marks/ }).click();
   await capture('signed');
   await page.getByRole('img', { name: /^Signature of/ }).scrollIntoViewIfNeeded();
-  await capture('signed-end');
+  await page.context().setOffline(true);
+  await capture('signed-offline');
 });
 
 defineScenario({ name: 'draft', role: 'detailer', shop: 'demo' }, async ({ page, capture }) => {
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await page.getByRole('button', { name: /M340i/ }).first().click();
+  await openJob(page, 'Upcoming', 'M340i');
   await page.getByRole('button', { name: 'Start inspection' }).click();
   await capture('draft-empty');
 
@@ -28,7 +24,8 @@ defineScenario({ name: 'draft', role: 'detailer', shop: 'demo' }, async ({ page,
   await capture('draft');
 
   await page.getByRole('button', { name: 'Get the signature' }).click();
-  await page.getByRole('button', { name: 'Sign inspection' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Sign inspection' }).click();
+  await capture('sign-errors');
   await drawSignature(page);
   await capture('sign');
 });

@@ -26,12 +26,23 @@ defineScenario({ name: 'list', role: 'owner', shop: 'demo' }, async ({ page, cap
   await pressButton(page, 'Reorder list');
   await page.getByText('Estimated total').waitFor();
   await capture('reorder');
+  await pressButton(page, 'Back');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await capture('no-results');
+  await pressButton(page, 'Filters');
+  await capture('categories');
 });
 
 defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
   await openInventory(page);
   await page.getByText('No products yet').waitFor();
   await capture('empty');
+  await pressButton(page, 'Reorder list');
+  await capture('reorder-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Dilution calculator');
+  await capture('calculator-manual');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Add product');
   await pressButton(page, 'Save');
   await capture('editor-errors');
@@ -42,16 +53,26 @@ defineScenario({ name: 'detail', role: 'owner', shop: 'demo' }, async ({ page, c
   await capture('detail');
   await page.getByRole('button', { name: 'Delete product' }).scrollIntoViewIfNeeded();
   await capture('detail-end');
+  await pressButton(page, 'Delete product');
+  await capture('delete-blocked');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await pressButton(page, 'Edit product');
   await page.getByRole('textbox', { name: 'Brand' }).waitFor();
   await capture('editor');
 });
 
 defineScenario({ name: 'receive', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openInventory(page);
+  await page.context().setOffline(true);
   await openProduct(page, 'Iron Remover');
   await pressButton(page, 'Receive');
   await page.getByRole('textbox', { name: 'Cost per container' }).fill('66.50');
   await capture('receive');
+  await pressButton(page, 'Add to stock');
+  await page.getByText('Waiting to sync').last().waitFor();
+  await capture('detail-pending');
+  await page.getByRole('button', { name: 'Delete product' }).scrollIntoViewIfNeeded();
+  await capture('history-offline');
 });
 
 defineScenario({ name: 'count', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
@@ -76,6 +97,8 @@ defineScenario({ name: 'calculator', role: 'owner', shop: 'demo' }, async ({ pag
 });
 
 defineScenario({ name: 'detailer', role: 'detailer', shop: 'demo' }, async ({ page, capture }) => {
+  await openInventory(page);
+  await capture('detailer-list');
   await openProduct(page, 'All Purpose Cleaner');
   await capture('detailer-detail');
   await pressButton(page, 'Dilution calculator');

@@ -1,17 +1,8 @@
 import type { Page } from '@playwright/test';
 import { setDeviceState } from '../support/deviceState.ts';
+import { openJob, openJobs } from '../support/jobScreens.ts';
 import { createScheduledJob } from '../support/records.ts';
 import { defineScenario } from '../support/scenario.ts';
-
-async function openJobs(page: Page, tabName: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await page.getByRole('radio', { name: tabName }).click();
-}
-
-async function openJob(page: Page, tabName: string, vehicleModel: string): Promise<void> {
-  await openJobs(page, tabName);
-  await page.getByRole('button', { name: vehicleModel }).first().click();
-}
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
@@ -24,6 +15,11 @@ defineScenario({ name: 'list', role: 'owner', shop: 'demo' }, async ({ page, cap
   await capture('day');
   await openJobs(page, 'Completed');
   await capture('history');
+  await page.getByRole('searchbox').fill('ford');
+  await page.getByRole('button', { name: 'F-150' }).first().waitFor();
+  await capture('search');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await capture('no-results');
 });
 
 defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
@@ -53,6 +49,34 @@ defineScenario({ name: 'scheduled', role: 'owner', shop: 'demo' }, async ({ page
   await capture('edit');
 });
 
+defineScenario({ name: 'cancelled', role: 'owner', shop: 'empty' }, async (context) => {
+  const { page, capture, api } = context;
+  await createScheduledJob(api, { scheduledAt: '2025-03-03T15:00:00.000Z' });
+  await page.reload();
+  await openJobs(page, 'Upcoming, 1');
+  await capture('overdue');
+  await openJob(page);
+  await page.getByRole('button', { name: 'Edit job site' }).click();
+  await setDeviceState(page, 'locationPermission', 'denied');
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await capture('location-denied');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await capture('menu');
+  await page.getByRole('button', { name: 'Cancel job' }).click();
+  await page
+    .getByRole('dialog', { name: 'Cancel this job?' })
+    .getByRole('button', { name: 'Cancel job' })
+    .click();
+  await page.getByRole('button', { name: 'Book again' }).waitFor();
+  await capture('cancelled');
+});
+
+defineScenario({ name: 'detailer', role: 'detailer', shop: 'empty' }, async ({ page, capture }) => {
+  await openJobs(page);
+  await capture('detailer-empty');
+});
+
 defineScenario({ name: 'completed', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openJob(page, 'Completed', 'F-150');
   await capture('completed');
@@ -63,6 +87,8 @@ defineScenario({ name: 'completed', role: 'owner', shop: 'demo' }, async ({ page
 });
 
 defineScenario({ name: 'work', role: 'detailer', shop: 'demo' }, async ({ page, capture }) => {
+  await openJobs(page, 'In progress');
+  await capture('work-list');
   await openJob(page, 'In progress', 'Model Y');
   await capture('work');
   await page.getByRole('button', { name: 'timer for step 5' }).first().click();
@@ -74,8 +100,11 @@ defineScenario({ name: 'work', role: 'detailer', shop: 'demo' }, async ({ page, 
   await page.getByRole('radio', { name: 'Mixed' }).click();
   await scrollToHeading(page, 'Products used');
   await capture('work-usage');
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Stone chip on the hood');
+  await page.getByRole('button', { name: 'Send comment' }).click();
   await scrollToHeading(page, 'Comments');
-  await capture('work-comments');
+  await capture('work-offline');
   await page.getByRole('button', { name: 'Complete job' }).click();
   await capture('work-complete');
 });

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 import { choosePhoto } from '../support/choosePhoto.ts';
 import { setDeviceState } from '../support/deviceState.ts';
+import { openJob } from '../support/jobScreens.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 async function openJobPhotos(page: Page, tabName: string, vehicleModel: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await page.getByRole('radio', { name: tabName }).click();
-  await page.getByRole('button', { name: vehicleModel }).first().click();
+  await openJob(page, tabName, vehicleModel);
   await page
     .getByRole('heading', { name: 'Photos' })
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
@@ -37,4 +36,19 @@ defineScenario({ name: 'offline', role: 'detailer', shop: 'demo' }, async ({ pag
   await capture('pending-and-denied');
   await page.getByRole('button', { name: 'After photo 1' }).click();
   await capture('viewer-pending');
+});
+
+defineScenario({ name: 'rejected', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await openJobPhotos(page, 'Upcoming', 'Highlander');
+  await capture('empty');
+  await page.route('**/api/photos', (route) =>
+    route.fulfill({
+      status: 413,
+      contentType: 'application/problem+json',
+      json: { status: 413, code: 'photo_too_large', title: 'Payload Too Large' },
+    }),
+  );
+  await choosePhoto(page.getByRole('button', { name: 'Take a before photo' }));
+  await page.getByRole('button', { name: 'Before photo 1, Not saved' }).click();
+  await capture('viewer-rejected');
 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { openJob } from '../support/jobScreens.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 async function openServices(page: Page): Promise<void> {
@@ -33,9 +34,7 @@ defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, c
 });
 
 defineScenario({ name: 'lines', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await page.getByRole('radio', { name: 'Upcoming' }).click();
-  await page.getByRole('button', { name: 'Highlander' }).first().click();
+  await openJob(page, 'Upcoming', 'Highlander');
   await page.getByRole('button', { name: 'Edit services' }).click();
   await page.getByRole('button', { name: 'Add service' }).click();
   await capture('picker');

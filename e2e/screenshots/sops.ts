@@ -10,10 +10,13 @@ defineScenario({ name: 'detailer', role: 'detailer', shop: 'demo' }, async ({ pa
   await page.getByRole('tab', { name: 'SOPs' }).click();
   await page.getByText('6 procedures').waitFor();
   await capture('detailer-list');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await capture('no-results');
 });
 
 defineScenario({ name: 'owner', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openSops(page);
+  await capture('list');
   await page.getByRole('button', { name: /^Two-Bucket Wash/ }).click();
   await page.getByRole('img', { name: 'Photo of step 2' }).waitFor();
   await capture('detail');
