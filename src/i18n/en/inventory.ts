@@ -156,7 +156,8 @@ export const inventory = {
   },
   reorder: {
     title: 'Reorder list',
-    available: '{{available}} available · reorder at {{reorderLevel}}',
+    available: '{{quantity}} available · reorder at {{reorderLevel}}',
+    short: '{{quantity}} short · reorder at {{reorderLevel}}',
     receiveProduct: 'Receive {{name}}',
     shortJobs: 'Jobs that would run short',
     shortJobCount_one: '{{count}} booked job would run short',

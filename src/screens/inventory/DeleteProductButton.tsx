@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@/backend/types';
@@ -57,7 +57,7 @@ export function DeleteProductButton({
     <>
       <Button
         variant="danger"
-        icon={Trash2}
+        icon={Trash}
         label={t('deletion.action')}
         onPress={requestDeletion}
       />

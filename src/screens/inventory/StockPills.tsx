@@ -6,15 +6,22 @@ import { useTranslation } from 'react-i18next';
 import type { Product } from '@/backend/types';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
+import { Text } from '@/components/common/Text';
 import { useIsPending } from '@/hooks/useReplica';
 import { isProductLow } from './product.view';
 
-/** Renders nothing for a product that needs no attention. */
-export function StockPills({ product }: { product: Product }): ReactElement | null {
+interface StockPillsProps {
+  product: Product;
+  /** Follows the pills. */
+  note?: string;
+}
+
+/** Renders nothing for a product that needs no attention and has no `note`. */
+export function StockPills({ product, note }: StockPillsProps): ReactElement | null {
   const { t } = useTranslation('inventory');
   const isPending = useIsPending(product.id);
   const isLow = isProductLow(product);
-  if (!isLow && !product.needsRecount && !isPending) return null;
+  if (!isLow && !product.needsRecount && !isPending && !note) return null;
   return (
     <Row wrap gap="sm">
       {isLow && <Pill tone="danger" icon={TriangleAlert} label={t('stock.low')} />}
@@ -22,6 +29,11 @@ export function StockPills({ product }: { product: Product }): ReactElement | nu
         <Pill tone="warning" icon={ClipboardCheck} label={t('stock.recount')} />
       )}
       {isPending && <Pill icon={CloudUpload} label={t('stock.pending')} />}
+      {note && (
+        <Text variant="secondary" isTabular>
+          {note}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -14,8 +14,6 @@ interface ProductRowProps {
   onLongPress?: (product: Product) => void;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export const ProductRow = memo(function ProductRow({
   product,
   onPress,
@@ -23,23 +21,26 @@ export const ProductRow = memo(function ProductRow({
 }: ProductRowProps): ReactElement {
   const { t } = useTranslation('inventory');
   const format = useFormat();
-  const reservation =
-    product.qtyReserved !== '0' &&
-    t('stock.reservedAmount', {
-      quantity: format.quantity(product.qtyReserved, product.unit, 1),
-    }).replaceAll(' ', NO_BREAK_SPACE);
+  const reservedQuantity = format.quantity(product.qtyReserved, product.unit, 1);
   return (
     <ListRow
       {...getProductAppearance(product)}
       title={product.name}
-      subtitle={[getProductSummary(product), reservation].filter(Boolean).join(' · ')}
+      subtitle={getProductSummary(product)}
       figure={format.quantity(product.qtyOnHand, product.unit, 1)}
       figureTone={isProductLow(product) ? 'danger' : undefined}
       figureCaption={formatContainerCount(product, format)}
       footer={
         <>
           <StockLevelBar product={product} />
-          <StockPills product={product} />
+          <StockPills
+            product={product}
+            note={
+              product.qtyReserved === '0'
+                ? undefined
+                : t('stock.reservedAmount', { quantity: reservedQuantity })
+            }
+          />
         </>
       }
       onPress={() => onPress(product)}

@@ -28,14 +28,15 @@ export function OrderLineRow({ line, onReceive }: OrderLineRowProps): ReactEleme
   const navigation = useAppNavigation();
   const { spacing } = useTheme();
   const { product, containerCount, cost } = line;
+  const availableQty = calculateAvailableQty(product);
   return (
     <Card padding="none" gap="none">
       <ListRow
         variant="plain"
         {...getProductAppearance(product)}
         title={product.name}
-        subtitle={t('reorder.available', {
-          available: format.quantity(calculateAvailableQty(product), product.unit, 1),
+        subtitle={t(availableQty.lt(0) ? 'reorder.short' : 'reorder.available', {
+          quantity: format.quantity(availableQty.abs(), product.unit, 1),
           reorderLevel: format.quantity(product.reorderLevel, product.unit, 1),
         })}
         footer={<StockLevelBar product={product} />}
