@@ -22,14 +22,18 @@ export interface DemoShop {
 }
 
 /** Returns the instant at `hour` in the shop's time zone, `dayOffset` days from today. */
-export function getShopTime({ owner }: DemoShop, dayOffset: number, hour: number): Date {
+export function getShopTime(
+  { owner }: Pick<DemoShop, 'owner'>,
+  dayOffset: number,
+  hour: number,
+): Date {
   const day = addDays(TZDate.tz(owner.shop.timeZone), dayOffset);
   const time = { hours: Math.floor(hour), minutes: (hour % 1) * 60, seconds: 0, milliseconds: 0 };
   return new Date(set(day, time).getTime());
 }
 
 /** Returns the owner's client with writes dated before the shop's first job. */
-export function getSetupApi(demo: DemoShop): ApiClient {
+export function getSetupApi(demo: Pick<DemoShop, 'owner'>): ApiClient {
   return demo.owner.api.withEditedAt(getShopTime(demo, -100, 9));
 }
 

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { createShop, joinShop, signIn, type Backend } from '../api/accounts.ts';
-import { demoEmails, type DemoShop } from './demoShop.ts';
+import { demoEmails, getSetupApi, type DemoShop } from './demoShop.ts';
 
 const stepsDirectoryUrl = new URL('steps/', import.meta.url);
 
@@ -16,17 +16,19 @@ async function createTeam(backend: Backend, timeZone: string): Promise<DemoShop>
     unitSystem: 'oz',
     timeZone,
   });
-  owner.shop = await owner.api.patch(`/shops/${owner.shop.id}`, {
+  const setupApi = getSetupApi({ owner });
+  owner.shop = await setupApi.patch(`/shops/${owner.shop.id}`, {
     email: 'hello@shine-works.example',
     phone: '(512) 555-0142',
     address: '410 Foundry Road, Austin, TX',
     taxRate: '8.25',
     laborRate: '25',
   });
+  const inviter = { ...owner, api: setupApi };
   return {
     owner,
-    manager: await joinShop(managerAccount, owner, 'manager'),
-    detailer: await joinShop(detailerAccount, owner, 'detailer'),
+    manager: await joinShop(managerAccount, inviter, 'manager'),
+    detailer: await joinShop(detailerAccount, inviter, 'detailer'),
   };
 }
 

@@ -64,10 +64,11 @@ export default async function loadBilling(demo: DemoShop): Promise<void> {
   );
   for (const job of recentJobs.slice(0, -1)) {
     const path = `/jobs/${job.id}/invoices`;
+    const completionApi = api.withEditedAt(addMinutes(job.completedAt ?? job.scheduledAt, 5));
+    const { id } = await completionApi.post<Schemas['Invoice']>(path, invoiceTerms);
     if (job.vehicle.model === 'Tahoe') {
-      const { id } = await api.post<Schemas['Invoice']>(path, invoiceTerms);
       await api.post(`/invoices/${id}/void`);
+      await api.post(path, invoiceTerms);
     }
-    await api.post(path, invoiceTerms);
   }
 }
