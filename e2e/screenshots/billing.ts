@@ -3,7 +3,7 @@ import { defineScenario } from '../support/scenario.ts';
 
 async function openBilling(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Unpaid' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Billing' }).click();
   await page.getByText(/owed/).waitFor();
 }
 

@@ -26,7 +26,6 @@ export const estimates = {
     title: 'This estimate is gone',
     message: 'It was deleted, or it could not be saved.',
   },
-  totals: { subtotal: 'Subtotal', tax: 'Tax ({{rate}}%)', total: 'Total' },
   margin: {
     title: 'Your margin',
     private: 'Hidden from the client',

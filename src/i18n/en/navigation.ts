@@ -10,7 +10,7 @@ export const navigation = {
   groups: { sales: 'Sales', workshop: 'Workshop', shop: 'Shop' },
   destinations: {
     estimates: 'Estimates',
-    unpaid: 'Unpaid',
+    unpaid: 'Billing',
     dueVehicles: 'Due for service',
     reports: 'Reports',
     services: 'Services',

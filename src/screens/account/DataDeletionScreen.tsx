@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 import { Screen } from '@/components/layout/Screen';
 import { useMembership } from '@/hooks/useMembership';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { ConnectionNotice } from './ConnectionNotice';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 import { ShopDeletionSection } from './ShopDeletionSection';
 import { useAccountDeletion } from './useAccountDeletion';
 

@@ -10,7 +10,7 @@ import { TextField } from '@/components/forms/TextField';
 import { nameSchema } from '@/components/forms/textSchemas';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useServerAction } from '@/hooks/useServerAction';
-import { ConnectionNotice } from './ConnectionNotice';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 
 interface DisplayNameSheetProps {
   displayName: string;

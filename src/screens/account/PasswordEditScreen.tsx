@@ -16,11 +16,11 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useServerAction } from '@/hooks/useServerAction';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ignoreRequestError } from '@/backend/errors';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 import { CodeField } from '../auth/CodeField';
 import { NewPasswordField } from '../auth/NewPasswordField';
 import { ResendCodeButton } from '../auth/ResendCodeButton';
 import { useCodeRequest } from '../auth/useCodeRequest';
-import { ConnectionNotice } from './ConnectionNotice';
 import { createPasswordFormSchema, getPasswordFormError, toPasswordChange } from './password.model';
 import { useAccount } from './useAccount';
 

@@ -13,9 +13,9 @@ import { ListRow } from '@/components/list/ListRow';
 import { useMembership, usePermission } from '@/hooks/useMembership';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useTheme } from '@/theme/useTheme';
-import { useDataExport } from '../onboarding/useDataExport';
 import { getTimeZoneCity } from './regionOptions';
 import { useAccount } from './useAccount';
+import { useDataExport } from './useDataExport';
 
 export function ShopLinks(): ReactElement {
   const { t } = useTranslation('account');

@@ -20,8 +20,8 @@ import { TextField } from '@/components/forms/TextField';
 import { useMembership } from '@/hooks/useMembership';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useServerAction } from '@/hooks/useServerAction';
-import { useDataExport } from '../onboarding/useDataExport';
 import { matchesShopName } from './deletion.model';
+import { useDataExport } from './useDataExport';
 
 export function ShopDeletionSection(): ReactElement {
   const { t } = useTranslation('account');

@@ -7,7 +7,7 @@ import { useConfirm } from '@/components/common/useConfirm';
 import { Screen } from '@/components/layout/Screen';
 import { useMembership } from '@/hooks/useMembership';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { ConnectionNotice } from './ConnectionNotice';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 import { ShopChoices } from './ShopChoices';
 import { useAccountRefresh } from './useAccount';
 import { useShopActions } from './useShopActions';

@@ -1,11 +1,9 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@/backend/types';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Screen } from '@/components/layout/Screen';
-import { ListSkeleton } from '@/components/list/ListSkeleton';
 import { useHistoryRecord } from '@/hooks/useHistory';
-import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
+import { useRouteParams } from '@/navigation/useAppNavigation';
+import { MissingRecordScreen } from '@/screens/shared/MissingRecordScreen';
 
 interface JobRouteProps {
   /** Shown while the job loads, or if it is gone. */
@@ -16,13 +14,10 @@ interface JobRouteProps {
 /** Renders `content` with the job that the route's `jobId` names, which may be a closed one. */
 export function JobRoute({ title, content: Content }: JobRouteProps): ReactElement {
   const { t } = useTranslation('billing');
-  const navigation = useAppNavigation();
   const { jobId } = useRouteParams<'JobDetail'>();
   const { record: job, isLoading } = useHistoryRecord('jobs', jobId);
   if (job) return <Content job={job} />;
   return (
-    <Screen title={title} onBack={navigation.goBack}>
-      {isLoading ? <ListSkeleton /> : <EmptyState title={t('job.notFound')} tone="neutral" />}
-    </Screen>
+    <MissingRecordScreen title={title} isLoading={isLoading} missingTitle={t('job.notFound')} />
   );
 }

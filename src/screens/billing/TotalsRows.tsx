@@ -9,25 +9,33 @@ interface TotalsRowsProps {
   document: PricedDocument;
   /** Has the document's currency. */
   format: Formatter;
+  /** `inline` where a balance follows and is the figure that matters. */
+  totalVariant?: 'total' | 'inline';
 }
 
-/** The rows that lead up to the total. Renders nothing when there is neither discount nor tax. */
-export function TotalsRows({ document, format }: TotalsRowsProps): ReactElement | null {
+/** The total, after the subtotal, discount and tax when they change it. */
+export function TotalsRows({
+  document,
+  format,
+  totalVariant = 'total',
+}: TotalsRowsProps): ReactElement {
   const { t } = useTranslation('billing');
-  const { subtotal, discount, tax } = calculateTotals(document, format.settings.currency);
-  if (discount.eq(0) && tax.eq(0)) return null;
+  const { subtotal, discount, tax, total } = calculateTotals(document, format.settings.currency);
   return (
     <Stack gap="sm">
-      <DetailRow label={t('totals.subtotal')} value={format.money(subtotal)} />
+      {(discount.gt(0) || tax.gt(0)) && (
+        <DetailRow label={t('totals.subtotal')} value={format.money(subtotal)} />
+      )}
       {discount.gt(0) && (
-        <DetailRow label={t('totals.discount')} value={format.money(discount.neg())} />
+        <DetailRow label={t('totals.discount')} value={`−${format.money(discount)}`} />
       )}
       {tax.gt(0) && (
         <DetailRow
-          label={t('totals.tax', { rate: format.decimal(document.taxRate ?? '0', 4) })}
+          label={t('totals.tax', { rate: format.decimal(document.taxRate ?? '0', 6) })}
           value={format.money(tax)}
         />
       )}
+      <DetailRow variant={totalVariant} label={t('totals.total')} value={format.money(total)} />
     </Stack>
   );
 }

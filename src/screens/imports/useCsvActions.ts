@@ -8,7 +8,7 @@ import type { SheetAction } from '@/components/common/ActionSheet';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useFileDownload } from './useFileDownload';
+import { useFileDownload } from '@/screens/shared/useFileDownload';
 
 export interface CsvActions {
   /** Import CSV, Export CSV and Download template, for an `ActionSheet`. */

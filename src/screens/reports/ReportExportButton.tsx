@@ -9,10 +9,9 @@ import type { Period } from '@domain/periods';
 import { createRequest } from '@/backend/request';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { Button } from '@/components/common/Button';
-import { useDevice } from '@/device/DeviceContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useServerAction } from '@/hooks/useServerAction';
 import { useFormat } from '@/i18n/useFormat';
+import { useFileDownload } from '@/screens/shared/useFileDownload';
 import { formatPeriod } from './reportPeriod.model';
 
 const EXPORTS = [
@@ -25,22 +24,18 @@ const EXPORTS = [
 export function ReportExportButton({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation('reports');
   const format = useFormat();
-  const { files } = useDevice();
   const isOffline = useIsOffline();
-  const serverAction = useServerAction();
+  const { shareFile, isRunning: isSharing } = useFileDownload();
   const [isOpen, setIsOpen] = useState(false);
 
-  async function shareCsv(table: (typeof EXPORTS)[number]['table']): Promise<void> {
+  function shareCsv(table: (typeof EXPORTS)[number]['table']): Promise<void> {
     const { from, to } = period;
     const file = { name: `${table}-${from}-to-${to}.csv`, mimeType: 'text/csv' };
     const request = createRequest('get', '/reports/export/{table}', {
       params: { table },
       query: { from, to },
     });
-    await serverAction.run((api) => {
-      const { url, headers } = api.getDownload(request);
-      return files.shareDownload(file, url, headers);
-    });
+    return shareFile(request, file);
   }
 
   return (
@@ -50,7 +45,7 @@ export function ReportExportButton({ period }: { period: Period }): ReactElement
         size="small"
         icon={Share}
         label={t('export.button')}
-        isLoading={serverAction.isRunning}
+        isLoading={isSharing}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet

@@ -15,7 +15,7 @@ import { TextField } from '@/components/forms/TextField';
 import { emailSchema } from '@/components/forms/textSchemas';
 import { useMembership } from '@/hooks/useMembership';
 import { useServerAction } from '@/hooks/useServerAction';
-import { ConnectionNotice } from '../account/ConnectionNotice';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 
 interface InviteSheetProps {
   isOpen: boolean;

@@ -1,8 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { calculateLineTotal, calculateTotals, type PricedDocument } from '@domain/totals';
-import { DetailRow } from '@/components/common/DetailRow';
+import { calculateLineTotal, type PricedDocument } from '@domain/totals';
 import { Divider } from '@/components/common/Divider';
 import { Row } from '@/components/common/Row';
 import { SectionCard } from '@/components/common/SectionCard';
@@ -40,14 +39,7 @@ export function ChargesCard({ document, currency, action }: ChargesCardProps): R
         ))}
       </Stack>
       <Divider />
-      <Stack gap="sm">
-        <TotalsRows document={document} format={format} />
-        <DetailRow
-          variant="total"
-          label={t('totals.total')}
-          value={format.money(calculateTotals(document, currency).total)}
-        />
-      </Stack>
+      <TotalsRows document={document} format={format} />
     </SectionCard>
   );
 }

@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createRequest } from '@/backend/request';
 import type { Job } from '@/backend/types';
-import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { SectionCard } from '@/components/common/SectionCard';
 import { showToast } from '@/components/common/showToast';
@@ -24,6 +22,7 @@ import { useMembership } from '@/hooks/useMembership';
 import { useServerAction } from '@/hooks/useServerAction';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 import type { StoredValue } from '@/storage/storedValues';
 import { describeJob } from '../billing.view';
 import { JobRoute } from '../JobRoute';
@@ -93,7 +92,7 @@ function InvoiceForm({ job }: { job: Job }): ReactElement {
         </Stack>
       }
     >
-      {isOffline && <Banner tone="warning" icon={WifiOff} message={t('invoice.needsConnection')} />}
+      <ConnectionNotice message={t('invoice.needsConnection')} />
       <ChargesCard
         document={job}
         currency={currency}

@@ -1,12 +1,10 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Info from 'lucide-react-native/icons/info';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVehicleTitle } from '@domain/vehicles';
 import type { Job } from '@/backend/types';
-import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { DetailRow } from '@/components/common/DetailRow';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -16,11 +14,11 @@ import { showToast } from '@/components/common/showToast';
 import { Stack } from '@/components/common/Stack';
 import { useConfirm } from '@/components/common/useConfirm';
 import { Screen } from '@/components/layout/Screen';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useMutate } from '@/hooks/useMutate';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 import type { InvoiceEntry } from '../history/billingQueries';
 import { JobRoute } from '../JobRoute';
 import { ChargesCard } from './ChargesCard';
@@ -74,7 +72,6 @@ function InvoiceDetail({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('billing');
   const navigation = useAppNavigation();
   const refresh = useRefresh();
-  const isOffline = useIsOffline();
   const { invoiceId } = useRouteParams<'InvoiceDetail'>();
   const invoice = job.invoices?.find(({ id }) => id === invoiceId);
 
@@ -100,7 +97,7 @@ function InvoiceDetail({ job }: { job: Job }): ReactElement {
       }
       footer={<InvoiceFooter invoice={invoice} job={job} />}
     >
-      {isOffline && <Banner tone="warning" icon={WifiOff} message={t('invoice.needsConnection')} />}
+      <ConnectionNotice message={t('invoice.needsConnection')} />
       <InvoiceSummaryCard invoice={invoice} job={job} />
       <ChargesCard document={invoice} currency={invoice.currency} />
       <InvoiceDetailsCard invoice={invoice} />

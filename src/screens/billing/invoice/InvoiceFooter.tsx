@@ -6,28 +6,23 @@ import { findActiveInvoice } from '@domain/invoices';
 import { createRequest } from '@/backend/request';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
-import { useDevice } from '@/device/DeviceContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useServerAction } from '@/hooks/useServerAction';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useFileDownload } from '@/screens/shared/useFileDownload';
 import type { InvoiceEntry } from '../history/billingQueries';
 import { InvoiceEmailSheet } from './InvoiceEmailSheet';
 
 export function InvoiceFooter({ invoice, job }: InvoiceEntry): ReactElement {
   const { t } = useTranslation('billing');
   const navigation = useAppNavigation();
-  const { files } = useDevice();
   const isOffline = useIsOffline();
-  const serverAction = useServerAction();
+  const { shareFile, isRunning: isSharing } = useFileDownload();
   const [isEmailOpen, setIsEmailOpen] = useState(false);
 
-  async function sharePdf(): Promise<void> {
+  function sharePdf(): Promise<void> {
     const name = t('invoice.fileName', { number: invoice.number });
     const request = createRequest('get', '/invoices/{id}/pdf', { params: { id: invoice.id } });
-    await serverAction.run((api) => {
-      const { url, headers } = api.getDownload(request);
-      return files.shareDownload({ name, mimeType: 'application/pdf' }, url, headers);
-    });
+    return shareFile(request, { name, mimeType: 'application/pdf' });
   }
 
   function getMainAction(): ButtonProps {
@@ -61,7 +56,7 @@ export function InvoiceFooter({ invoice, job }: InvoiceEntry): ReactElement {
           variant="secondary"
           icon={Share}
           label={t('invoice.share')}
-          isLoading={serverAction.isRunning}
+          isLoading={isSharing}
           isDisabled={isOffline}
           onPress={sharePdf}
         />

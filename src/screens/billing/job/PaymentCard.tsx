@@ -30,12 +30,9 @@ export function PaymentCard({ job }: { job: Job }): ReactElement {
         {isCancelled ? (
           <Text color="muted">{t('job.cancelled')}</Text>
         ) : (
-          <>
-            <TotalsRows document={job} format={format} />
-            <DetailRow label={t('totals.total')} value={format.money(total)} />
-          </>
+          <TotalsRows document={job} format={format} totalVariant="inline" />
         )}
-        {paid.gt(0) && <DetailRow label={t('totals.paid')} value={format.money(paid.neg())} />}
+        {paid.gt(0) && <DetailRow label={t('totals.paid')} value={`−${format.money(paid)}`} />}
         <DetailRow
           variant="total"
           label={t(balance.lt(0) ? 'totals.credit' : 'totals.balance')}

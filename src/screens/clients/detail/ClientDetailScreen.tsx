@@ -9,14 +9,14 @@ import { SectionCard } from '@/components/common/SectionCard';
 import { Text } from '@/components/common/Text';
 import { Screen } from '@/components/layout/Screen';
 import { useRefresh } from '@/hooks/useRefresh';
-import { useActiveRecords, useRecord } from '@/hooks/useReplica';
+import { useActiveRecords, useIsLoading, useRecord } from '@/hooks/useReplica';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
 import { EraseClientButton } from '@/screens/account/EraseClientButton';
 import { ClientBalanceSection } from '@/screens/billing/ClientBalanceSection';
+import { MissingRecordScreen } from '@/screens/shared/MissingRecordScreen';
 import { DeleteRecordButton } from '../DeleteRecordButton';
 import { useVisits } from '../history/useVisits';
 import { VisitStats } from '../history/VisitStats';
-import { MissingRecordScreen } from '../MissingRecordScreen';
 import { NewWorkButtons } from '../NewWorkButtons';
 import { ClientProfile } from './ClientProfile';
 import { ContactSection } from './ContactSection';
@@ -72,6 +72,15 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
 }
 
 export function ClientDetailScreen(): ReactElement {
+  const { t } = useTranslation('clients');
+  const isLoading = useIsLoading('clients');
   const client = useRecord('clients', useRouteParams<'ClientDetail'>().clientId);
-  return client ? <ClientDetail client={client} /> : <MissingRecordScreen kind="client" />;
+  if (client) return <ClientDetail client={client} />;
+  return (
+    <MissingRecordScreen
+      title={t('client.label')}
+      isLoading={isLoading}
+      missingTitle={t('client.missing')}
+    />
+  );
 }

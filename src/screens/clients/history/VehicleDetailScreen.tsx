@@ -9,11 +9,11 @@ import { SectionCard } from '@/components/common/SectionCard';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Stack } from '@/components/common/Stack';
 import { useMembership } from '@/hooks/useMembership';
-import { useRecord } from '@/hooks/useReplica';
+import { useIsLoading, useRecord } from '@/hooks/useReplica';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
+import { MissingRecordScreen } from '@/screens/shared/MissingRecordScreen';
 import { useTheme } from '@/theme/useTheme';
 import { DeleteRecordButton } from '../DeleteRecordButton';
-import { MissingRecordScreen } from '../MissingRecordScreen';
 import { NewWorkButtons } from '../NewWorkButtons';
 import { useVisits } from './useVisits';
 import { VisitList } from './VisitList';
@@ -79,6 +79,15 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactElement {
 }
 
 export function VehicleDetailScreen(): ReactElement {
+  const { t } = useTranslation('clients');
+  const isLoading = useIsLoading('vehicles');
   const vehicle = useRecord('vehicles', useRouteParams<'VehicleDetail'>().vehicleId);
-  return vehicle ? <VehicleDetail vehicle={vehicle} /> : <MissingRecordScreen kind="vehicle" />;
+  if (vehicle) return <VehicleDetail vehicle={vehicle} />;
+  return (
+    <MissingRecordScreen
+      title={t('vehicle.label')}
+      isLoading={isLoading}
+      missingTitle={t('vehicle.missing')}
+    />
+  );
 }

@@ -9,7 +9,7 @@ import { SectionCard } from '@/components/common/SectionCard';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
-import { TotalsRows } from '../TotalsRows';
+import { TotalsRows } from '@/screens/billing/TotalsRows';
 
 export function LinesCard({ estimate }: { estimate: Estimate }): ReactElement {
   const { t } = useTranslation('estimates');
@@ -30,7 +30,7 @@ export function LinesCard({ estimate }: { estimate: Estimate }): ReactElement {
         </Row>
       ))}
       <Divider />
-      <TotalsRows terms={estimate} />
+      <TotalsRows document={estimate} format={format} />
     </SectionCard>
   );
 }

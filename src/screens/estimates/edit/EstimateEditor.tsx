@@ -17,11 +17,11 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { TotalsRows } from '@/screens/billing/TotalsRows';
 import { MarginFooter } from '../../services/MarginFooter';
 import { WorkFields } from '../../services/WorkFields';
 import { DiscountField } from '../DiscountField';
 import { ShortageBanner } from '../ShortageBanner';
-import { TotalsRows } from '../TotalsRows';
 import { useEstimateCosts } from '../useEstimateCosts';
 import { createEstimateSchema, getLiveTerms, type EstimateForm } from './estimateForm.model';
 import { useSaveEstimate } from './useSaveEstimate';
@@ -88,7 +88,7 @@ export function EstimateEditor({ estimate, defaultValues }: EstimateEditorProps)
           isOptional
         />
         <Divider />
-        <TotalsRows terms={terms} />
+        <TotalsRows document={terms} format={format} />
       </SectionCard>
 
       <SectionCard title={t('form.terms')} icon={NotebookPen}>

@@ -1,7 +1,7 @@
 import { createRequest } from '@/backend/request';
 import { usePermission } from '@/hooks/useMembership';
 import { useToday } from '@/hooks/useToday';
-import { useFileDownload } from '../imports/useFileDownload';
+import { useFileDownload } from '@/screens/shared/useFileDownload';
 
 export interface DataExport {
   /** Only the owner can export all data. */

@@ -5,9 +5,9 @@ import { Banner } from '@/components/common/Banner';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 /** Heads a form whose action cannot be queued. */
-export function ConnectionNotice(): ReactElement | null {
+export function ConnectionNotice({ message }: { message?: string }): ReactElement | null {
   const { t } = useTranslation('sync');
   return useIsOffline() ? (
-    <Banner tone="warning" icon={WifiOff} message={t('needsConnection')} />
+    <Banner tone="warning" icon={WifiOff} message={message ?? t('needsConnection')} />
   ) : null;
 }
