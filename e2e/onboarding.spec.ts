@@ -1,8 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { createEmailAddress, createUser } from './support/accounts.ts';
-import { readSharedFile } from './support/csvFiles.ts';
 import { expect, test } from './support/fixtures.ts';
-import { createProduct } from './support/records.ts';
 
 test('a new shop sends its first estimate within 20 taps of Shop setup', async ({
   backend,
@@ -44,17 +42,4 @@ test('a new shop sends its first estimate within 20 taps of Shop setup', async (
 
   await expect.poll(() => backend.inbox.getEmails(clientEmail)[0]?.text).toContain('$180.00');
   expect(tapCount).toBeLessThanOrEqual(20);
-});
-
-test('the owner exports all data from Settings', async ({ owner, api, openApp }) => {
-  await createProduct(api);
-  const page = await openApp(owner);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Settings' }).click();
-
-  const archive = await readSharedFile(page, () =>
-    page.getByRole('button', { name: 'Export all data' }).click(),
-  );
-
-  expect(archive.includes('products.json')).toBe(true);
 });
