@@ -8,8 +8,8 @@ defineScenario({ name: 'checklist', role: 'owner', shop: 'empty' }, async ({ pag
   await page.getByRole('button', { name: 'Use the starter kit' }).click();
   await capture('starter-kit');
   await page.getByRole('button', { name: 'Add starter kit' }).click();
-  await page.getByText('2 of 4 done').waitFor();
-  await capture('half-done');
+  await page.getByText('Count your stock').waitFor();
+  await capture('kit-added');
 });
 
 defineScenario(
@@ -22,3 +22,9 @@ defineScenario(
     await captureScreen(page, import.meta.filename, 'name-review');
   },
 );
+
+defineScenario({ name: 'kit offline', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await page.getByRole('button', { name: 'Use the starter kit' }).click();
+  await page.context().setOffline(true);
+  await capture('starter-kit-offline');
+});

@@ -8,7 +8,8 @@ export const onboarding = {
   done: '{{title}}, done',
   steps: {
     name: { title: 'Check your shop’s name', hint: 'We named it {{shopName}}' },
-    products: { title: 'Add your products', hint: 'Type them in or import a spreadsheet' },
+    products: { title: 'Add your products', hint: 'Type them in, or import a CSV' },
+    stock: { title: 'Count your stock', hint: 'Until then, everything shows as low' },
     services: { title: 'Add a service', hint: 'Its price, and what it uses' },
     clients: { title: 'Add a client', hint: 'With their vehicle' },
     estimates: { title: 'Send an estimate', hint: 'It becomes a job when accepted' },
@@ -23,15 +24,15 @@ export const onboarding = {
     offer: 'Use the starter kit',
     offerHint: 'Products, SOPs and services, ready to edit',
     title: 'Starter kit',
-    subtitle: 'A working menu in one tap. Edit or delete any of it.',
+    subtitle: 'A working menu that you can edit.',
     services: 'Services with recipes',
     servicesHint: 'From a wash to a ceramic coating',
     sops: 'Step-by-step SOPs',
     sopsHint: 'A checklist for each service',
     products: 'Generic products in {{unit}}',
-    productsHint: 'With no stock on hand until you count it',
+    productsHint: 'With no stock until you count it',
     examplePrices:
-      'Prices, costs and dilutions are examples. Check them against your menu and your labels.',
+      'Prices, costs and dilutions are examples. Check them against your menu and labels.',
     noPrices:
       'Prices and costs start at 0 for you to fill in. Check each dilution against its label.',
     offline: 'The starter kit needs a connection. Try again when you have signal.',

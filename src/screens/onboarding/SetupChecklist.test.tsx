@@ -23,6 +23,14 @@ it('does not count a draft as a sent estimate', async () => {
   expect(await screen.findByText('3 of 4 done')).toBeOnTheScreen();
 });
 
+it('asks for a count while no product has stock', async () => {
+  const products = [buildProduct({ qtyOnHand: '0' })];
+
+  await renderScreen(SetupChecklist, { records: { products } });
+
+  expect(await screen.findByRole('button', { name: /Count your stock/ })).toBeOnTheScreen();
+});
+
 it('is hidden once every step is done, even by an estimate that is closed', async () => {
   const estimates = [buildEstimate({ status: 'declined' })];
 

@@ -34,10 +34,12 @@ function ChecklistCard({ onDismiss }: { onDismiss: () => void }): ReactElement |
   const services = useActiveRecords('services');
   const [openSheet, setOpenSheet] = useState<'name' | 'kit' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const openInventory = (): void => navigation.navigate('Tabs', { screen: 'InventoryTab' });
 
   const openersByStep: Record<SetupStepId, () => void> = {
     name: () => setOpenSheet('name'),
-    products: () => navigation.navigate('Tabs', { screen: 'InventoryTab' }),
+    products: openInventory,
+    stock: openInventory,
     services: () => navigation.navigate('ServiceEdit', {}),
     clients: () => navigation.navigate('ClientEdit', {}),
     estimates: () => navigation.navigate('EstimateEdit', {}),

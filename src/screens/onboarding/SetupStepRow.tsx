@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -15,6 +16,7 @@ import type { SetupStep, SetupStepId } from './useSetupSteps';
 const ICONS: Record<SetupStepId, LucideIcon> = {
   name: Store,
   products: Package,
+  stock: ClipboardList,
   services: Sparkles,
   clients: UserPlus,
   estimates: Send,

@@ -1,9 +1,10 @@
+import Big from 'big.js';
 import { useMembership } from '@/hooks/useMembership';
 import { useActiveRecords, useSyncState } from '@/hooks/useReplica';
 import { useStorageQuery } from '@/hooks/useStorageQuery';
 import type { Storage } from '@/storage/storage';
 
-export type SetupStepId = 'name' | 'products' | 'services' | 'clients' | 'estimates';
+export type SetupStepId = 'name' | 'products' | 'stock' | 'services' | 'clients' | 'estimates';
 
 export interface SetupStep {
   id: SetupStepId;
@@ -30,8 +31,11 @@ export function useSetupSteps(): SetupStep[] | null {
 
   const hasSentEstimate =
     hasStoredSentEstimate || estimates.some(({ status }) => status !== 'draft');
+  // The starter kit's products have no stock, so all of them are low until they are counted.
+  const needsCount =
+    products.length > 0 && products.every(({ qtyOnHand }) => new Big(qtyOnHand).lte(0));
   const steps: SetupStep[] = [
-    { id: 'products', isDone: products.length > 0 },
+    needsCount ? { id: 'stock', isDone: false } : { id: 'products', isDone: products.length > 0 },
     { id: 'services', isDone: services.length > 0 },
     { id: 'clients', isDone: clients.length > 0 },
     { id: 'estimates', isDone: hasSentEstimate },
