@@ -2,9 +2,9 @@ export const team = {
   title: 'Team',
   count_one: '{{count}} member',
   count_other: '{{count}} members',
-  invitedSection: 'Invited',
+  groups: { owner: 'Owner', manager: 'Managers', detailer: 'Detailers', invited: 'Invited' },
   you: '{{name}} (you)',
-  notJoined: 'Has not joined yet',
+  notJoined: '{{role}} · Has not joined yet',
   roles: { owner: 'Owner', manager: 'Manager', detailer: 'Detailer' },
   roleDescriptions: {
     manager: 'Runs jobs, clients, estimates and inventory, and sees prices and margins.',

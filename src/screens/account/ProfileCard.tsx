@@ -10,8 +10,8 @@ import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useMembership } from '@/hooks/useMembership';
-import { RolePill } from '../team/RolePill';
 import { DisplayNameSheet } from './DisplayNameSheet';
+import { RolePill } from './RolePill';
 import { useAccount } from './useAccount';
 
 export function ProfileCard(): ReactElement {

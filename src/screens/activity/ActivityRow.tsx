@@ -14,19 +14,17 @@ import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { Divider } from '@/components/common/Divider';
+import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
 import { useMembership } from '@/hooks/useMembership';
 import { useReplica } from '@/hooks/useReplica';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Tone } from '@/theme/tones';
-import { useTheme } from '@/theme/useTheme';
 import {
   describeActivity,
   getActivityLink,
@@ -61,7 +59,6 @@ const APPEARANCES: Record<string, Appearance> = {
 };
 
 export function ActivityRow({ activity }: { activity: Activity }): ReactElement {
-  const { sizes } = useTheme();
   const format = useFormat();
   const navigation = useAppNavigation();
   const { role } = useMembership();
@@ -69,35 +66,23 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactElement 
   const link = getActivityLink(activity, role, replica);
   const appearance =
     APPEARANCES[activity.type] ?? APPEARANCES[getRecordKind(activity)] ?? SHOP_APPEARANCE;
-  const content = (
-    <Row align="flex-start" style={{ minHeight: sizes.touchTarget }}>
-      <IconTile {...appearance} />
-      <Stack flex={1} gap="xxs">
-        <Text>
-          <Text variant="bodyStrong" color="heading">
-            {getActorName(activity, replica.members)}
-          </Text>{' '}
-          {describeActivity(activity)}
-        </Text>
-        <Text variant="secondary" isTabular>
-          {format.time(activity.at)}
-        </Text>
-      </Stack>
-      {link && (
-        <Stack justify="center" style={{ minHeight: sizes.touchTarget }}>
-          <Icon icon={ChevronRight} size={18} />
-        </Stack>
-      )}
-    </Row>
-  );
   return (
-    <Stack>
-      {link ? (
-        <Touchable onPress={() => navigation.navigate(...link)}>{content}</Touchable>
-      ) : (
-        content
-      )}
-      <Divider />
-    </Stack>
+    <Card padding="md" onPress={link ? () => navigation.navigate(...link) : undefined}>
+      <Row>
+        <IconTile {...appearance} />
+        <Stack flex={1} gap="xxs">
+          <Text>
+            <Text variant="bodyStrong" color="heading">
+              {getActorName(activity, replica.members)}
+            </Text>{' '}
+            {describeActivity(activity)}
+          </Text>
+          <Text variant="secondary" isTabular>
+            {format.time(activity.at)}
+          </Text>
+        </Stack>
+        {link && <Icon icon={ChevronRight} size={18} />}
+      </Row>
+    </Card>
   );
 }

@@ -13,25 +13,21 @@ import { useActiveRecords, useIsLoading } from '@/hooks/useReplica';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { InviteSheet } from './InviteSheet';
 import { MemberActionSheet } from './MemberActionSheet';
-import { RolePill } from './RolePill';
-import { getMemberActions, sortMembers } from './team.view';
+import { getMemberActions, groupMembers } from './team.view';
 
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation('team');
   const navigation = useAppNavigation();
   const { role, userId } = useMembership();
   const canInvite = usePermission('team:manage');
-  const members = sortMembers(useActiveRecords('members'));
+  const members = useActiveRecords('members');
   const isLoading = useIsLoading('members');
   const refresh = useRefresh();
   const [isInviting, setIsInviting] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const selectedMember = members.find(({ id }) => id === selectedId);
-  const activeMembers = members.filter(({ status }) => status === 'active');
-  const invitees = members.filter(({ status }) => status === 'invited');
-  const invitedSection =
-    invitees.length > 0 ? [{ sectionTitle: t('invitedSection') }, ...invitees] : [];
+  const activeCount = members.filter(({ status }) => status === 'active').length;
   const inviteAction = {
     label: t('invite.action'),
     icon: UserRoundPlus,
@@ -53,8 +49,8 @@ export function TeamScreen(): ReactElement {
       <ListRow
         {...(isInvited ? { icon: Mail, tone: 'neutral' } : { avatarName: name })}
         title={member.id === userId ? t('you', { name }) : name}
-        subtitle={isInvited ? t('notJoined') : member.email}
-        pill={<RolePill role={member.role} />}
+        subtitle={isInvited ? t('notJoined', { role: t(`roles.${member.role}`) }) : member.email}
+        hasChevron={hasActions}
         onPress={hasActions ? () => setSelectedId(member.id) : undefined}
       />
     );
@@ -63,11 +59,14 @@ export function TeamScreen(): ReactElement {
   return (
     <ListScreen<Member>
       title={t('title')}
-      subtitle={t('count', { count: activeMembers.length })}
+      subtitle={t('count', { count: activeCount })}
       onBack={navigation.goBack}
       onRefresh={refresh}
       isLoading={isLoading}
-      items={[...activeMembers, ...invitedSection]}
+      items={groupMembers(members).flatMap((group) => [
+        { sectionTitle: t(`groups.${group.key}`) },
+        ...group.members,
+      ])}
       getKey={(member) => member.id}
       renderItem={renderMember}
       emptyState={soloState}

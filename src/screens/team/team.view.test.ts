@@ -1,5 +1,5 @@
 import { buildMember } from '@test/records';
-import { getMemberActions, sortMembers } from './team.view';
+import { getMemberActions, groupMembers } from './team.view';
 
 it.each([
   ['owner', 'owner', 'active', []],
@@ -13,12 +13,21 @@ it.each([
   expect(getMemberActions(actorRole, buildMember({ role, status }))).toEqual(expectedActions);
 });
 
-it('sorts members by role and then by name', () => {
+it('groups members by role and sorts each group by name', () => {
   const members = [
     buildMember({ role: 'detailer', displayName: 'Bea' }),
     buildMember({ role: 'detailer', displayName: 'Abe' }),
     buildMember({ role: 'owner', displayName: 'Zoe' }),
   ];
 
-  expect(sortMembers(members).map(({ displayName }) => displayName)).toEqual(['Zoe', 'Abe', 'Bea']);
+  expect(groupMembers(members)).toMatchObject([
+    { key: 'owner', members: [{ displayName: 'Zoe' }] },
+    { key: 'detailer', members: [{ displayName: 'Abe' }, { displayName: 'Bea' }] },
+  ]);
+});
+
+it('groups an invited manager with the invitees', () => {
+  const members = [buildMember({ role: 'manager', status: 'invited' })];
+
+  expect(groupMembers(members)).toMatchObject([{ key: 'invited' }]);
 });

@@ -6,13 +6,24 @@ import type { Member } from '@/backend/types';
 export type MemberAction =
   'resend' | 'revoke' | 'makeManager' | 'makeDetailer' | 'handOver' | 'remove';
 
-/** Orders by role, the owner first, and then by name. */
-export function sortMembers(members: readonly Member[]): Member[] {
-  return [...members].sort(
-    (a, b) =>
-      ROLES.indexOf(a.role) - ROLES.indexOf(b.role) ||
-      (a.displayName ?? '').localeCompare(b.displayName ?? ''),
+const MEMBER_GROUPS = [...ROLES, 'invited'] as const;
+
+interface MemberGroup {
+  key: (typeof MEMBER_GROUPS)[number];
+  members: Member[];
+}
+
+/** Groups by role, the owner first and invitees last, each by name. Omits empty groups. */
+export function groupMembers(members: readonly Member[]): MemberGroup[] {
+  const sortedMembers = [...members].sort((a, b) =>
+    (a.displayName ?? '').localeCompare(b.displayName ?? ''),
   );
+  return MEMBER_GROUPS.map((key) => ({
+    key,
+    members: sortedMembers.filter(
+      ({ status, role }) => key === (status === 'invited' ? status : role),
+    ),
+  })).filter((group) => group.members.length > 0);
 }
 
 export function getMemberActions(actorRole: Role, member: Member): MemberAction[] {
