@@ -87,7 +87,7 @@ export const account = {
     set: 'Set a password',
     setSubtitle: 'Sign in without waiting for a code',
     change: 'Change password',
-    changeSubtitle: 'Signs you out on your other phones',
+    changeSubtitle: 'Signs out your other phones',
     current: 'Current password',
     useCode: 'Forgot it? Email me a code',
     codeStillWorks: 'You can always sign in with an emailed code as well.',
@@ -153,7 +153,7 @@ export const account = {
     done: 'Personal data erased',
   },
   errors: {
-    user_owns_shop: 'You own a shop. Hand it over under Team, or delete it, first.',
+    user_owns_shop: 'You own a shop. First hand it over under Team, or delete it.',
     client_has_open_jobs: 'Complete or cancel this client’s open jobs first.',
     too_many_vehicle_sizes: 'There are too many vehicle sizes.',
   },

@@ -10,7 +10,7 @@ export const auth = {
     usePassword: 'Use password',
     submit: 'Sign in',
     newUserTitle: 'New to Glossbay?',
-    newUserMessage: 'The same code creates your account.',
+    newUserMessage: 'The code creates your account.',
     clubTitle: 'Detailers’ club member?',
     clubMessage: 'Use your club email and your shop is set up for you.',
     privacy: 'What Glossbay collects',
@@ -74,7 +74,7 @@ export const auth = {
   },
   choose: {
     title: 'Choose a shop',
-    subtitle: 'Pick up where your team is, or start a shop of your own.',
+    subtitle: 'Open one of these, or start a shop of your own.',
     create: 'Set up a new shop',
   },
   signedInAs: 'Signed in as {{email}}',

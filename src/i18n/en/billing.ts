@@ -104,6 +104,7 @@ export const billing = {
     revenue: 'Revenue before tax',
     productCost: 'Product cost',
     margin: 'Margin',
+    marginBeforeLabor: 'Margin before labor',
     labor: 'Labor, {{duration}}',
     afterLabor: 'Profit after labor',
     profit: 'Profit',
@@ -125,7 +126,7 @@ export const billing = {
   client: {
     title: 'Balance',
     owed: 'Owed',
-    settled: 'Nothing owed',
+    settled: 'All paid up',
     deposits: 'Deposits held',
   },
   list: {

@@ -9,7 +9,7 @@ export const estimates = {
     title: 'Estimates',
     count_one: '{{count}} estimate',
     count_other: '{{count}} estimates',
-    search: 'Search client, vehicle or number',
+    search: 'Client, vehicle or number',
     status: 'Status',
     all: 'All',
     groups: { replied: 'Client replied', open: 'Open', closed: 'Closed' },
@@ -35,6 +35,8 @@ export const estimates = {
   shortage: {
     title: 'Stock would run short',
     product: '{{name}}: needs {{needed}}, {{available}} available',
+    more_one: 'And {{count}} more product',
+    more_other: 'And {{count}} more products',
   },
   reply: {
     accepted: 'The client accepted',
@@ -45,7 +47,7 @@ export const estimates = {
   },
   actions: {
     send: 'Send by email',
-    resend: 'Send again',
+    resend: 'Resend',
     markGiven: 'Given in person',
     accept: 'Mark accepted',
     schedule: 'Schedule job',

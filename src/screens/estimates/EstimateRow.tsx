@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isEstimateClosed } from '@domain/estimates';
@@ -32,7 +31,6 @@ export function EstimateRow({ estimate, variant, isClientHidden }: EstimateRowPr
   const replyNote = isEstimateClosed(estimate) ? undefined : estimate.clientReply?.note;
   const identity = isClientHidden
     ? {
-        icon: FileText,
         title: vehicleTitle,
         subtitle: `${number} · ${format.date(estimate.createdAt)}`,
       }
@@ -41,7 +39,6 @@ export function EstimateRow({ estimate, variant, isClientHidden }: EstimateRowPr
   return (
     <ListRow
       {...identity}
-      tone="info"
       variant={variant}
       figure={format.money(calculateTotals(estimate, format.settings.currency).total)}
       pill={<EstimateStatusPill estimate={estimate} />}

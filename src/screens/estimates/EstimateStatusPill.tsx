@@ -1,5 +1,3 @@
-import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
-import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEstimateStatus } from '@domain/estimates';
@@ -14,8 +12,8 @@ export function EstimateStatusPill({ estimate }: { estimate: Estimate }): ReactE
   const status = getEstimateStatus(estimate, useToday());
   if (status !== 'sent' || !estimate.clientReply) return <StatusPill status={status} />;
   return estimate.clientReply.decision === 'accepted' ? (
-    <Pill icon={ThumbsUp} tone="accent" label={t('reply.acceptedPill')} />
+    <Pill tone="accent" label={t('reply.acceptedPill')} />
   ) : (
-    <Pill icon={ThumbsDown} tone="danger" label={t('reply.declinedPill')} />
+    <Pill tone="danger" label={t('reply.declinedPill')} />
   );
 }

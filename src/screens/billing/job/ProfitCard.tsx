@@ -33,7 +33,7 @@ export function ProfitCard({ job }: { job: Job }): ReactElement {
     >
       <Stack gap="sm">
         <DetailRow label={t('profit.revenue')} value={format.money(revenue)} />
-        <ShareBar segments={getProfitSegments(jobProfit)} maxValue={revenue.toNumber()} />
+        <ShareBar segments={getProfitSegments(jobProfit).reverse()} maxValue={revenue.toNumber()} />
       </Stack>
       <Stack gap="sm">
         <LegendItem
@@ -56,7 +56,10 @@ export function ProfitCard({ job }: { job: Job }): ReactElement {
       </Stack>
       <Divider />
       <Stack gap="sm">
-        <DetailRow label={t('profit.margin')} value={format.percent(marginPercent)} />
+        <DetailRow
+          label={t(hasLaborRate ? 'profit.marginBeforeLabor' : 'profit.margin')}
+          value={format.percent(marginPercent)}
+        />
         {profitPerHour && (
           <DetailRow label={t('profit.perHour')} value={format.money(profitPerHour)} />
         )}

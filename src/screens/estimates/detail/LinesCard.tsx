@@ -20,9 +20,12 @@ export function LinesCard({ estimate }: { estimate: Estimate }): ReactElement {
         <Row key={line.id} align="flex-start">
           <Stack flex={1} gap="xxs">
             <Text variant="bodyStrong">{line.description}</Text>
-            <Text variant="secondary" isTabular>
-              {`${line.qty} × ${format.money(line.unitPrice)}`}
-            </Text>
+            {line.qty > 1 && (
+              <Text
+                variant="secondary"
+                isTabular
+              >{`${line.qty} × ${format.money(line.unitPrice)}`}</Text>
+            )}
           </Stack>
           <Text variant="bodyStrong" align="right" isTabular>
             {format.money(calculateLineTotal(line, format.settings.currency))}
