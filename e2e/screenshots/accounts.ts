@@ -15,6 +15,9 @@ defineScenario(
     await owner.api.post('/auth/password', { password: 'two bucket method' });
     await page.getByLabel('Email', { exact: true }).waitFor();
     await capture('sign-in');
+    await page.getByLabel('Email', { exact: true }).fill('maya@');
+    await clickButton(page, 'Send code');
+    await capture('sign-in-error');
     const code = await requestCode(page, backend, owner.email);
     await page.getByLabel('6-digit code').fill(getWrongCode(code));
     await page.getByText('Code incorrect').waitFor();
@@ -45,32 +48,12 @@ defineScenario(
   },
 );
 
-defineScenario({ name: 'team', role: 'owner', shop: 'demo' }, async ({ page, api, capture }) => {
-  await openDestination(page, 'Activity');
-  await page.getByText('Today', { exact: true }).last().waitFor();
-  await capture('activity');
-  await clickButton(page, 'Back');
-  await api.post('/invitations', { email: 'jordan@shine-works.example', role: 'detailer' });
-  await page.reload();
-  await openDestination(page, 'Team');
-  await page.getByText('Has not joined yet').waitFor();
-  await capture('team');
-  await clickButton(page, /detailer@shine-works/);
-  await capture('member-actions');
-  await clickDialogButton(page, 'Close');
-  await clickButton(page, 'Invite someone');
-  await capture('invite');
-});
-
 defineScenario(
   { name: 'settings', role: 'owner', shop: 'empty' },
   async ({ page, backend, owner, capture }) => {
     const otherOwner = await createOwner(backend, { name: 'Harbor Auto Spa and Ceramic Coatings' });
     await otherOwner.api.post('/invitations', { email: owner.email, role: 'manager' });
     await owner.api.post('/auth/password', { password: 'two bucket method' });
-    await openDestination(page, 'Team');
-    await capture('team-solo');
-    await clickButton(page, 'Back');
     await openDestination(page, 'Settings');
     await page.getByText('1 invitation').waitFor();
     await capture('settings');
@@ -106,5 +89,24 @@ defineScenario(
     await signInWithCode(page, backend, owner.email);
     await page.getByText('Cancel deletion').waitFor();
     await capture('cancel-deletion');
+  },
+);
+
+defineScenario(
+  { name: 'detailer settings', role: 'detailer', shop: 'empty' },
+  async ({ page, capture }) => {
+    await openDestination(page, 'Settings');
+    await capture('settings-detailer');
+    await clickButton(page, /^Your shops/);
+    await clickButton(page, 'Leave shop');
+    await capture('leave');
+    await clickDialogButton(page, 'Cancel');
+    await clickButton(page, 'Back');
+    await page.context().setOffline(true);
+    await clickButton(page, /^Request data/);
+    await capture('deletion-detailer-offline');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Edit your name');
+    await capture('name-offline');
   },
 );

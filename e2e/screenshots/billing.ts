@@ -1,14 +1,8 @@
-import type { Page } from '@playwright/test';
+import { clickButton, openDestination } from '../accountSteps.ts';
 import { defineScenario } from '../support/scenario.ts';
 
-async function openBilling(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Billing' }).click();
-  await page.getByText(/owed/).waitFor();
-}
-
 defineScenario({ name: 'job', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
-  await openBilling(page);
+  await openDestination(page, 'Billing');
   await page.getByRole('button', { name: /David Chen/ }).click();
   for (const name of ['Payment', 'Profit']) {
     const heading = page.getByRole('heading', { name, exact: true });
@@ -30,8 +24,32 @@ defineScenario({ name: 'client', role: 'owner', shop: 'demo' }, async ({ page, c
   await capture('client-balance');
 });
 
+defineScenario(
+  { name: 'billing offline', role: 'owner', shop: 'demo' },
+  async ({ page, capture }) => {
+    await openDestination(page, 'Billing');
+    await page.getByRole('searchbox').fill('zzz');
+    await capture('no-results');
+    await page.getByRole('searchbox').fill('Whitaker');
+    await clickButton(page, /Grace Whitaker/);
+    await page.context().setOffline(true);
+    await clickButton(page, 'Record payment');
+    await page.getByRole('textbox', { name: 'Amount' }).fill('0');
+    await clickButton(page, 'Record payment');
+    await capture('payment-error');
+    await page.getByRole('textbox', { name: 'Amount' }).fill('300');
+    await clickButton(page, 'Record payment');
+    await capture('overpayment');
+    await clickButton(page, 'Record anyway');
+    await page.getByText('Not synced').scrollIntoViewIfNeeded();
+    await capture('payment-pending');
+    await clickButton(page, /^Invoice #/);
+    await capture('invoice-offline');
+  },
+);
+
 defineScenario({ name: 'invoices', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
-  await openBilling(page);
+  await openDestination(page, 'Billing');
   await capture('unpaid');
   await page.getByRole('radio', { name: 'Invoices' }).click();
   await capture('invoices');
@@ -54,7 +72,7 @@ defineScenario({ name: 'invoices', role: 'owner', shop: 'demo' }, async ({ page,
 });
 
 defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
-  await openBilling(page);
+  await openDestination(page, 'Billing');
   await capture('unpaid-empty');
   await page.getByRole('radio', { name: 'Invoices' }).click();
   await capture('invoices-empty');

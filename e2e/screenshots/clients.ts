@@ -45,3 +45,18 @@ defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, c
   await page.getByText('Lifetime value').waitFor();
   await capture('detail-empty');
 });
+
+defineScenario({ name: 'history', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('no-results');
+  await page.getByRole('searchbox').fill('Hill Country');
+  await page
+    .getByRole('button', { name: /Hill Country Realty/ })
+    .last()
+    .click();
+  await page.context().setOffline(true);
+  await capture('detail-offline');
+  await page.getByRole('button', { name: 'See all' }).last().click();
+  await capture('history');
+});

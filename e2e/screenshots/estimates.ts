@@ -81,3 +81,27 @@ defineScenario(
     await capture('detail-send-failed');
   },
 );
+
+defineScenario(
+  { name: 'estimate offline', role: 'owner', shop: 'empty' },
+  async ({ page, capture, api }) => {
+    await api.post('/starter-kit');
+    await createClientWithVehicle(api);
+    await page.reload();
+    await page.getByText('2 of 4 done').waitFor();
+    await page.context().setOffline(true);
+    await openEstimates(page);
+    await pressButton(page, 'New estimate');
+    await pressButton(page, /^Client/);
+    await page.getByRole('dialog').getByText('Casey Client').click();
+    await pressButton(page, 'Add service');
+    await page.getByRole('dialog').getByText('Full Detail').click();
+    await pressButton(page, 'Save');
+    await page.getByRole('button', { name: 'Given in person' }).waitFor();
+    await capture('detail-pending');
+    await pressButton(page, 'Back');
+    await capture('list-pending');
+    await page.getByRole('searchbox').fill('zzz');
+    await capture('no-results');
+  },
+);

@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
+import { clickButton, openDestination } from '../accountSteps.ts';
 import { defineScenario } from '../support/scenario.ts';
-
-async function openDestination(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
 
 defineScenario({ name: 'reports', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openDestination(page, 'Reports');
@@ -32,6 +27,8 @@ defineScenario({ name: 'due', role: 'owner', shop: 'demo' }, async ({ page, capt
   await openDestination(page, 'Due for service');
   await page.getByText(/vehicles? due now/).waitFor();
   await capture('due');
+  await page.getByRole('radio', { name: 'Lapsed' }).click();
+  await capture('due-lapsed');
 });
 
 defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
@@ -40,4 +37,9 @@ defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, c
   await page.getByRole('button', { name: 'Back' }).click();
   await openDestination(page, 'Due for service');
   await capture('due-empty');
+  await clickButton(page, 'Back');
+  await page.context().setOffline(true);
+  await openDestination(page, 'Reports');
+  await clickButton(page, 'Export');
+  await capture('export-offline');
 });
