@@ -33,7 +33,7 @@ export function ProfitCard({ job }: { job: Job }): ReactElement {
     >
       <Stack gap="sm">
         <DetailRow label={t('profit.revenue')} value={format.money(revenue)} />
-        <ShareBar segments={getProfitSegments(jobProfit).reverse()} maxValue={revenue.toNumber()} />
+        <ShareBar segments={getProfitSegments(jobProfit)} maxValue={revenue.toNumber()} />
       </Stack>
       <Stack gap="sm">
         <LegendItem
