@@ -40,8 +40,8 @@ describe('readTable', () => {
     expect(rows).toMatchObject([{ cells: { name: 'Wax', qtyOnHand: '2' }, hasExtraCells: false }]);
   });
 
-  it('keeps a row whose name only starts with "Total"', async () => {
-    expect((await readText('name,qty_on_hand\nTotal Interior,2')).rows).toHaveLength(1);
+  it.each(['Total Interior', 'Total 360'])('keeps the row of a product named %s', async (name) => {
+    expect((await readText(`name,qty_on_hand\n${name},2`)).rows).toHaveLength(1);
   });
 
   it('keeps an inch mark in an unquoted cell', async () => {

@@ -25,6 +25,8 @@ export interface TableFormat<Field extends string> {
   keyFields: Field[];
 }
 
+const TOTAL_LABEL_PATTERN = /^(grand |sub-?)?totals?\s*([:(]\P{L}*)?$/iu;
+
 function createEmptyFileProblem(): Problem {
   return new Problem(422, 'csv_empty', 'The file has no data rows.');
 }
@@ -35,8 +37,9 @@ function isRepeatedHeader(record: CsvRecord, header: CsvRecord): boolean {
 
 /** Whether the record is a rule such as "-----", or a total: "Total" beside numbers only. */
 function isDecoration({ cells }: CsvRecord): boolean {
-  const text = cells.join(' ');
-  return /^[\s\p{P}\p{Sc}=`]*$/u.test(text) || /^\s*(grand |sub-?)?totals?\b\P{L}*$/iu.test(text);
+  const [label = '', ...figures] = cells.filter(Boolean);
+  const isTotal = TOTAL_LABEL_PATTERN.test(label) && !/\p{L}/u.test(figures.join(''));
+  return isTotal || /^[\s\p{P}\p{Sc}=`]*$/u.test(cells.join(''));
 }
 
 function selectCells<Field extends string>(
