@@ -27,7 +27,7 @@ export function isLowStock(
   return calculateAvailableQty(product).lte(product.reorderLevel);
 }
 
-export function isBeforeLastCount(stock: StockLevel, at: string): boolean {
+function isBeforeLastCount(stock: StockLevel, at: string): boolean {
   return stock.lastCountedAt !== null && at < stock.lastCountedAt;
 }
 

@@ -5,9 +5,9 @@ export function getMaxVehicleYear(today: string): number {
 
 /** Returns a title such as "2021 Toyota Tacoma". */
 export function getVehicleTitle(vehicle: {
-  year: number | null;
-  make: string;
-  model: string;
+  year?: number | null;
+  make?: string;
+  model?: string;
 }): string {
   return [vehicle.year, vehicle.make, vehicle.model].filter(Boolean).join(' ');
 }

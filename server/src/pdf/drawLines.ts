@@ -1,4 +1,5 @@
 import { calculateLineTotal } from '../domain/totals.ts';
+import { formatMoney } from '../formats.ts';
 import {
   COLORS,
   createLabel,
@@ -13,7 +14,6 @@ import {
   type Pdf,
   type TextBlock,
 } from './drawing.ts';
-import { formatMoney } from './formats.ts';
 import type { PdfContent } from './pdfContent.ts';
 
 const COLUMN_NAMES = ['description', 'qty', 'unitPrice', 'amount'] as const;

@@ -1,3 +1,4 @@
+import { formatSubtotalRows, formatTotal, type LabeledValue } from '../formats.ts';
 import {
   COLORS,
   drawBlocks,
@@ -9,7 +10,6 @@ import {
   type Column,
   type Pdf,
 } from './drawing.ts';
-import { formatSubtotalRows, formatTotal, type LabeledValue } from './formats.ts';
 import type { PdfContent } from './pdfContent.ts';
 
 const TOTALS_WIDTH = 270;

@@ -1,4 +1,4 @@
-import type { LabeledValue } from './formats.ts';
+import type { LabeledValue } from '../formats.ts';
 
 export interface PdfFile {
   fileName: string;

@@ -21,7 +21,7 @@ export const clientSchema = z
   .object({ ...recordFields, ...clientContactSchema.shape, address: z.string().nullable() })
   .meta({ id: 'Client' });
 
-export const clientFields = {
+const clientFields = {
   name: nameInput,
   email: emailInput.nullable(),
   phone: createNullableTextInput(LIMITS.phoneLength),

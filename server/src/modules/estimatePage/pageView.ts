@@ -7,7 +7,7 @@ import {
   formatSubtotalRows,
   formatTotal,
   type LabeledValue,
-} from '../../pdf/formats.ts';
+} from '../../formats.ts';
 import type { EstimateDocument } from '../estimates/document.ts';
 import { getAllowedDecisions, type PageState } from './pageState.ts';
 

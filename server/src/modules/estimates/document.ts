@@ -1,7 +1,7 @@
 import type { ShopScope } from '../../context.ts';
 import { getRow } from '../../db/records.ts';
 import { getLocalDate } from '../../domain/dates.ts';
-import { formatDate, formatTotal } from '../../pdf/formats.ts';
+import { formatDate, formatTotal } from '../../formats.ts';
 import type { PdfFile } from '../../pdf/pdfContent.ts';
 import { renderPdf } from '../../pdf/renderPdf.ts';
 import { clients, type ClientRow } from '../clients/tables.ts';

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
+import { splitIntoBatches } from '../../batches.ts';
 import type { ResponseFormat } from '../../http/responseFormats.ts';
-import { splitIntoBatches } from './batches.ts';
 import { importPreviewSchema, type ImportPreview } from './schemas.ts';
 
 async function* generatePreviewJson({ rows, ...fields }: ImportPreview): AsyncGenerator<string> {

@@ -1,5 +1,5 @@
 import { calculateInvoiceAmountDue } from '../../domain/invoices.ts';
-import { formatDate, formatDeduction, formatMoney } from '../../pdf/formats.ts';
+import { formatDate, formatDeduction, formatMoney } from '../../formats.ts';
 import type { PdfContent, PdfFile } from '../../pdf/pdfContent.ts';
 import { renderPdf } from '../../pdf/renderPdf.ts';
 import type { InvoiceRow } from './tables.ts';

@@ -38,7 +38,7 @@ export const expectedUnitInput = z
   .optional()
   .describe("The unit that the amount was entered in. Another than the product's is a 409.");
 
-export const productFields = {
+const productFields = {
   sku: createNullableTextInput(),
   name: nameInput,
   category: stringInput.max(LIMITS.nameLength),

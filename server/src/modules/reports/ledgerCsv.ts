@@ -1,3 +1,4 @@
+import { drainInBatches } from '../../batches.ts';
 import type { ShopScope } from '../../context.ts';
 import { writeCsv, type CsvColumn } from '../../csv/writeCsv.ts';
 import { getLocalDate } from '../../domain/dates.ts';
@@ -9,7 +10,6 @@ import { calculateJobProfit } from '../../domain/profit.ts';
 import { calculateTotals } from '../../domain/totals.ts';
 import { getVehicleTitle } from '../../domain/vehicles.ts';
 import { assembleJobs } from '../jobs/loadJobs.ts';
-import { mapInBatches } from './mapInBatches.ts';
 import { selectCompletedJobs, selectIssuedInvoices, selectReceivedPayments } from './queries.ts';
 
 /** One row of a table, by heading. */
@@ -36,7 +36,7 @@ function writeLedger<Heading extends string>(
 export async function writeJobsCsv(scope: ShopScope, period: Period): Promise<string> {
   const { currency, timeZone } = scope.shop;
   const jobs = await assembleJobs(scope, await selectCompletedJobs(scope, period));
-  const rows = await mapInBatches(jobs, (job) => {
+  const rows = await drainInBatches(jobs, (job) => {
     const profit = calculateJobProfit(job, currency);
     const { total, paid, balance } = calculateJobBalance(job, currency);
     return {
@@ -68,7 +68,7 @@ export async function writeJobsCsv(scope: ShopScope, period: Period): Promise<st
 
 /** Lists void invoices too, so that no number is missing. Their amounts are blank, so sums hold. */
 export async function writeInvoicesCsv(scope: ShopScope, period: Period): Promise<string> {
-  const rows = await mapInBatches(await selectIssuedInvoices(scope, period), (invoice) => {
+  const rows = await drainInBatches(await selectIssuedInvoices(scope, period), (invoice) => {
     const totals = calculateTotals(invoice, invoice.currency);
     const getAmount = (field: keyof typeof totals): string | null =>
       invoice.voidedAt ? null : toMoneyString(totals[field], invoice.currency);
@@ -100,7 +100,7 @@ export async function writeInvoicesCsv(scope: ShopScope, period: Period): Promis
 export async function writePaymentsCsv(scope: ShopScope, period: Period): Promise<string> {
   const { currency, timeZone } = scope.shop;
   const payments = await selectReceivedPayments(scope, period);
-  const rows = await mapInBatches(payments, ({ payment, clientName }) => {
+  const rows = await drainInBatches(payments, ({ payment, clientName }) => {
     const amount = toMoneyString(payment.amount, currency);
     return {
       Date: getLocalDate(payment.paidAt, timeZone),

@@ -1,4 +1,5 @@
 import { isNull } from 'drizzle-orm';
+import { drainInBatches } from '../../batches.ts';
 import type { ShopScope } from '../../context.ts';
 import { getRowMap, selectRows } from '../../db/records.ts';
 import { getLocalDate } from '../../domain/dates.ts';
@@ -10,7 +11,6 @@ import { calculateStockValue } from '../../domain/stockValue.ts';
 import { calculateWinRate } from '../../domain/winRate.ts';
 import { products } from '../products/tables.ts';
 import { services } from '../services/tables.ts';
-import { mapInBatches } from './mapInBatches.ts';
 import { selectCompletedJobs, selectSentEstimates } from './queries.ts';
 import type { Report } from './schemas.ts';
 
@@ -64,7 +64,7 @@ async function getWinRate(scope: ShopScope, period: Period): Promise<Report['win
 export async function getReport(scope: ShopScope, period: Period): Promise<Report> {
   const { currency } = scope.shop;
   const builder = new JobReportBuilder(period, scope.shop);
-  await mapInBatches(await selectCompletedJobs(scope, period), (job) => builder.addJob(job));
+  await drainInBatches(await selectCompletedJobs(scope, period), (job) => builder.addJob(job));
   const report = builder.buildReport();
   const activeProducts = await selectRows(scope, products, { where: isNull(products.archivedAt) });
   return {

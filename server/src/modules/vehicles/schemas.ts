@@ -23,7 +23,7 @@ export const vehicleSchema = z
   .object({ ...recordFields, clientId: idOutput, ...vehicleDescriptionSchema.shape })
   .meta({ id: 'Vehicle' });
 
-export const vehicleFields = {
+const vehicleFields = {
   make: nameInput,
   model: nameInput,
   year: z.int().min(LIMITS.minVehicleYear).describe('At most next year.').nullable(),

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { drainInBatches } from '../../../batches.ts';
 import type { Write } from '../../../context.ts';
 import { selectLatestEdits, type FieldEditTimes } from '../../../db/fieldEdits.ts';
 import { isAnyOf, updateRecords } from '../../../db/records.ts';
@@ -9,7 +10,6 @@ import { jobs } from '../../jobs/tables.ts';
 import { newVehicleSchema } from '../../vehicles/schemas.ts';
 import { vehicles } from '../../vehicles/tables.ts';
 import { bulkInsertRecords, bulkUpdateRecords } from '../bulkRecords.ts';
-import { drainInBatches } from '../batches.ts';
 import type { ClientDraft, Draft } from './drafts.ts';
 
 function getEditedRecords<Stored extends { fieldEditedAt: FieldEditTimes }, Values>(

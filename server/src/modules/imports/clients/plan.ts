@@ -1,7 +1,8 @@
+import { drainInBatches } from '../../../batches.ts';
 import type { ShopScope } from '../../../context.ts';
 import { CLIENT_IMPORT_FIELDS, VEHICLE_IMPORT_FIELDS } from '../../../domain/imports.ts';
+import { getVehicleTitle } from '../../../domain/vehicles.ts';
 import { describeChanges, selectChangedValues } from '../changes.ts';
-import { drainInBatches } from '../batches.ts';
 import { toMatchKey } from '../matchKey.ts';
 import { createRowError, findMissingFields } from '../rowErrors.ts';
 import type { PreviewRow, RowError } from '../schemas.ts';
@@ -67,10 +68,6 @@ function matchRow(row: ClientFileRow, index: ClientIndex): RowMatch {
   return { client, vehicle, errors: [...row.errors, ...errors] };
 }
 
-function describeVehicle({ year, make, model }: Partial<VehicleValues> = {}): string {
-  return [year, make, model].filter(Boolean).join(' ');
-}
-
 function reduceInput<Values>(
   input: RecordInput<Values>,
   stored: { id: string } | undefined,
@@ -127,7 +124,7 @@ function planValidRow(scope: ShopScope, row: ClientFileRow, match: RowMatch): Pl
     previewRow: {
       ...previewRow,
       status: stored ? 'update' : 'new',
-      sublabel: describeVehicle(getDraftValues<VehicleValues>(vehicle)),
+      sublabel: getVehicleTitle(getDraftValues<VehicleValues>(vehicle)),
       changes: [
         ...previewRow.changes,
         ...describeChanges(VEHICLE_IMPORT_FIELDS, stored, changedValues),
@@ -140,7 +137,7 @@ function planValidRow(scope: ShopScope, row: ClientFileRow, match: RowMatch): Pl
 
 function planInvalidRow(row: ClientFileRow, errors: RowError[]): PlannedRow {
   const label = row.client.values.name ?? '';
-  const sublabel = describeVehicle(row.vehicle?.values);
+  const sublabel = getVehicleTitle(row.vehicle?.values ?? {});
   const { lineNumber } = row;
   return { previewRow: { lineNumber, status: 'error', label, sublabel, changes: [], errors } };
 }

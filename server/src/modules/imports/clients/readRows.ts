@@ -1,3 +1,4 @@
+import { drainInBatches } from '../../../batches.ts';
 import type { ShopScope } from '../../../context.ts';
 import type { Table, TableRow } from '../../../csv/readTable.ts';
 import { getLocalDate } from '../../../domain/dates.ts';
@@ -13,7 +14,6 @@ import {
   isExponentNotation,
   type CellParser,
 } from '../cellReader.ts';
-import { drainInBatches } from '../batches.ts';
 import type { RowError } from '../schemas.ts';
 import type { ClientsFileField, ClientValues, VehicleValues } from './columns.ts';
 

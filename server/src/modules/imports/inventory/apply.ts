@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { gt } from 'drizzle-orm';
+import { splitIntoBatches } from '../../../batches.ts';
 import type { Write } from '../../../context.ts';
 import { selectLatestEdits } from '../../../db/fieldEdits.ts';
 import { selectRows, selectRowsById } from '../../../db/records.ts';
@@ -11,7 +12,6 @@ import { newProductSchema } from '../../products/schemas.ts';
 import { products, type ProductRow } from '../../products/tables.ts';
 import { insertMovements, type NewMovement } from '../../stock/ledger.ts';
 import { stockMovements, type StockMovementRow } from '../../stock/tables.ts';
-import { splitIntoBatches } from '../batches.ts';
 import { bulkInsertRecords, bulkUpdateRecords } from '../bulkRecords.ts';
 import { groupItems } from '../multimap.ts';
 import type { ProductValues } from './columns.ts';

@@ -1,8 +1,8 @@
+import { drainInBatches } from '../../../batches.ts';
 import type { ShopScope, Write } from '../../../context.ts';
 import { readTable } from '../../../csv/readTable.ts';
 import { getProductIdentityKey } from '../../../domain/products.ts';
 import type { ProductUnit } from '../../../domain/units.ts';
-import { drainInBatches } from '../batches.ts';
 import { createRowError } from '../rowErrors.ts';
 import type { Importer, RowOutcome } from '../service.ts';
 import { insertProducts, updateProducts, type ProductWrite } from './apply.ts';

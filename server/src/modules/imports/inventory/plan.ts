@@ -1,7 +1,7 @@
+import { drainInBatches } from '../../../batches.ts';
 import { PRODUCT_IMPORT_FIELDS, REQUIRED_PRODUCT_FIELDS } from '../../../domain/imports.ts';
 import { getProductIdentityKey } from '../../../domain/products.ts';
 import { describeChanges, selectChangedValues } from '../changes.ts';
-import { drainInBatches } from '../batches.ts';
 import { addToMultimap } from '../multimap.ts';
 import { createRowError, findMissingFields } from '../rowErrors.ts';
 import type { PreviewRow, RowError } from '../schemas.ts';

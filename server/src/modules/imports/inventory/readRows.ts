@@ -1,3 +1,4 @@
+import { drainInBatches } from '../../../batches.ts';
 import {
   inferNumberFormat,
   parseNumberCell,
@@ -14,7 +15,6 @@ import {
   InvalidCell,
   isExponentNotation,
 } from '../cellReader.ts';
-import { drainInBatches } from '../batches.ts';
 import { createRowError } from '../rowErrors.ts';
 import type { RowError } from '../schemas.ts';
 import { NUMBER_FIELDS, type ProductValues } from './columns.ts';

@@ -1,6 +1,6 @@
-import type { Decimal } from '../domain/decimal.ts';
-import { roundMoney } from '../domain/money.ts';
-import { calculateTotals, type PricedDocument } from '../domain/totals.ts';
+import type { Decimal } from './domain/decimal.ts';
+import { roundMoney } from './domain/money.ts';
+import { calculateTotals, type PricedDocument } from './domain/totals.ts';
 
 // The formats of everything that the server shows to a customer: PDFs, emails and pages.
 

@@ -11,7 +11,7 @@ export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
 
 /**
  * Maps `items` in order, yielding to the event loop after each batch. It empties `items` as it
- * goes, so that a large file is never in memory in two forms.
+ * goes, so that a large list is never in memory in two forms.
  */
 export async function drainInBatches<Item, Result>(
   items: Item[],
