@@ -26,6 +26,10 @@ const barrels = {
   allowTypeImports: true,
   message: 'Import by subpath: the barrel adds megabytes to the phone bundle.',
 };
+const timeZoneLibrary = {
+  group: ['@date-fns/tz'],
+  message: 'It needs Intl features that Hermes lacks. Use the formatter of src/i18n.',
+};
 const react = {
   regex: '^(react|react-native|react-i18next)$',
   message: 'This module must run without React.',
@@ -118,10 +122,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  restrictImports(['src/**'], [phoneModules, barrels]),
+  restrictImports(['src/**'], [phoneModules, barrels, timeZoneLibrary]),
   restrictImports(['src/device/phone/**'], [barrels]),
   restrictImports(
     ['src/{sync,session,backend,storage}/**', 'src/**/*.{model,view}.ts'],
-    [phoneModules, barrels, react],
+    [phoneModules, barrels, timeZoneLibrary, react],
   ),
 ]);

@@ -1,8 +1,6 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { addDaysToDate, getLocalDate } from '@domain/dates';
 import { i18n } from './i18n';
+import { createTimeZoneConverter } from './timeZoneConverter';
 
 export interface DateSettings {
   locale: string;
@@ -52,6 +50,7 @@ export function createDateFormatter({
   timeZone,
   uses24HourClock,
 }: DateSettings): DateFormatter {
+  const converter = createTimeZoneConverter(timeZone);
   // Values are converted to the shop's local date or time first, then formatted as if in UTC.
   const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   const timeFormat = new Intl.DateTimeFormat(locale, {
@@ -68,14 +67,7 @@ export function createDateFormatter({
 
   function toLocalTime(value: Instant): string {
     const isLocalTime = typeof value === 'string' && LOCAL_TIME_PATTERN.test(value);
-    return isLocalTime ? value : format(new TZDate(new Date(value), timeZone), 'HH:mm');
-  }
-
-  function toInstant(localDate: string, localTime: string): string {
-    const zonedDate = parseISO(`${localDate}T${localTime}`, {
-      in: (value) => new TZDate(new Date(value), timeZone),
-    });
-    return new Date(zonedDate.getTime()).toISOString();
+    return isLocalTime ? value : converter.toLocalTime(new Date(value));
   }
 
   function formatDate(value: Instant, style: DateStyle = 'medium'): string {
@@ -123,6 +115,6 @@ export function createDateFormatter({
     timeAgo: formatTimeAgo,
     toLocalDate,
     toLocalTime,
-    toInstant,
+    toInstant: converter.toInstant,
   };
 }
