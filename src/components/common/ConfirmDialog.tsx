@@ -1,17 +1,24 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
+import { useTheme } from '@/theme/useTheme';
 import { Button } from './Button';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useBackButton } from './useBackButton';
 import type { ConfirmOptions } from './useConfirm';
 
 interface ConfirmDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
+/**
+ * An overlay, not a native `Modal`: while iOS dismisses a modal it can neither present another
+ * view controller nor dismiss the parent, and the confirmed action often does one of these.
+ */
 export function ConfirmDialog({
   title,
   message,
@@ -22,14 +29,18 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { durations } = useTheme();
+  const cancel = (): void => onAnswer(false);
+  useBackButton(cancel);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+    <Animated.View
+      role="dialog"
+      aria-modal
       aria-label={title}
-      onRequestClose={() => onAnswer(false)}
+      onAccessibilityEscape={cancel}
+      entering={FadeIn.duration(durations.fast)}
+      style={StyleSheet.absoluteFill}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.viewport} bounces={false}>
         <Stack gap="xl" padding="xl" style={styles.dialog}>
@@ -49,13 +60,13 @@ export function ConfirmDialog({
               <Button
                 label={cancelLabel ?? t('actions.cancel')}
                 variant="secondary"
-                onPress={() => onAnswer(false)}
+                onPress={cancel}
               />
             )}
           </Stack>
         </Stack>
       </ScrollView>
-    </Modal>
+    </Animated.View>
   );
 }
 

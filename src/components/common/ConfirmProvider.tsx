@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ConfirmContext, type ConfirmOptions } from './useConfirm';
 
@@ -24,7 +24,14 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      {/* Android ignores the dialog's `aria-modal`, so this hides the rest from TalkBack. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={options ? 'no-hide-descendants' : 'auto'}
+        style={{ flex: 1 }}
+      >
+        {children}
+      </View>
       {options && <ConfirmDialog {...options} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );

@@ -7,18 +7,12 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
 import { useTheme } from '@/theme/useTheme';
+import { useBackButton } from './useBackButton';
 
 interface SheetModalProps {
   onClose: () => void;
@@ -72,14 +66,7 @@ export function SheetModal({
     return () => Keyboard.dismiss();
   }, [dismissCount]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackButton(() => modalRef.current?.dismiss());
 
   function handleDismiss(): void {
     // The library also reports the end of the slide that follows unmounting, when the ref is null.
