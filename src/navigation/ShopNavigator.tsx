@@ -11,6 +11,13 @@ import type { StackParams } from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  freezeOnBlur: true,
+  // From iOS 26 a swipe anywhere goes back by default, which would also catch a signature stroke.
+  fullScreenGestureEnabled: false,
+};
+
 const syncBanner = <SyncBanner />;
 
 export function ShopNavigator(): ReactElement {
@@ -19,7 +26,7 @@ export function ShopNavigator(): ReactElement {
   const screens = STACK_SCREENS.filter(({ permission }) => hasPermission(role, permission));
   return (
     <ScreenBannerContext value={syncBanner}>
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
