@@ -1,0 +1,23 @@
+import { defineScenario } from '../support/scenario.ts';
+
+defineScenario({ name: 'sheet', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Team' }).click();
+  await page
+    .getByRole('button', { name: /Invite/ })
+    .first()
+    .click();
+  await page.getByRole('dialog').getByRole('textbox').fill('dana@shine-works.example');
+  await capture('sheet');
+
+  await page.setViewportSize({ width: 360, height: 360 });
+  await capture('sheet-scrolling');
+});
+
+defineScenario({ name: 'dialog', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await page.getByRole('button', { name: 'Add client' }).first().click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Dana');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('dialog', { name: 'Discard your changes?' }).waitFor();
+  await capture('dialog');
+});
