@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../common/Sheet';
-import { useConfirm } from '../common/useConfirm';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 interface FormSheetProps {
   title: string;
@@ -22,19 +22,10 @@ export function FormSheet({
   ...sheetProps
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await confirm({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmLabel: t('discard.confirm'),
-        cancelLabel: t('discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
