@@ -18,7 +18,7 @@ export function ActionTile({ label, icon, tone, onPress }: ActionTileProps): Rea
   const { spacing } = useTheme();
   return (
     <Card
-      padding="xs"
+      padding="xxs"
       gap="sm"
       accessibilityLabel={label}
       onPress={onPress}
@@ -30,7 +30,7 @@ export function ActionTile({ label, icon, tone, onPress }: ActionTileProps): Rea
         color="body"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={1.1}
       >
         {label}
       </Text>

@@ -52,7 +52,8 @@ export function ScreenHeader({
           role="heading"
           variant={isExpanded ? 'screenTitle' : 'sectionTitle'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          // The large title is already bigger than a scaled small one, and would be cut off.
+          maxFontSizeMultiplier={isExpanded ? 1 : 1.3}
         >
           {title}
         </Text>
