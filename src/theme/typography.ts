@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',

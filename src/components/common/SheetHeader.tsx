@@ -2,7 +2,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '@/theme/useTheme';
-import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -11,17 +10,10 @@ import { Text } from './Text';
 export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
-  /** A minor action beside the title, such as Reset. */
-  headerAction?: ButtonProps;
   onClose: () => void;
 }
 
-export function SheetHeader({
-  title,
-  subtitle,
-  headerAction,
-  onClose,
-}: SheetHeaderProps): ReactElement {
+export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { spacing } = useTheme();
   return (
@@ -35,7 +27,6 @@ export function SheetHeader({
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </Stack>
-      {headerAction && <Button variant="ghost" size="small" {...headerAction} />}
       <IconButton variant="plain" icon={X} label={t('actions.close')} onPress={onClose} />
     </Row>
   );

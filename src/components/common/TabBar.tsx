@@ -4,19 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
-import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface TabBarProps<Key extends string> {
-  tabs: readonly {
-    key: Key;
-    label: string;
-    icon: LucideIcon;
-    badgeCount?: number;
-    accessibilityLabel?: string;
-  }[];
+  tabs: readonly { key: Key; label: string; icon: LucideIcon }[];
   activeKey: Key;
   onSelect: (key: Key) => void;
 }
@@ -30,21 +23,20 @@ export function TabBar<Key extends string>({
   const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabs.map(({ key, label, icon, badgeCount = 0, accessibilityLabel = label }) => {
+      {tabs.map(({ key, label, icon }) => {
         const isActive = key === activeKey;
         const tone = isActive ? 'accent' : undefined;
         return (
           <Touchable
             key={key}
             role="tab"
-            aria-label={accessibilityLabel}
+            aria-label={label}
             aria-selected={isActive}
             onPress={() => onSelect(key)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isActive && styles.activeIndicator]}>
               <Icon icon={icon} tone={tone} size={22} />
-              <CountBadge count={badgeCount} tone="danger" />
             </View>
             <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {label}

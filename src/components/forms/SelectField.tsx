@@ -9,11 +9,8 @@ interface SelectFieldProps<Values extends FieldValues, Output, Value extends str
   extends
     BoundFieldProps<Values, Output>,
     Pick<PickerSheetProps<Value>, 'options' | 'createAction' | 'emptyMessage'> {
-  placeholder?: string;
   /** Names the row that sets an optional field to null. Defaults to "None". */
   noneLabel?: string;
-  /** Called after the user changes the value, for example to reset a dependent field. */
-  onValueChange?: (value: Value | null) => void;
 }
 
 export function SelectField<Values extends FieldValues, Output, Value extends string>({
@@ -22,29 +19,21 @@ export function SelectField<Values extends FieldValues, Output, Value extends st
   options,
   createAction,
   emptyMessage,
-  placeholder,
   noneLabel,
-  onValueChange,
   isDisabled,
   ...fieldProps
 }: SelectFieldProps<Values, Output, Value>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const clearAction = { label: noneLabel ?? t('picker.none'), onPress: () => changeValue(null) };
-
-  function changeValue(value: Value | null): void {
-    if (value === field.value) return;
-    field.onChange(value);
-    onValueChange?.(value);
-  }
+  const clearAction = { label: noneLabel ?? t('picker.none'), onPress: () => field.onChange(null) };
 
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
       <PickerButton
         label={fieldProps.label}
         valueText={options.find((option) => option.value === field.value)?.label}
-        placeholder={placeholder ?? noneLabel}
+        placeholder={noneLabel}
         isInvalid={fieldState.invalid}
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
@@ -55,7 +44,7 @@ export function SelectField<Values extends FieldValues, Output, Value extends st
         title={fieldProps.label}
         options={options}
         value={field.value}
-        onSelect={changeValue}
+        onSelect={field.onChange}
         createAction={createAction}
         clearAction={fieldProps.isOptional ? clearAction : undefined}
         emptyMessage={emptyMessage}

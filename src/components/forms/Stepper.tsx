@@ -22,7 +22,6 @@ interface StepperProps {
   max?: number | string;
   suffix?: string;
   isInvalid?: boolean;
-  isDisabled?: boolean;
 }
 
 export function Stepper({
@@ -35,7 +34,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { feedback } = useDevice();
-  const { label, suffix, isDisabled } = inputProps;
+  const { label, suffix } = inputProps;
   const parsed = parseDecimalText(value);
   const amount = parsed.status === 'valid' ? parsed.value : new Big(0);
 
@@ -52,7 +51,7 @@ export function Stepper({
         variant="tinted"
         icon={Minus}
         label={t('field.decrease', { label })}
-        isDisabled={isDisabled || amount.lte(min)}
+        isDisabled={amount.lte(min)}
         onPress={() => stepTo(amount.minus(step))}
       />
       <View style={{ flexGrow: 1, width: suffix ? 112 : 68 }}>
@@ -69,7 +68,7 @@ export function Stepper({
         variant="tinted"
         icon={Plus}
         label={t('field.increase', { label })}
-        isDisabled={isDisabled || (max !== undefined && amount.gte(max))}
+        isDisabled={max !== undefined && amount.gte(max)}
         onPress={() => stepTo(amount.plus(step))}
       />
     </Row>

@@ -4,7 +4,7 @@ import { i18n } from '@/i18n/i18n';
 
 const MIN_PHONE_DIGIT_COUNT = 3;
 
-/** Also suits a required `SelectField`, `DateField` or `TimeField`. */
+/** Also suits a required `SelectField` or `DateField`. */
 export const requiredTextSchema = z
   .string(i18n.t('validation.required'))
   .trim()

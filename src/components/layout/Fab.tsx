@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,10 +11,9 @@ export interface FabProps {
   /** The accessible name. */
   label: string;
   onPress: () => void;
-  icon?: LucideIcon;
 }
 
-export function Fab({ label, onPress, icon = Plus }: FabProps): ReactElement {
+export function Fab({ label, onPress }: FabProps): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
@@ -24,7 +22,7 @@ export function Fab({ label, onPress, icon = Plus }: FabProps): ReactElement {
       onPress={() => onPress()}
       style={[styles.fab, { marginBottom: insets.bottom }]}
     >
-      <Icon icon={icon} size={26} color="onAccent" />
+      <Icon icon={Plus} size={26} color="onAccent" />
     </Touchable>
   );
 }

@@ -2,7 +2,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useTheme } from '@/theme/useTheme';
 import { Stack } from '../common/Stack';
-import { Fab, type FabProps } from './Fab';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
@@ -20,7 +19,6 @@ export interface ScreenProps {
   headerActions?: ReactNode;
   background?: ReactNode;
   footer?: ReactNode;
-  fab?: FabProps;
   onRefresh?: () => Promise<unknown>;
   /** False gives `children` the whole body, unpadded, for a map or a list of its own. */
   isScrollable?: boolean;
@@ -36,7 +34,6 @@ export function Screen({
   headerActions,
   background,
   footer,
-  fab,
   onRefresh,
   isScrollable = true,
   children,
@@ -45,7 +42,7 @@ export function Screen({
   const [isScrolled, handleScroll] = useIsScrolled();
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
-  const paddingBottom = useBottomPadding(fab !== undefined);
+  const paddingBottom = useBottomPadding();
 
   return (
     <ScreenFrame
@@ -87,7 +84,6 @@ export function Screen({
         ) : (
           children
         )}
-        {fab && <Fab {...fab} />}
       </Stack>
       {footer ? <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter> : null}
     </ScreenFrame>

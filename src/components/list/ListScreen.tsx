@@ -9,7 +9,7 @@ import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
-import { Fab } from '../layout/Fab';
+import { Fab, type FabProps } from '../layout/Fab';
 import type { ScreenProps } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenFrame } from '../layout/ScreenFrame';
@@ -28,8 +28,9 @@ export interface ListSection {
 
 interface ListScreenProps<Item> extends Pick<
   ScreenProps,
-  'title' | 'subtitle' | 'onBack' | 'headerActions' | 'footer' | 'fab' | 'onRefresh'
+  'title' | 'subtitle' | 'onBack' | 'headerActions' | 'footer' | 'onRefresh'
 > {
+  fab?: FabProps;
   items: readonly (Item | ListSection)[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
