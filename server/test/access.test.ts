@@ -16,7 +16,7 @@ const privateOperations = operations.filter(({ access }) => access !== 'public')
 
 const targetShop = await createPopulatedShop();
 const targetSamples = getRecordSamples(targetShop);
-const outsider = await createShop();
+const otherShop = await createShop();
 
 const owner = await createShop();
 const membersByRole = {
@@ -59,7 +59,7 @@ describe('without a valid token', () => {
 
 describe("with another shop's token", () => {
   it.each(shopOperations)('$name refuses X-Shop-Id', async (operation) => {
-    const request = sendSampleRequest(outsider.api, operation, targetSamples);
+    const request = sendSampleRequest(otherShop.api, operation, targetSamples);
 
     const response = await request.set('X-Shop-Id', targetShop.shop.id);
 
@@ -70,7 +70,7 @@ describe("with another shop's token", () => {
     parameters.some((parameter) => parameter.in === 'path' && parameter.schema.format === 'uuid'),
   );
   it.each(recordOperations)("$name answers 404 for the shop's record", async (operation) => {
-    const response = await sendSampleRequest(outsider.api, operation, targetSamples);
+    const response = await sendSampleRequest(otherShop.api, operation, targetSamples);
 
     expect(response.status, response.text).toBe(404);
   });
@@ -79,7 +79,7 @@ describe("with another shop's token", () => {
   it.each(otherOperations)('$name neither reads nor changes the shop', async (operation) => {
     const changeSeq = await getTargetChangeSeq();
 
-    const response = await sendSampleRequest(outsider.api, operation, targetSamples);
+    const response = await sendSampleRequest(otherShop.api, operation, targetSamples);
 
     expect(response.status).toBeLessThan(500);
     expect(JSON.stringify(response.body)).not.toContain(targetShop.shop.id);

@@ -1,4 +1,4 @@
-import { addDaysToDate, getLocalDate } from './dates.ts';
+import { addDaysToDate, getLocalDate, MILLISECONDS_PER_DAY } from './dates.ts';
 
 export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
 
@@ -14,7 +14,6 @@ export interface InstantRange {
   end: string;
 }
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 /** Every UTC offset in use is a multiple of this. */
 const OFFSET_STEP_MS = 15 * 60_000;
 const OFFSET_STEPS_PER_DAY = MILLISECONDS_PER_DAY / OFFSET_STEP_MS;

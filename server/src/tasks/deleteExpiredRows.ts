@@ -1,5 +1,6 @@
 import { and, eq, isNull, lt, notExists, or } from 'drizzle-orm';
 import type { Dependencies } from '../context.ts';
+import { MILLISECONDS_PER_DAY } from '../domain/dates.ts';
 import { CODE_FAILURE_WINDOW_MS } from '../modules/auth/codes.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from '../modules/auth/sessions.ts';
 import { rateLimits, sessions, signInCodes, users } from '../modules/auth/tables.ts';
@@ -9,7 +10,7 @@ import { memberships } from '../modules/team/tables.ts';
 /** Covers the moment between inserting a placeholder user and saving their invitation. */
 const PLACEHOLDER_MIN_AGE_MS = 3_600_000;
 
-const IMPORT_PREVIEW_LIFETIME_MS = 86_400_000;
+const IMPORT_PREVIEW_LIFETIME_MS = MILLISECONDS_PER_DAY;
 
 export async function deleteExpiredRows({ db, getNow }: Dependencies): Promise<void> {
   const nowMs = getNow().getTime();

@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import type { Dependencies, PublicContext } from '../../context.ts';
 import type { Database } from '../../db/client.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.ts';
 import {
   CODE_ATTEMPT_LIMIT,
   CODE_LENGTH,
@@ -17,7 +18,7 @@ import { createKeyedHash } from './keyedHash.ts';
 import { CODE_REQUESTS_PER_EMAIL, CODE_REQUESTS_PER_IP } from './rateLimits.ts';
 import { signInCodes, type SignInCodeRow } from './tables.ts';
 
-export const CODE_FAILURE_WINDOW_MS = 86_400_000;
+export const CODE_FAILURE_WINDOW_MS = MILLISECONDS_PER_DAY;
 
 async function lockCodeRow(db: Database, emailHash: string): Promise<SignInCodeRow | undefined> {
   const [row] = await db

@@ -2,13 +2,13 @@ import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import type { Dependencies } from '../../context.ts';
 import type { Database } from '../../db/client.ts';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.ts';
 import type { Role } from '../../domain/permissions.ts';
 import { shops, type ShopRow } from '../shops/tables.ts';
 import { memberships } from '../team/tables.ts';
 import { sessions } from './tables.ts';
 
-const DAY_MS = 86_400_000;
-export const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
+export const SESSION_IDLE_TIMEOUT_MS = 60 * MILLISECONDS_PER_DAY;
 
 export interface Session {
   userId: string;
@@ -63,7 +63,7 @@ export async function findSession(
   const now = getNow();
   const idleMs = now.getTime() - Date.parse(session.lastUsedAt);
   if (idleMs > SESSION_IDLE_TIMEOUT_MS) return null;
-  if (idleMs > DAY_MS) {
+  if (idleMs > MILLISECONDS_PER_DAY) {
     await db
       .update(sessions)
       .set({ lastUsedAt: now.toISOString() })

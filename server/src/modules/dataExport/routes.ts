@@ -1,9 +1,13 @@
-import { enforceRateLimit } from '../../http/rateLimit.ts';
+import { enforceRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { createFileFormat } from '../../http/responseFormats.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { createShopArchive } from './service.ts';
 
-const EXPORT_LIMIT = { name: 'data-export', requestCount: 5, durationSeconds: 600 };
+const EXPORTS_PER_SHOP: RateLimit = {
+  name: 'exports_per_shop',
+  requestCount: 5,
+  durationSeconds: 600,
+};
 
 export const dataExportRoutes: Route[] = [
   defineRoute({
@@ -13,7 +17,7 @@ export const dataExportRoutes: Route[] = [
     permission: 'shop:own',
     response: createFileFormat('application/zip'),
     async handler({ context }) {
-      await enforceRateLimit(context, EXPORT_LIMIT, context.shop.id);
+      await enforceRateLimit(context, EXPORTS_PER_SHOP, context.shop.id);
       return { content: await createShopArchive(context), fileName: 'glossbay-export.zip' };
     },
   }),

@@ -1,5 +1,5 @@
 import Handlebars from 'handlebars';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { FileResult } from '../../http/responseFormats.ts';
 import { PAGE_STYLES } from './pageStyles.ts';
 import type { PageView } from './pageView.ts';
@@ -96,7 +96,7 @@ const renderHtml = Handlebars.compile<PageView>(`<!doctype html>
  */
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
-  `style-src 'sha256-${createHash('sha256').update(PAGE_STYLES).digest('base64')}'`,
+  `style-src 'sha256-${hash('sha256', PAGE_STYLES, 'base64')}'`,
   "form-action 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",

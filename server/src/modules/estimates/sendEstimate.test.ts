@@ -87,13 +87,20 @@ describe('sending an estimate', () => {
 });
 
 describe('downloading the PDF', () => {
-  it('gives a draft as a file and leaves it a draft', async () => {
+  it('gives a draft as a file', async () => {
     const { api, estimate } = await createDraftEstimate();
 
     const response = await api.get(`/estimates/${estimate.id}/pdf`);
 
     expect(response.headers['content-disposition']).toBe('attachment; filename=Estimate-1.pdf');
     expect(await readPdfText(response.body)).toContain('Full Detail 1 $150.00 $150.00');
+  });
+
+  it('does not change the status of a draft', async () => {
+    const { api, estimate } = await createDraftEstimate();
+
+    await api.get(`/estimates/${estimate.id}/pdf`).expect(200);
+
     expect((await get(api, `/estimates/${estimate.id}`)).status).toBe('draft');
   });
 });

@@ -1,5 +1,5 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { ShopContext, Write } from '../../context.ts';
 import { getRow, insertRow, selectRows, selectRowsById, updateRecord } from '../../db/records.ts';
@@ -22,7 +22,7 @@ async function insertPhoto(
   images: PhotoImages,
 ): Promise<boolean> {
   const { config, shop, userId, editedAt: takenAt } = write;
-  const checksum = createHash('sha256').update(images.original).digest('hex');
+  const checksum = hash('sha256', images.original);
   const [existing] = await selectRowsById(write, photos, [id]);
   if (existing) {
     if (existing.checksum === checksum && existing.jobId === jobId && existing.kind === kind) {

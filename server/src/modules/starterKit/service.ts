@@ -1,5 +1,5 @@
 import { getTableName } from 'drizzle-orm';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { ShopContext, Write } from '../../context.ts';
 import {
   getRow,
@@ -29,10 +29,10 @@ interface KitSection<Table extends RecordTable, Item> {
 
 /** A kit item has the same id on every request, so it is still recognized after a rename. */
 function deriveKitId(write: Write, table: RecordTable, name: string): string {
-  return createHash('sha256')
-    .update([write.shop.id, getTableName(table), name].join('/'))
-    .digest('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  return hash('sha256', [write.shop.id, getTableName(table), name].join('/')).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
 }
 
 /** Inserts the items that the shop lacks. Returns the shop's record for every item. */
