@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { addDaysToDate, getLocalDate } from '@domain/dates';
 import { i18n } from './i18n';
 import { createTimeZoneConverter } from './timeZoneConverter';
@@ -43,7 +44,6 @@ export interface DateFormatter {
 
 const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const LOCAL_TIME_PATTERN = /^\d{2}:\d{2}$/;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export function createDateFormatter({
   locale,
@@ -94,9 +94,7 @@ export function createDateFormatter({
   }
 
   function formatTimeAgo(instant: Instant, now = new Date()): string {
-    const minuteCount = Math.floor(
-      (now.getTime() - new Date(instant).getTime()) / MILLISECONDS_PER_MINUTE,
-    );
+    const minuteCount = differenceInMinutes(now, instant);
     const hourCount = Math.floor(minuteCount / 60);
     const dayCount = Math.floor(hourCount / 24);
     if (minuteCount < 1) return i18n.t('format.justNow');

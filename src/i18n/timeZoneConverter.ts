@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { getLocalDate } from '@domain/dates';
 
 export interface TimeZoneConverter {
@@ -9,8 +10,6 @@ export interface TimeZoneConverter {
    */
   toInstant(localDate: string, localTime: string): string;
 }
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 function parseAsUtc(date: string, time: string): number {
   return Date.parse(`${date}T${time}:00Z`);
@@ -36,8 +35,8 @@ export function createTimeZoneConverter(timeZone: string): TimeZoneConverter {
 
   function toInstant(localDate: string, localTime: string): string {
     const localTimeMs = parseAsUtc(localDate, localTime);
-    const previousOffsetMs = getOffsetMs(localTimeMs - MILLISECONDS_PER_DAY);
-    const nextOffsetMs = getOffsetMs(localTimeMs + MILLISECONDS_PER_DAY);
+    const previousOffsetMs = getOffsetMs(localTimeMs - millisecondsInDay);
+    const nextOffsetMs = getOffsetMs(localTimeMs + millisecondsInDay);
     const validOffsetMs = [previousOffsetMs, nextOffsetMs].find(
       (offsetMs) => getOffsetMs(localTimeMs - offsetMs) === offsetMs,
     );
