@@ -20,7 +20,7 @@ export function isAnyOf(column: AnyPgColumn, ids: readonly string[]): SQL {
 }
 
 /** Matches the statement's `shopId` parameter. */
-export function isInShop(table: ShopTable): SQL {
+function isInShop(table: ShopTable): SQL {
   return eq(table.shopId, sql.placeholder('shopId'));
 }
 
