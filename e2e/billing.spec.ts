@@ -1,5 +1,5 @@
 import type { ApiClient, Schemas } from '../dev/api/apiClient.ts';
-import { clickButton, clickDialogButton, openDestination } from './accountSteps.ts';
+import { clickButton, clickDialogButton, openDestination } from './support/controls.ts';
 import { readSharedFile } from './support/csvFiles.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createScheduledJob } from './support/records.ts';

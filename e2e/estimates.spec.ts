@@ -1,26 +1,26 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../dev/api/apiClient.ts';
 import { readPdfText } from '../server/test/readPdf.ts';
-import { openEstimates, pressButton } from './support/estimateScreens.ts';
+import { clickButton, openDestination } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createClientWithVehicle, createDraftEstimate, createService } from './support/records.ts';
 import type { TestBackend } from './support/testBackend.ts';
 
 async function startEstimate(page: Page, clientName: string) {
-  await openEstimates(page);
-  await pressButton(page, 'New estimate');
-  await pressButton(page, /^Client/);
+  await openDestination(page, 'Estimates');
+  await clickButton(page, 'New estimate');
+  await clickButton(page, /^Client/);
   await page.getByRole('dialog').getByText(clientName).click();
 }
 
 async function sendEstimate(page: Page) {
-  await pressButton(page, 'Send by email');
+  await clickButton(page, 'Send by email');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await page.getByRole('button', { name: 'Mark accepted' }).waitFor();
 }
 
 async function pickValue(page: Page, label: 'Date' | 'Time', value: string) {
-  await pressButton(page, new RegExp(`^${label}, `));
+  await clickButton(page, new RegExp(`^${label}, `));
   await page.locator('dialog input').fill(value);
   await page.locator('dialog input').press('Enter');
 }
@@ -29,7 +29,7 @@ async function pickValue(page: Page, label: 'Date' | 'Time', value: string) {
 async function scheduleJob(page: Page) {
   await pickValue(page, 'Date', '2040-06-04');
   await pickValue(page, 'Time', '09:30');
-  await pressButton(page, 'Accept and schedule');
+  await clickButton(page, 'Accept and schedule');
 }
 
 function getLatestEmail(backend: TestBackend, client: Schemas['Client']) {
@@ -49,22 +49,22 @@ test('an estimate goes from the app to the inbox, the client’s page and a sche
   const { client } = await createClientWithVehicle(api);
   const app = await openApp(owner);
   await startEstimate(app, 'Casey Client');
-  await pressButton(app, 'Add service');
+  await clickButton(app, 'Add service');
   await app.getByRole('dialog').getByText('Full Detail').click();
-  await pressButton(app, 'Save');
+  await clickButton(app, 'Save');
   await sendEstimate(app);
 
   const clientPage = await browser.newPage({ javaScriptEnabled: false });
   await clientPage.setContent(getLatestEmail(backend, client).html);
   await clientPage.getByRole('link', { name: 'Review and reply' }).click();
   await clientPage.getByLabel('Preferred times').fill('Monday morning, please');
-  await pressButton(clientPage, 'Accept estimate');
+  await clickButton(clientPage, 'Accept estimate');
   await expect(clientPage.getByText('You accepted this estimate')).toBeVisible();
   await clientPage.close();
 
   await app.reload();
-  await pressButton(app, /Casey Client.*Monday morning, please/);
-  await pressButton(app, 'Schedule job');
+  await clickButton(app, /Casey Client.*Monday morning, please/);
+  await clickButton(app, 'Schedule job');
   await scheduleJob(app);
 
   await expect
@@ -80,10 +80,10 @@ test('acceptance check 7: accepting a sent estimate creates one upcoming job, an
   const { estimate } = await createDraftEstimate(api);
   await api.post(`/estimates/${estimate.id}/send`);
   const app = await openApp(owner);
-  await openEstimates(app);
-  await pressButton(app, /Casey Client/);
+  await openDestination(app, 'Estimates');
+  await clickButton(app, /Casey Client/);
 
-  await pressButton(app, 'Mark accepted');
+  await clickButton(app, 'Mark accepted');
   await scheduleJob(app);
 
   await expect(app.getByRole('button', { name: 'Open job' })).toBeVisible();
@@ -93,8 +93,8 @@ test('acceptance check 7: accepting a sent estimate creates one upcoming job, an
     api.post(`/estimates/${estimate.id}/accept`, { scheduledAt: '2040-06-05T14:30:00Z' }),
   ).rejects.toThrow('estimate_already_accepted');
 
-  await pressButton(app, 'Back');
-  await pressButton(app, 'Back');
+  await clickButton(app, 'Back');
+  await clickButton(app, 'Back');
   await app.getByRole('tab', { name: 'Jobs' }).click();
   await expect(app.getByRole('radio', { name: 'Upcoming, 1' })).toBeChecked();
   await expect(app.getByRole('button', { name: /2021 Toyota Tacoma.*Scheduled/ })).toHaveCount(1);
@@ -107,12 +107,12 @@ test('accepting offline shows the job at once and creates it on reconnect', asyn
 }) => {
   await createDraftEstimate(api);
   const app = await openApp(owner);
-  await openEstimates(app);
-  await pressButton(app, /Casey Client/);
+  await openDestination(app, 'Estimates');
+  await clickButton(app, /Casey Client/);
   await app.context().setOffline(true);
 
-  await pressButton(app, 'Given in person');
-  await pressButton(app, 'Mark accepted');
+  await clickButton(app, 'Given in person');
+  await clickButton(app, 'Mark accepted');
   await scheduleJob(app);
 
   await expect(app.getByRole('button', { name: /Full Detail.*Scheduled/ })).toBeVisible();
@@ -132,14 +132,14 @@ test('the app, the email, the PDF and the page agree on the name and the totals'
   const { client } = await createClientWithVehicle(api, { name });
   const app = await openApp(owner);
   await startEstimate(app, name);
-  await pressButton(app, 'Custom line');
+  await clickButton(app, 'Custom line');
   await app.getByRole('textbox', { name: 'Description' }).fill('Pet hair');
   await app.getByRole('textbox', { name: 'Quantity' }).fill('3');
   await app.getByRole('textbox', { name: 'Unit price' }).fill('33.33');
   await app.getByRole('button', { name: 'Add', exact: true }).click();
   await app.getByRole('textbox', { name: 'Discount' }).fill('99.99');
   await expect(app.getByRole('group', { name: 'Margin, —' })).toBeVisible();
-  await pressButton(app, 'Save');
+  await clickButton(app, 'Save');
   await sendEstimate(app);
 
   const email = getLatestEmail(backend, client);
@@ -162,12 +162,12 @@ test('the app, the email, the PDF and the page agree on the name and the totals'
 test('Share PDF gives the estimate as a numbered file', async ({ owner, api, openApp }) => {
   await createDraftEstimate(api);
   const app = await openApp(owner);
-  await openEstimates(app);
-  await pressButton(app, /Casey Client/);
+  await openDestination(app, 'Estimates');
+  await clickButton(app, /Casey Client/);
 
   const [download] = await Promise.all([
     app.waitForEvent('download'),
-    pressButton(app, 'Share PDF'),
+    clickButton(app, 'Share PDF'),
   ]);
 
   expect(download.suggestedFilename()).toBe('Estimate-1.pdf');

@@ -1,5 +1,5 @@
-import { clickButton, clickDialogButton, openDestination } from './accountSteps.ts';
 import { createMember } from './support/accounts.ts';
+import { clickButton, clickDialogButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createClientWithVehicle } from './support/records.ts';
 
@@ -23,7 +23,7 @@ test('a starter kit service goes from an estimate through a detailer to a paid i
   await page.getByRole('heading', { name: 'Estimate #1' }).waitFor();
   await clickButton(page, 'Given in person');
   await clickButton(page, 'Mark accepted');
-  
+
   await page.getByRole('radio', { name: 'Devon' }).click();
   await clickDialogButton(page, 'Accept and schedule');
   await expect.poll(() => api.list('/jobs')).toHaveLength(1);
@@ -36,7 +36,7 @@ test('a starter kit service goes from an estimate through a detailer to a paid i
   await expect.poll(() => api.list('/jobs')).toMatchObject([{ status: 'completed' }]);
 
   await page.reload();
-  await openDestination(page, 'Billing');
+  await clickButton(page, /^Unpaid.*\$180\.00/);
   await clickButton(page, /Casey Client/);
   await clickButton(page, 'Issue invoice');
   await clickButton(page, 'Issue invoice');

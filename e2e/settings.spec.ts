@@ -1,8 +1,9 @@
-import { clickButton, clickDialogButton, openDestination, signInWithCode } from './accountSteps.ts';
 import { createMember, createOwner } from './support/accounts.ts';
+import { clickButton, clickDialogButton, openDestination } from './support/controls.ts';
 import { readSharedFile } from './support/csvFiles.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createClientWithVehicle, createProduct } from './support/records.ts';
+import { signInWithCode } from './support/signInScreens.ts';
 
 test('an owner deletes the shop, is signed out, and can still cancel', async ({
   backend,

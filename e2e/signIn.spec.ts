@@ -1,13 +1,7 @@
-import {
-  clickButton,
-  clickDialogButton,
-  getWrongCode,
-  openDestination,
-  requestCode,
-  signInWithCode,
-} from './accountSteps.ts';
 import { createEmailAddress, readSignInCode, signIn } from './support/accounts.ts';
+import { clickButton, clickDialogButton, openDestination } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { getWrongCode, requestCode, signInWithCode } from './support/signInScreens.ts';
 
 const password = 'two bucket method';
 

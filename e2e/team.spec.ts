@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickDialogButton, openDestination, signInWithCode } from './accountSteps.ts';
 import { createEmailAddress, createMember, createOwner } from './support/accounts.ts';
+import { clickButton, clickDialogButton, openDestination } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createProduct, createScheduledJob } from './support/records.ts';
+import { signInWithCode } from './support/signInScreens.ts';
 
 async function expectNoMoneyOrDeletion(page: Page): Promise<void> {
   await expect(page.getByText(/margin|profit|\$\s?\d/i).filter({ visible: true })).toHaveCount(0);

@@ -1,13 +1,7 @@
-import {
-  clickButton,
-  clickDialogButton,
-  getWrongCode,
-  openDestination,
-  requestCode,
-  signInWithCode,
-} from '../accountSteps.ts';
 import { createEmailAddress, createOwner } from '../support/accounts.ts';
+import { clickButton, clickDialogButton, openDestination } from '../support/controls.ts';
 import { defineScenario } from '../support/scenario.ts';
+import { getWrongCode, requestCode, signInWithCode } from '../support/signInScreens.ts';
 
 defineScenario(
   { name: 'sign-in', role: 'signedOut', shop: 'empty' },

@@ -1,4 +1,4 @@
-import { clickButton, openDestination } from '../accountSteps.ts';
+import { clickButton, openDestination } from '../support/controls.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 defineScenario({ name: 'job', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
@@ -41,7 +41,7 @@ defineScenario(
     await clickButton(page, 'Record payment');
     await capture('overpayment');
     await clickButton(page, 'Record anyway');
-    await page.getByText('Not synced').scrollIntoViewIfNeeded();
+    await page.getByText('Waiting to sync').scrollIntoViewIfNeeded();
     await capture('payment-pending');
     await clickButton(page, /^Invoice #/);
     await capture('invoice-offline');

@@ -1,4 +1,4 @@
-import { clickButton, openDestination } from '../accountSteps.ts';
+import { clickButton, openDestination } from '../support/controls.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 defineScenario({ name: 'reports', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {

@@ -1,4 +1,4 @@
-import { clickButton, clickDialogButton, openDestination } from '../accountSteps.ts';
+import { clickButton, clickDialogButton, openDestination } from '../support/controls.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 defineScenario({ name: 'activity', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProblemReply, buildSyncPage, type FakeReply } from '@test/createTestRuntime';
+import { press } from '@test/press';
 import { renderScreen } from '@test/renderScreen';
 import { useSession } from '@/hooks/useSession';
 import { PasswordEditScreen } from './PasswordEditScreen';
@@ -33,7 +34,7 @@ it('stays open and says so when the current password is wrong', async () => {
   const { isClosed } = await renderPasswordChange(buildProblemReply(400, 'password_incorrect'));
 
   fireEvent.changeText(screen.getByLabelText('Current password'), 'not the password');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await press('Save');
 
   expect(await screen.findByText(/^Password incorrect/)).toBeOnTheScreen();
   expect(isClosed()).toBe(false);
@@ -42,9 +43,9 @@ it('stays open and says so when the current password is wrong', async () => {
 it('sends an emailed code in place of a forgotten password', async () => {
   const { isClosed, sentBodies } = await renderPasswordChange({ status: 204 });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Forgot it? Email me a code' }));
+  await press('Forgot it? Email me a code');
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await press('Save');
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(sentBodies).toEqual([{ password: 'clay bar and wax', code: '123456' }]);

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { press } from '@test/press';
 import { SHOP_ID } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -7,7 +8,7 @@ it('warns before a sign-out discards unsent work', async () => {
   const { runtime } = await renderScreen(SettingsScreen);
   await act(() => runtime.sync.mutate('updateShop', { id: SHOP_ID, changes: { name: 'New' } }));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await press('Sign out');
 
   expect(
     await screen.findByText(/^1 change on this phone has not reached your shop/),

@@ -1,14 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press } from '@test/press';
 import { buildShop, buildVehicle } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { ShopSettingsScreen } from './ShopSettingsScreen';
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function saveAndGetChanges(view: Awaited<ReturnType<typeof renderScreen>>) {
-  pressButton('Save');
+  await press('Save');
   await waitFor(() => expect(view.isClosed()).toBe(true));
   return view.getMutations().map(({ payload }) => payload);
 }
@@ -47,7 +44,7 @@ it('refuses two vehicle sizes with one name', async () => {
   await renderScreen(ShopSettingsScreen);
 
   fireEvent.changeText(screen.getByLabelText('Size 2'), 'car');
-  pressButton('Save');
+  await press('Save');
 
   expect(await screen.findByText('Another size has this name.')).toBeOnTheScreen();
 });
@@ -56,8 +53,8 @@ it('removes a vehicle size only when no vehicle has it', async () => {
   const vehicles = [buildVehicle({ sizeId: 'car' })];
   await renderScreen(ShopSettingsScreen, { records: { vehicles } });
 
-  pressButton('Remove size 2');
-  pressButton('Remove size 1');
+  await press('Remove size 2');
+  await press('Remove size 1');
 
   expect(screen.getAllByLabelText(/^Size \d/).map(({ props }) => props.value)).toEqual([
     'Car',

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildCompletedJob, buildInvoice, buildPayment } from '@test/billingRecords';
+import { press } from '@test/press';
 import { buildProduct } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import type { Role } from '@domain/permissions';
@@ -55,10 +56,10 @@ it('marks an unpaid invoice past its due date as overdue', async () => {
 it('restores the balance when a payment is voided', async () => {
   await renderJob({ payments: [buildPayment({ amount: '150' })] });
 
-  fireEvent.press(await screen.findByRole('button', { name: /Cash/ }));
-  fireEvent.press(await screen.findByRole('button', { name: /Void payment/ }));
+  await press(/Cash/);
+  await press(/Void payment/);
   await screen.findByText('Void this $150.00 payment?');
-  fireEvent.press(screen.getByRole('button', { name: 'Void payment' }));
+  await press('Void payment');
 
   expect(await screen.findByRole('button', { name: 'Record payment' })).toBeOnTheScreen();
 });

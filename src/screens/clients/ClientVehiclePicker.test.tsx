@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { press } from '@test/press';
 import { buildClient, buildVehicle } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { ClientVehiclePicker, type ClientVehicleSelection } from './ClientVehiclePicker';
@@ -24,7 +25,7 @@ function PickerForm() {
 }
 
 async function chooseClient(name: string) {
-  fireEvent.press(screen.getByRole('button', { name: /^Client/ }));
+  await press(/^Client/);
   fireEvent.press(await screen.findByText(name));
 }
 
@@ -51,10 +52,10 @@ it('creates a client and their vehicle in place', async () => {
   await chooseClient('New client');
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Omar Haddad');
-  fireEvent.press(screen.getByRole('button', { name: 'Add client' }));
+  await press('Add client');
   fireEvent.changeText(await screen.findByLabelText('Make'), 'Audi');
   fireEvent.changeText(screen.getByLabelText('Model'), 'A6');
-  fireEvent.press(screen.getByRole('button', { name: 'Add vehicle' }));
+  await press('Add vehicle');
 
   expect(await screen.findByRole('button', { name: 'Vehicle, Audi A6' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Client, Omar Haddad' })).toBeOnTheScreen();

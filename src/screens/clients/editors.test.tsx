@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press } from '@test/press';
 import { buildClient, buildVehicle } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { ClientEditScreen } from './ClientEditScreen';
@@ -8,16 +9,12 @@ const client = buildClient();
 const vehicle = buildVehicle({ clientId: client.id });
 const records = { clients: [client], vehicles: [vehicle] };
 
-function pressSave() {
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-}
-
 describe('the client editor', () => {
   it('queues only the changed field', async () => {
     const app = await renderScreen(ClientEditScreen, { records, params: { clientId: client.id } });
 
     fireEvent.changeText(screen.getByLabelText('Preferences'), 'No fragrance');
-    pressSave();
+    await press('Save');
 
     await waitFor(() => expect(app.isClosed()).toBe(true));
     expect(app.getMutations()[0]?.payload).toEqual({
@@ -30,7 +27,7 @@ describe('the client editor', () => {
     await renderScreen(ClientEditScreen, { records, params: { clientId: client.id } });
 
     fireEvent.changeText(screen.getByLabelText('Email'), 'dana@');
-    pressSave();
+    await press('Save');
 
     expect(
       await screen.findByText('Enter an email address like name@example.com.'),
@@ -43,9 +40,9 @@ describe('the vehicle editor', () => {
     const params = { clientId: client.id, vehicleId: vehicle.id };
     const app = await renderScreen(VehicleEditScreen, { records, params });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Size' }));
+    await press('Size');
     fireEvent.press(screen.getByText('Truck'));
-    pressSave();
+    await press('Save');
 
     await waitFor(() => expect(app.isClosed()).toBe(true));
     expect(app.getReplica().vehicles.get(vehicle.id)?.sizeId).toBe('truck');

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '@test/createFakeDevice';
 import { buildProblemReply, buildSyncPage, type FakeReply } from '@test/createTestRuntime';
+import { press } from '@test/press';
 import { renderScreen } from '@test/renderScreen';
 import type { Schemas } from '@/backend/types';
 import { CsvImportScreen } from './CsvImportScreen';
@@ -49,11 +50,6 @@ async function renderImport({ byteCount = 9, previewReply, confirmReply }: Impor
   return { device, confirmBodies };
 }
 
-async function press(role: 'button' | 'radio' | 'switch', name: string) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 it('says that it needs a connection before a file is chosen', async () => {
   const { device } = await renderImport();
 
@@ -66,7 +62,7 @@ it('says that it needs a connection before a file is chosen', async () => {
 it('refuses a file over 2 MB without uploading it', async () => {
   await renderImport({ byteCount: 2 * 1024 * 1024 + 1 });
 
-  await press('button', 'Choose file');
+  await press('Choose file');
 
   expect(await screen.findByText(/The file is over 2 MB/)).toBeOnTheScreen();
 });
@@ -75,16 +71,16 @@ it('names the line of an unclosed quote', async () => {
   const data = { status: 422, code: 'csv_unclosed_quote', lineNumber: 7 };
   await renderImport({ previewReply: { status: 422, data } });
 
-  await press('button', 'Choose file');
+  await press('Choose file');
 
   expect(await screen.findByText(/^Line 7 opens a quotation mark/)).toBeOnTheScreen();
 });
 
 it('filters the rows by status', async () => {
   await renderImport();
-  await press('button', 'Choose file');
+  await press('Choose file');
 
-  await press('radio', 'New, 1');
+  await press('New, 1', 'radio');
 
   expect(screen.getByText('Rim Gel')).toBeOnTheScreen();
   expect(screen.queryByText('Paste Wax')).toBeNull();
@@ -92,19 +88,19 @@ it('filters the rows by status', async () => {
 
 it('sends the choice to use the file’s quantities', async () => {
   const { confirmBodies } = await renderImport();
-  await press('button', 'Choose file');
+  await press('Choose file');
 
-  await press('switch', 'Use the file’s quantities');
-  await press('button', 'Import 2 rows');
+  await press('Use the file’s quantities', 'switch');
+  await press('Import 2 rows');
 
   expect(confirmBodies).toEqual([{ shouldApplyFileQty: true }]);
 });
 
 it('keeps the preview when confirming fails', async () => {
   await renderImport({ confirmReply: buildProblemReply(500, 'internal_error') });
-  await press('button', 'Choose file');
+  await press('Choose file');
 
-  await press('button', 'Import 2 rows');
+  await press('Import 2 rows');
 
   expect(await screen.findByText(/The server had a problem/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 2 rows' })).toBeEnabled();
@@ -112,9 +108,9 @@ it('keeps the preview when confirming fails', async () => {
 
 it('asks for the file again when the preview has expired', async () => {
   await renderImport({ confirmReply: buildProblemReply(404, 'not_found') });
-  await press('button', 'Choose file');
+  await press('Choose file');
 
-  await press('button', 'Import 2 rows');
+  await press('Import 2 rows');
 
   expect(await screen.findByText(/This preview has expired/)).toBeOnTheScreen();
 });

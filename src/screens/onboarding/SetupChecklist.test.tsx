@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { press } from '@test/press';
 import { buildClient, buildEstimate, buildProduct, buildService, buildShop } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { SetupChecklist } from './SetupChecklist';
@@ -8,12 +9,6 @@ const catalog = {
   services: [buildService()],
   clients: [buildClient()],
 };
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  fireEvent.press(button);
-  await act(async () => {});
-}
 
 it('does not count a draft as a sent estimate', async () => {
   const estimates = [buildEstimate({ status: 'draft' })];
@@ -48,8 +43,8 @@ it('is hidden from a detailer', async () => {
 it('is hidden after the user dismisses it', async () => {
   await renderScreen(SetupChecklist);
 
-  await pressButton('Hide the checklist');
-  await pressButton('Hide');
+  await press('Hide the checklist');
+  await press('Hide');
 
   expect(screen.queryByText('Set up your shop')).toBeNull();
 });
@@ -59,8 +54,8 @@ it('stops asking about a generated name that the user keeps', async () => {
     records: { shops: [buildShop({ needsNameReview: true })] },
   });
 
-  await pressButton(/Check your shop’s name/);
-  await pressButton('Keep this name');
+  await press(/Check your shop’s name/);
+  await press('Keep this name');
 
   expect(await screen.findByText('0 of 4 done')).toBeOnTheScreen();
 });
@@ -69,7 +64,7 @@ it('says that the starter kit needs a connection', async () => {
   const { runtime } = await renderScreen(SetupChecklist);
   act(() => runtime.device.setConnected(false));
 
-  await pressButton('Use the starter kit');
+  await press('Use the starter kit');
 
   expect(screen.getByText(/The starter kit needs a connection/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add starter kit' })).toBeDisabled();

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCompletedJob, buildPayment } from '@test/billingRecords';
+import { press } from '@test/press';
 import { renderScreen } from '@test/renderScreen';
 import { PaymentCreateScreen } from './PaymentCreateScreen';
 
@@ -13,15 +14,15 @@ async function renderForm() {
   return view;
 }
 
-function submitAmount(amount: string) {
+async function submitAmount(amount: string) {
   fireEvent.changeText(screen.getByLabelText('Amount'), amount);
-  fireEvent.press(screen.getByRole('button', { name: 'Record payment' }));
+  await press('Record payment');
 }
 
 it('queues the open balance by default', async () => {
   const { getMutations, isClosed } = await renderForm();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Record payment' }));
+  await press('Record payment');
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(getMutations()).toMatchObject([
@@ -32,7 +33,7 @@ it('queues the open balance by default', async () => {
 it('asks before recording more than is owed', async () => {
   await renderForm();
 
-  submitAmount('1000');
+  await submitAmount('1000');
 
   expect(await screen.findByText('Record $900.00 more than is owed?')).toBeOnTheScreen();
 });
@@ -40,7 +41,7 @@ it('asks before recording more than is owed', async () => {
 it('refuses a fraction of a cent', async () => {
   await renderForm();
 
-  submitAmount('10.0051');
+  await submitAmount('10.0051');
 
   expect(await screen.findByText('Use at most 2 decimal places.')).toBeOnTheScreen();
 });

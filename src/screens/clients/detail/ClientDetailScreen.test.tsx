@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { press } from '@test/press';
 import { buildClient, buildJob, buildVehicle } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { VehicleDetailScreen } from '../history/VehicleDetailScreen';
@@ -24,7 +25,7 @@ it("starts an estimate for the client's only vehicle", async () => {
   const records = { clients: [client], vehicles: [vehicle] };
   const { navigations } = await renderScreen(ClientDetailScreen, { params, records });
 
-  fireEvent.press(screen.getByRole('button', { name: 'New estimate' }));
+  await press('New estimate');
 
   expect(navigations).toMatchObject([
     { name: 'EstimateEdit', params: { clientId: client.id, vehicleId: vehicle.id } },

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Estimate } from '@/backend/types';
 import { buildProblemReply, buildSyncPage, type FakeApi } from '@test/createTestRuntime';
 import {
@@ -8,6 +8,7 @@ import {
   buildService,
   buildVehicle,
 } from '@test/records';
+import { press } from '@test/press';
 import { renderScreen } from '@test/renderScreen';
 import { EstimateDetailScreen } from './EstimateDetailScreen';
 
@@ -38,16 +39,12 @@ function renderDetail(fields: Partial<Estimate>, fakeApi?: FakeApi) {
   });
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('EstimateDetailScreen', () => {
   it('creates the job and reserves its stock before the server answers', async () => {
     const { getReplica } = await renderDetail({ status: 'sent' });
 
-    await pressButton('Mark accepted');
-    await pressButton('Accept and schedule');
+    await press('Mark accepted');
+    await press('Accept and schedule');
 
     await screen.findByRole('button', { name: 'Open job' });
     expect([...getReplica().jobs.values()]).toMatchObject([{ status: 'scheduled' }]);
@@ -61,8 +58,8 @@ describe('EstimateDetailScreen', () => {
       await renderDetail({ status: 'draft' }, ({ url }) =>
         url === '/sync' ? { data: buildSyncPage() } : buildProblemReply(502, 'email_failed'),
       );
-      await pressButton('Send by email');
-      await pressButton('Send');
+      await press('Send by email');
+      await press('Send');
     }
 
     it('says that the estimate is still a draft', async () => {
@@ -75,7 +72,7 @@ describe('EstimateDetailScreen', () => {
       await sendAndFail();
       await screen.findByText(failureTitle);
 
-      await pressButton('Given in person');
+      await press('Given in person');
 
       await screen.findByRole('button', { name: 'Mark accepted' });
       expect(screen.queryByText(/could not be sent/)).toBeNull();
@@ -85,7 +82,7 @@ describe('EstimateDetailScreen', () => {
   it('makes a draft acceptable once it is given in person', async () => {
     await renderDetail({ status: 'draft' });
 
-    await pressButton('Given in person');
+    await press('Given in person');
 
     expect(await screen.findByRole('button', { name: 'Mark accepted' })).toBeOnTheScreen();
   });
@@ -93,7 +90,7 @@ describe('EstimateDetailScreen', () => {
   it('returns an expired estimate to draft when it is renewed', async () => {
     await renderDetail({ status: 'sent', validUntil: '2020-01-01' });
 
-    await pressButton('Renew');
+    await press('Renew');
 
     expect(await screen.findByRole('button', { name: 'Send by email' })).toBeOnTheScreen();
   });
@@ -101,8 +98,8 @@ describe('EstimateDetailScreen', () => {
   it('deletes the estimate after a confirmation', async () => {
     const { getMutations } = await renderDetail({ status: 'draft' });
 
-    await pressButton('Delete estimate');
-    await pressButton('Delete');
+    await press('Delete estimate');
+    await press('Delete');
 
     expect(getMutations()).toMatchObject([{ type: 'deleteEstimate' }]);
   });

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCompletedJob } from '@test/billingRecords';
+import { press } from '@test/press';
 import { buildClient, buildJob, buildService, buildVehicle } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { DueVehiclesScreen } from './DueVehiclesScreen';
@@ -19,7 +19,7 @@ const records = { clients: [client], vehicles: [vehicle], services: [service], j
 it('books the due service in one tap', async () => {
   const { navigations } = await renderScreen(DueVehiclesScreen, { records });
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Book 2021 Toyota Tacoma/ }));
+  await press(/^Book 2021 Toyota Tacoma/);
 
   expect(navigations).toMatchObject([
     {
@@ -33,7 +33,7 @@ it('opens a text message to the client in one tap', async () => {
   const { runtime } = await renderScreen(DueVehiclesScreen, { records });
   const composeTextMessage = jest.spyOn(runtime.device.links, 'composeTextMessage');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Text Test Client' }));
+  await press('Text Test Client');
 
   expect(composeTextMessage).toHaveBeenCalledWith(
     '555 010 0199',

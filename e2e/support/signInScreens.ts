@@ -1,19 +1,7 @@
 import type { Page } from '@playwright/test';
-import { readSignInCode } from './support/accounts.ts';
-import type { TestBackend } from './support/testBackend.ts';
-
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function clickDialogButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
-
-export async function openDestination(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await clickDialogButton(page, name);
-}
+import { readSignInCode } from './accounts.ts';
+import { clickButton } from './controls.ts';
+import type { TestBackend } from './testBackend.ts';
 
 /** Sends a code from the sign-in screen and returns it. */
 export async function requestCode(
