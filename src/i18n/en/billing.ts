@@ -18,7 +18,7 @@ export const billing = {
     recordDeposit: 'Record deposit',
     correctCharges: 'Correct charges',
     deposit: '{{method}} deposit',
-    pending: 'Not synced',
+    pending: 'Waiting to sync',
   },
   payment: {
     amount: 'Amount',
@@ -29,7 +29,7 @@ export const billing = {
     fullBalance: 'Full balance',
     share: '{{percent}}%',
     futureDate: 'Choose today or an earlier date.',
-    remaining: 'Left to pay afterwards',
+    remaining: 'Left to pay',
     recorded: '{{amount}} recorded',
     overpayTitle: 'Record {{amount}} more than is owed?',
     overpayMessage: 'The extra will show as credit to return to {{name}}.',

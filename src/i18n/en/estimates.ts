@@ -2,7 +2,7 @@ export const estimates = {
   new: 'New estimate',
   title: 'Estimate #{{number}}',
   unnumberedTitle: 'Estimate',
-  notSynced: 'Not synced',
+  notSynced: 'Waiting to sync',
   services: 'Services',
   notes: 'Notes',
   list: {

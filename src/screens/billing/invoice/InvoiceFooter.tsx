@@ -1,5 +1,3 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findActiveInvoice } from '@domain/invoices';
@@ -42,7 +40,6 @@ export function InvoiceFooter({ invoice, job }: InvoiceEntry): ReactElement {
     }
     return {
       label: t('invoice.email'),
-      icon: Mail,
       isDisabled: isOffline,
       onPress: () => setIsEmailOpen(true),
     };
@@ -54,7 +51,6 @@ export function InvoiceFooter({ invoice, job }: InvoiceEntry): ReactElement {
         <Button
           flex={1}
           variant="secondary"
-          icon={Share}
           label={t('invoice.share')}
           isLoading={isSharing}
           isDisabled={isOffline}
