@@ -38,7 +38,7 @@ export const imports = {
     syncing: 'Updating this phone…',
   },
   preview: {
-    title: 'Import preview',
+    title: 'Preview',
     filter: 'Show rows',
     all: 'All',
     empty: 'No rows of this kind',

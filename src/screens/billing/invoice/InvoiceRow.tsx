@@ -6,6 +6,7 @@ import { ListRow } from '@/components/list/ListRow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { BillingStatusPill } from '../BillingStatusPill';
 import type { InvoiceEntry } from '../history/billingQueries';
+import { StatusFooter } from '../StatusFooter';
 import { useBillingState } from '../useBillingState';
 import { useCurrencyFormat } from './useCurrencyFormat';
 
@@ -27,17 +28,23 @@ export function InvoiceRow({ invoice, job, variant = 'card' }: InvoiceRowProps):
     return t('invoice.issuedOn', { date: format.date(issueDate) });
   }
 
+  const pill = <BillingStatusPill status={voidedAt ? 'void' : status} />;
+  const content =
+    variant === 'card'
+      ? {
+          subtitle: invoice.billTo.name,
+          footer: <StatusFooter text={describeLastEvent()} pill={pill} />,
+        }
+      : { subtitle: describeLastEvent(), pill };
+
   return (
     <ListRow
+      {...content}
       variant={variant}
       icon={FileText}
       tone={voidedAt ? 'neutral' : 'info'}
       title={t('invoice.numbered', { number: invoice.number })}
-      subtitle={
-        variant === 'card' ? `${invoice.billTo.name}\n${describeLastEvent()}` : describeLastEvent()
-      }
       figure={format.money(calculateTotals(invoice, invoice.currency).total)}
-      pill={<BillingStatusPill status={voidedAt ? 'void' : status} />}
       onPress={() => navigation.navigate('InvoiceDetail', { jobId: job.id, invoiceId: invoice.id })}
     />
   );

@@ -7,6 +7,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { BillingStatusPill } from '../BillingStatusPill';
 import type { BilledJob } from '../history/storedJobs';
+import { StatusFooter } from '../StatusFooter';
 import { useBillingState } from '../useBillingState';
 
 interface UnpaidJobRowProps {
@@ -26,16 +27,22 @@ export function UnpaidJobRow({ job, variant = 'card' }: UnpaidJobRowProps): Reac
     job.completedAt && format.date(job.completedAt, 'monthAndDay'),
     invoice ? t('invoice.numbered', { number: invoice.number }) : t('list.notInvoiced'),
   ].join(' · ');
-  const isCard = variant === 'card';
+  const pill = <BillingStatusPill status={status} />;
+  const content =
+    variant === 'card'
+      ? {
+          avatarName: job.client.name,
+          title: job.client.name,
+          subtitle: vehicleTitle,
+          footer: <StatusFooter text={details} pill={pill} />,
+        }
+      : { title: vehicleTitle, subtitle: details, pill };
 
   return (
     <ListRow
+      {...content}
       variant={variant}
-      avatarName={isCard ? job.client.name : undefined}
-      title={isCard ? job.client.name : vehicleTitle}
-      subtitle={isCard ? `${vehicleTitle}\n${details}` : details}
       figure={format.money(balance)}
-      pill={<BillingStatusPill status={status} />}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
     />
   );
