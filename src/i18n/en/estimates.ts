@@ -34,7 +34,7 @@ export const estimates = {
   },
   shortage: {
     title: 'Stock would run short',
-    product: '{{name}}: needs {{needed}}, {{available}} available',
+    product: '{{name}}: {{amount}} short',
     more_one: 'And {{count}} more product',
     more_other: 'And {{count}} more products',
   },

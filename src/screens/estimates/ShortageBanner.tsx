@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
@@ -16,8 +17,10 @@ export function ShortageBanner({ shortages }: { shortages: Shortage[] }): ReactE
     .map(({ product, neededQty, availableQty }) =>
       t('shortage.product', {
         name: product.name,
-        needed: format.quantity(neededQty, product.unit),
-        available: format.quantity(availableQty.lt(0) ? '0' : availableQty, product.unit),
+        amount: format.quantity(
+          new Big(neededQty).minus(availableQty.lt(0) ? 0 : availableQty),
+          product.unit,
+        ),
       }),
     );
   const unlistedCount = shortages.length - messages.length;

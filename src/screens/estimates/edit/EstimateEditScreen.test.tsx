@@ -70,7 +70,7 @@ describe('EstimateEditScreen', () => {
 
     await chooseTruck();
 
-    expect(screen.getByText('All Purpose Cleaner: needs 3 oz, 2.5 oz available')).toBeOnTheScreen();
+    expect(screen.getByText('All Purpose Cleaner: 0.5 oz short')).toBeOnTheScreen();
   });
 
   it('saves a percentage discount as an amount, and no other field', async () => {

@@ -1,4 +1,3 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
@@ -103,7 +102,6 @@ export function DueVehicleCard({ dueVehicle }: { dueVehicle: DueVehicle }): Reac
         <Button
           variant="secondary"
           size="small"
-          icon={CalendarPlus}
           label={t('due.book')}
           accessibilityLabel={t('due.bookLabel', words)}
           onPress={bookJob}
