@@ -13,6 +13,7 @@ import { showToast } from '@/components/common/showToast';
 import { Text } from '@/components/common/Text';
 import { Screen } from '@/components/layout/Screen';
 import { useDevice } from '@/device/DeviceContext';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { findMarkAt, getInspectionContent } from './inspection.model';
 import { MarkSheet, type MarkTarget } from './MarkSheet';
@@ -50,7 +51,7 @@ export function DraftInspection({ job }: { job: Job }): ReactElement {
   return (
     <Screen
       title={t('title')}
-      subtitle={`${getVehicleTitle(job.vehicle)} · ${job.client.name}`}
+      subtitle={joinDetails([getVehicleTitle(job.vehicle), job.client.name])}
       onBack={navigation.goBack}
       footer={
         <Button

@@ -10,6 +10,7 @@ import { Banner } from '@/components/common/Banner';
 import { SectionCard } from '@/components/common/SectionCard';
 import { Text } from '@/components/common/Text';
 import { Screen } from '@/components/layout/Screen';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { EmailCopyButton } from './EmailCopyButton';
@@ -36,7 +37,7 @@ export function SignedInspection({
   return (
     <Screen
       title={t('title')}
-      subtitle={`${getVehicleTitle(job.vehicle)} · ${job.client.name}`}
+      subtitle={joinDetails([getVehicleTitle(job.vehicle), job.client.name])}
       onBack={navigation.goBack}
       footer={<EmailCopyButton job={job} />}
     >

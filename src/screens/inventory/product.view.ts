@@ -6,6 +6,7 @@ import { convertVolume, type ProductUnit } from '@domain/units';
 import type { Product } from '@/backend/types';
 import type { Formatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import {
   getContainerUnit,
   getUnitSymbol,
@@ -21,7 +22,7 @@ export function isStockNegative(product: Product): boolean {
 }
 
 export function getProductSummary({ brand, category }: Product): string {
-  return [brand, category].filter(Boolean).join(' · ');
+  return joinDetails([brand, category]);
 }
 
 /** Gives "2 bottles", or nothing when there is no stock or each piece is its own container. */

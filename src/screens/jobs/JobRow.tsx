@@ -15,11 +15,12 @@ import { Touchable } from '@/components/common/Touchable';
 import { usePermission } from '@/hooks/useMembership';
 import { useRecord } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
-import { getChecklistProgress, getMemberName, getServicesSummary, joinDetails } from './job.view';
+import { getChecklistProgress, getMemberName, getServicesSummary } from './job.view';
 import { JobStatusPill } from './JobStatusPill';
 import { getTimeColumn } from './list/jobList.view';
 

@@ -28,10 +28,6 @@ export function getMemberName(member: Member | undefined): string {
   return member?.displayName || member?.email || i18n.t('jobs:formerMember');
 }
 
-export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 export function getJobPin({ lat, lng }: Pick<Job, 'lat' | 'lng'>): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }

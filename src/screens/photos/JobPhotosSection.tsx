@@ -7,6 +7,7 @@ import type { Job } from '@/backend/types';
 import { Row } from '@/components/common/Row';
 import { SectionCard } from '@/components/common/SectionCard';
 import { useReplica, useSyncState } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { CameraDeniedBanner } from './CameraDeniedBanner';
 import { ComparisonViewer } from './ComparisonViewer';
@@ -36,7 +37,7 @@ export function JobPhotosSection({ job }: { job: Job }): ReactElement {
 
   function toViewerPhoto({ storageKey, userId, takenAt }: JobPhoto, title: string): ViewerPhoto {
     const authorName = userId && members.get(userId)?.displayName;
-    const subtitle = [format.dateTime(takenAt), authorName].filter(Boolean).join(' · ');
+    const subtitle = joinDetails([format.dateTime(takenAt), authorName]);
     return { storageKey, title, subtitle };
   }
 

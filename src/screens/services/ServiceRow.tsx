@@ -8,6 +8,7 @@ import { Text } from '@/components/common/Text';
 import { ListRow } from '@/components/list/ListRow';
 import { useMembership } from '@/hooks/useMembership';
 import { useReplica } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { getDecorativeTone } from '@/theme/tones';
 import { MarginPill } from './MarginPill';
@@ -49,13 +50,13 @@ export function ServiceRow({ service, ...pressProps }: ServiceRowProps): ReactEl
       icon={Sparkles}
       tone={getDecorativeTone(service.name)}
       title={service.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       figure={format.money(price)}
       figureCaption={service.sizeOverrides.length > 0 ? t('variesBySize') : undefined}
       footer={
         <Row wrap gap="xs" justify="space-between">
           <Text variant="secondary" isTabular>
-            {amounts.filter(Boolean).join(' · ')}
+            {joinDetails(amounts)}
           </Text>
           <MarginPill marginPercent={marginPercent} />
         </Row>

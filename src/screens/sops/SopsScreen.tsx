@@ -9,6 +9,7 @@ import { createSearchIndex } from '@/components/list/searchIndex';
 import { usePermission } from '@/hooks/useMembership';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useActiveRecords, useIsLoading } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getDecorativeTone } from '@/theme/tones';
@@ -42,7 +43,7 @@ export function SopsScreen(): ReactElement {
         icon={ListChecks}
         tone={getDecorativeTone(sop.category)}
         title={sop.title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         hasChevron
         onPress={() => navigation.navigate('SopDetail', { sopId: sop.id })}
         onLongPress={canManage ? () => setMenuSop(sop) : undefined}

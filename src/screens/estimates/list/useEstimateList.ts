@@ -1,10 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Estimate } from '@/backend/types';
 import { createSearchIndex } from '@/components/list/searchIndex';
+import { useRecordPages } from '@/hooks/useRecordPages';
 import { useIsLoading, useReplica } from '@/hooks/useReplica';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useStorageQuery } from '@/hooks/useStorageQuery';
 import { useToday } from '@/hooks/useToday';
 import {
@@ -16,8 +15,6 @@ import {
   type StatusFilter,
 } from './estimateList.view';
 import { selectClosedSummaries } from './selectClosedSummaries';
-
-const PAGE_SIZE = 30;
 
 interface EstimateList {
   summaries: readonly EstimateSummary[];
@@ -65,36 +62,18 @@ function useMatches(summaries: EstimateSummary[], query: string): readonly Estim
 
 /** Searches every estimate of the shop, and loads whole records only for the pages shown. */
 export function useEstimateList(query: string, filter: StatusFilter): EstimateList {
-  const { sync } = useRuntime();
-  const { showBoundary } = useErrorBoundary();
-  const estimatesById = useReplica((replica) => replica.estimates);
   const isDownloading = useIsLoading('estimates');
   const closedSummaries = useStorageQuery(selectClosedSummaries);
-  const [limit, setLimit] = useState(PAGE_SIZE);
-
   const summaries = useSummaries(closedSummaries);
   const matches = useMatches(summaries, query);
-  const visibleIds = useMemo(
-    () =>
-      filterByStatus(matches, filter)
-        .slice(0, limit)
-        .map(({ id }) => id),
-    [matches, filter, limit],
-  );
-
-  useEffect(() => {
-    sync.loadRecords('estimates', visibleIds).catch(showBoundary);
-  }, [sync, visibleIds, showBoundary]);
-
-  const estimates = visibleIds.flatMap((id) => estimatesById.get(id) ?? []);
+  const listedMatches = useMemo(() => filterByStatus(matches, filter), [matches, filter]);
+  const { records: estimates, loadMore } = useRecordPages('estimates', listedMatches);
   return {
     summaries,
     matches,
     estimates,
     isLoading:
-      estimates.length === 0 && (isDownloading || !closedSummaries || visibleIds.length > 0),
-    loadMore() {
-      if (visibleIds.length === limit) setLimit(limit + PAGE_SIZE);
-    },
+      estimates.length === 0 && (isDownloading || !closedSummaries || listedMatches.length > 0),
+    loadMore,
   };
 }

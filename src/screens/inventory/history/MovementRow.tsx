@@ -11,6 +11,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/list/ListRow';
 import { useHistoryRecord } from '@/hooks/useHistory';
 import { useRecord } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getMemberName } from '@/screens/jobs/job.view';
@@ -54,7 +55,7 @@ export function MovementRow({ movement, product, variant }: MovementRowProps): R
       variant={variant}
       leading={<IconTile {...REASON_APPEARANCES[reason]} size={32} />}
       title={getTitle()}
-      subtitle={`${getMemberName(member)} · ${format.timeAgo(at)}`}
+      subtitle={joinDetails([getMemberName(member), format.timeAgo(at)])}
       figure={formatDelta(delta, unit, format)}
       figureTone={Number(delta) > 0 ? 'success' : undefined}
       hasChevron={job !== undefined}

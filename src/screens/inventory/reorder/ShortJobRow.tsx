@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { ListRow } from '@/components/list/ListRow';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ShortJob } from './reorder.model';
@@ -17,7 +18,7 @@ export function ShortJobRow({ job, shortages }: ShortJob): ReactElement {
       icon={CalendarX}
       tone="danger"
       title={job.client.name}
-      subtitle={`${format.relativeDay(job.scheduledAt)} · ${format.time(job.scheduledAt)}`}
+      subtitle={joinDetails([format.relativeDay(job.scheduledAt), format.time(job.scheduledAt)])}
       hasChevron
       footer={
         <Stack gap="xs">

@@ -1,8 +1,9 @@
 import { getVehicleTitle } from '@domain/vehicles';
 import type { Job } from '@/backend/types';
 import type { CalendarEvent } from '@/device/adapters';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { StoredValue } from '@/storage/storedValues';
-import { getServicesSummary, joinDetails } from '../job.view';
+import { getServicesSummary } from '../job.view';
 import { getJobEndTime } from '../schedule/schedule.model';
 
 /** Event ids by job id. An id means nothing on another phone, so it is never synced. */

@@ -4,8 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { getVehicleTitle } from '@domain/vehicles';
 import { Banner } from '@/components/common/Banner';
 import { useRecord, useReplica } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
-import { getMemberName, joinDetails } from '../job.view';
+import { getMemberName } from '../job.view';
 import { findOverlappingJobs, formatTimeRange, type Booking } from './schedule.model';
 
 /** Shows nothing unless the assignee has another job during `booking`. */

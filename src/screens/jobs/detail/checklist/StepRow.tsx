@@ -10,10 +10,11 @@ import { Text } from '@/components/common/Text';
 import { useDevice } from '@/device/DeviceContext';
 import { useMutate } from '@/hooks/useMutate';
 import { useRecord, useReplica } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
-import { getMemberName, joinDetails } from '../../job.view';
+import { getMemberName } from '../../job.view';
 import { StepPhoto } from './StepPhoto';
 import { StepTimer } from './StepTimer';
 
