@@ -25,7 +25,7 @@ test('emails an inspection that a detailer had signed offline', async ({
   await page.getByRole('button', { name: 'Start inspection' }).click();
   await page.getByRole('img', { name: /^Vehicle diagram/ }).click({ position: { x: 40, y: 150 } });
   await page.getByRole('radio', { name: 'Dent' }).click();
-  await page.getByRole('button', { name: 'Take photo' }).click();
+  await page.getByRole('button', { name: 'Camera' }).click();
   await page.getByRole('button', { name: 'Remove photo 1' }).waitFor();
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Get the signature' }).click();

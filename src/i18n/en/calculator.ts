@@ -2,7 +2,7 @@ export const calculator = {
   title: 'Dilution calculator',
   product: {
     label: 'Product',
-    placeholder: 'Choose a product, or enter a price below',
+    placeholder: 'Choose a product',
     none: 'No product: enter a price and size',
   },
   mode: {

@@ -54,7 +54,7 @@ export const inventory = {
     empty: 'Products in your inventory appear here.',
   },
   list: {
-    search: 'Search name, brand or SKU',
+    search: 'Name, brand or SKU',
     filter: 'Stock',
     filters: { all: 'All', low: 'Low stock', recount: 'Recount' },
     spreadsheet: 'Spreadsheet',

@@ -35,12 +35,14 @@ function Ingredient({
   const isLarge = isPrimary && amount.length <= MAX_LARGE_AMOUNT_LENGTH;
   return (
     <Stack gap="none">
-      <Row gap="sm">
+      <Row wrap gap="sm" style={{ rowGap: 0 }}>
         <View style={{ width: 8, height: 8, borderRadius: 4, backgroundColor: color }} />
         <Text variant="secondaryStrong">{label}</Text>
-        <Text variant="secondary" align="right" isTabular style={{ flexGrow: 1 }}>
-          {alternative}
-        </Text>
+        {alternative && (
+          <Text variant="secondary" align="right" isTabular style={{ flexGrow: 1 }}>
+            {alternative}
+          </Text>
+        )}
       </Row>
       <Text variant={isLarge ? 'display' : 'figure'} tone={isPrimary ? 'accent' : undefined}>
         {amount}

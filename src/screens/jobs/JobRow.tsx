@@ -53,9 +53,7 @@ export function JobRow({ job, variant = 'card', isTimeOnly = false }: JobRowProp
       </Stack>
       <Stack flex={1} gap="xs">
         <Row gap="sm" justify="space-between" align="flex-start">
-          <Text variant="rowTitle" numberOfLines={2}>
-            {getVehicleTitle(job.vehicle)}
-          </Text>
+          <Text variant="rowTitle">{getVehicleTitle(job.vehicle)}</Text>
           {canReadMoney && (
             <Text variant="rowTitle" isTabular style={styles.total}>
               {format.money(calculateTotals(job, format.settings.currency).total)}

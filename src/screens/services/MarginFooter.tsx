@@ -17,11 +17,16 @@ interface FigureProps {
   tone?: Tone;
 }
 
+/** The footer is always on screen, so its three figures must keep to one row at a large text size. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 function Figure({ label, value, align, tone }: FigureProps): ReactElement {
   return (
     <Stack accessible role="group" aria-label={`${label}, ${value}`} gap="none" align={align}>
-      <Text variant="secondary">{label}</Text>
-      <Text variant="figure" tone={tone} isTabular>
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        {label}
+      </Text>
+      <Text variant="figure" tone={tone} isTabular maxFontSizeMultiplier={1}>
         {value}
       </Text>
     </Stack>
@@ -49,7 +54,7 @@ export function MarginFooter({
   const tone = getMarginTone(marginPercent);
   return (
     <Stack gap="sm">
-      <Row wrap justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Figure label={totalLabel ?? t('total')} value={format.money(total)} align="flex-start" />
         <Figure label={t('productCost')} value={format.money(productCost)} align="center" />
         <Figure

@@ -24,7 +24,7 @@ interface LegendEntryProps {
 function LegendEntry({ label, value, color, shape }: LegendEntryProps): ReactElement {
   return (
     <Stack accessible role="group" aria-label={`${label}, ${value}`} gap="xxs">
-      <Row gap="sm">
+      <Row gap="xs">
         <View style={[shape, { backgroundColor: color }]} />
         <Text variant="secondary">{label}</Text>
       </Row>
@@ -64,7 +64,7 @@ export function StockCard({ product }: { product: Product }): ReactElement {
         </Row>
       </Stack>
       <StockLevelBar product={product} isLarge />
-      <Row wrap justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <LegendEntry
           label={t('stock.available')}
           value={format.quantity(calculateAvailableQty(product), unit)}

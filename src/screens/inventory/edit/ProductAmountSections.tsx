@@ -5,7 +5,6 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { VOLUME_UNITS } from '@domain/units';
 import type { Product } from '@/backend/types';
-import { Row } from '@/components/common/Row';
 import { SectionCard } from '@/components/common/SectionCard';
 import { DecimalField } from '@/components/forms/DecimalField';
 import { SegmentedField } from '@/components/forms/SegmentedField';
@@ -63,22 +62,20 @@ export function ProductAmountSections({
           onValueChange={resetAmounts}
           isDisabled={original?.isUnitLocked}
         />
-        <Row align="flex-start">
-          <MeasureField
-            control={control}
-            name="containerSize"
-            label={t('editor.containerSize')}
-            units={isLiquid ? VOLUME_UNITS : ['each']}
-            flex={1}
-          />
-          <DecimalField
-            control={control}
-            name="costPerContainer"
-            label={t('editor.costPerContainer')}
-            prefix={currencySymbol}
-            flex={1}
-          />
-        </Row>
+
+        <MeasureField
+          control={control}
+          name="containerSize"
+          label={t('editor.containerSize')}
+          units={isLiquid ? VOLUME_UNITS : ['each']}
+        />
+        <DecimalField
+          control={control}
+          name="costPerContainer"
+          label={t('editor.costPerContainer')}
+          prefix={currencySymbol}
+        />
+
         {isLiquid && (
           <DecimalField
             control={control}

@@ -34,7 +34,7 @@ function CommentRow({
     <Row align="flex-start">
       <Avatar name={authorName} size={32} />
       <Stack flex={1} gap="none">
-        <Row gap="sm" justify="space-between">
+        <Row wrap gap="sm" justify="space-between" style={{ rowGap: 0 }}>
           <Text variant="bodyStrong" numberOfLines={1}>
             {authorName}
           </Text>

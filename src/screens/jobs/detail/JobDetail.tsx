@@ -15,7 +15,6 @@ import { JobBillingSection } from '@/screens/billing/JobBillingSection';
 import { JobInspectionSection } from '@/screens/inspections/JobInspectionSection';
 import { JobPhotosSection } from '@/screens/photos/JobPhotosSection';
 import { getServicesSummary } from '../job.view';
-import { formatTimeRange } from '../schedule/schedule.model';
 import { ChecklistSection } from './checklist/ChecklistSection';
 import { CommentsSection } from './CommentsSection';
 import { SECTIONS_BY_STATUS, type JobSectionName } from './jobDetail.view';
@@ -72,7 +71,7 @@ export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactEl
   return (
     <Screen
       title={getServicesSummary(job)}
-      subtitle={joinDetails([format.relativeDay(job.scheduledAt), formatTimeRange(job, format)])}
+      subtitle={joinDetails([format.relativeDay(job.scheduledAt), format.time(job.scheduledAt)])}
       onBack={navigation.goBack}
       headerActions={canManage && <JobMenu job={job} />}
       onRefresh={refresh}

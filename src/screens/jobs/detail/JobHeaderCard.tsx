@@ -13,7 +13,7 @@ import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useMembership } from '@/hooks/useMembership';
-import { joinDetails } from '@/i18n/joinDetails';
+import { formatVehicleDetails } from '@/screens/clients/clientList.model';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
 import { JobStatusPill } from '../JobStatusPill';
@@ -25,8 +25,7 @@ export function JobHeaderCard({ job }: { job: Job }): ReactElement {
   const styles = useStyles(createStyles);
   const { callClient, openMaps } = useJobLinks(job);
   const { client, vehicle } = job;
-  const size = useMembership().shop.vehicleSizes.find(({ id }) => id === vehicle.sizeId);
-  const vehicleDetails = joinDetails([vehicle.color, size?.name, vehicle.plate]);
+  const vehicleDetails = formatVehicleDetails(vehicle, useMembership().shop.vehicleSizes);
   const notes = [
     { label: t('detail.preferences'), text: client.preferences },
     { label: t('detail.vehicleNotes'), text: vehicle.notes },
@@ -35,16 +34,18 @@ export function JobHeaderCard({ job }: { job: Job }): ReactElement {
 
   return (
     <Card>
-      <Row>
-        <Stack flex={1} gap="xs">
-          <JobStatusPill job={job} />
-          <Text role="heading" variant="figure" isTabular={false}>
-            {getVehicleTitle(vehicle)}
-          </Text>
-          {vehicleDetails !== '' && <Text color="muted">{vehicleDetails}</Text>}
-        </Stack>
-        <ChecklistRing job={job} />
-      </Row>
+      <Stack gap="xs">
+        <Row>
+          <Stack flex={1} gap="xs">
+            <JobStatusPill job={job} />
+            <Text role="heading" variant="figure" isTabular={false}>
+              {getVehicleTitle(vehicle)}
+            </Text>
+          </Stack>
+          {job.status !== 'cancelled' && <ChecklistRing job={job} />}
+        </Row>
+        {vehicleDetails !== '' && <Text color="muted">{vehicleDetails}</Text>}
+      </Stack>{' '}
       <Divider />
       <Row>
         <Avatar name={client.name} />

@@ -29,8 +29,11 @@ export function WeekStrip({
   const format = useFormat();
   const [weekOffset, setWeekOffset] = useState(0);
   const dates = getWeekDates(today, weekOffset);
-  const start = format.date(dates[0] ?? today, 'monthAndDay');
-  const end = format.date(dates.at(-1) ?? today, 'monthAndDay');
+  const firstDate = dates[0] ?? today;
+  const lastDate = dates.at(-1) ?? today;
+  const isOneMonth = format.date(firstDate, 'month') === format.date(lastDate, 'month');
+  const start = format.date(firstDate, 'monthAndDay');
+  const end = format.date(lastDate, isOneMonth ? 'day' : 'monthAndDay');
 
   function showAllDays(): void {
     setWeekOffset(0);

@@ -64,30 +64,28 @@ export function UsageRow({ usage, product, lines, mode, buffer }: UsageRowProps)
     <Stack gap="xs">
       <Row wrap gap="xs" justify="space-between" align="baseline">
         <Text variant="bodyStrong">{product.name}</Text>
-        {isMixed && (
-          <Text variant="secondary" isTabular>
-            {t('usage.equivalent', {
-              ratio: format.ratio(dilutionN),
-              amount: format.quantity(amount, product.unit),
-            })}
-          </Text>
-        )}
-      </Row>
-      <Row gap="sm">
-        <Text variant="secondary" isTabular style={{ flex: 1 }}>
+        <Text variant="secondary" isTabular>
           {caption}
         </Text>
-        <Stepper
-          label={product.name}
-          value={currentInput?.text ?? toDisplayAmount(amount, scale)}
-          onChange={handleChange}
-          onBlur={buffer.flush}
-          step={getUsageStep(scale)}
-          max={MAX_AMOUNT}
-          suffix={t(`common:units.${scale.displayUnit}`)}
-          isInvalid={currentInput?.error !== undefined}
-        />
       </Row>
+      <Stepper
+        label={product.name}
+        value={currentInput?.text ?? toDisplayAmount(amount, scale)}
+        onChange={handleChange}
+        onBlur={buffer.flush}
+        step={getUsageStep(scale)}
+        max={MAX_AMOUNT}
+        suffix={t(`common:units.${scale.displayUnit}`)}
+        isInvalid={currentInput?.error !== undefined}
+      />
+      {isMixed && (
+        <Text variant="secondary" align="center" isTabular>
+          {t('usage.equivalent', {
+            ratio: format.ratio(dilutionN),
+            amount: format.quantity(amount, product.unit),
+          })}
+        </Text>
+      )}
       {currentInput?.error && (
         <Text role="alert" variant="secondaryStrong" tone="danger">
           {currentInput.error}
