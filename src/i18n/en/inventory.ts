@@ -93,8 +93,8 @@ export const inventory = {
   },
   detail: {
     title: 'Product',
-    notFoundTitle: 'This product was deleted',
-    notFoundMessage: 'It still shows in the jobs that used it.',
+    missingTitle: 'This product was deleted',
+    missingMessage: 'It still shows in the jobs that used it.',
     negativeTitle: 'Stock is below zero',
     negativeMessage: 'Jobs used more than was on record. Count the shelf to put it right.',
     recountTitle: 'Needs a recount',

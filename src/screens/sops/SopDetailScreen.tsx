@@ -16,9 +16,10 @@ import { Screen } from '@/components/layout/Screen';
 import { ListRow } from '@/components/list/ListRow';
 import { usePermission } from '@/hooks/useMembership';
 import { useRefresh } from '@/hooks/useRefresh';
-import { useActiveRecords, useRecord } from '@/hooks/useReplica';
+import { useActiveRecords, useIsLoading, useRecord } from '@/hooks/useReplica';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
+import { MissingRecordScreen } from '@/screens/shared/MissingRecordScreen';
 import { getDecorativeTone } from '@/theme/tones';
 import { sumStepMinutes } from './sop.model';
 import { SopActionSheet } from './SopActionSheet';
@@ -32,14 +33,17 @@ export function SopDetailScreen(): ReactElement {
   const canManage = usePermission('sop:manage');
   const refresh = useRefresh();
   const sop = useRecord('sops', sopId);
+  const isLoading = useIsLoading('sops');
   const services = useActiveRecords('services').filter((service) => service.sopId === sopId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (!sop || sop.archivedAt) {
     return (
-      <Screen title={t('detailTitle')} onBack={navigation.goBack}>
-        <EmptyState icon={ListChecks} tone="neutral" title={t('missingTitle')} />
-      </Screen>
+      <MissingRecordScreen
+        title={t('detailTitle')}
+        isLoading={isLoading}
+        missingTitle={t('missingTitle')}
+      />
     );
   }
 

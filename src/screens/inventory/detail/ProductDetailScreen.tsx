@@ -21,7 +21,7 @@ import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation'
 import { DeleteProductButton } from '../DeleteProductButton';
 import { RecentMovementsSection } from '../history/RecentMovementsSection';
 import { isStockNegative } from '../product.view';
-import { ProductNotFoundScreen } from '../ProductNotFoundScreen';
+import { MissingProductScreen } from '../MissingProductScreen';
 import { StockTaskSheet, type StockTask } from '../stock/StockTaskSheet';
 import { listProductFacts } from './productFacts.view';
 import { ServiceUsesSection } from './ServiceUsesSection';
@@ -38,7 +38,7 @@ export function ProductDetailScreen(): ReactElement {
   const canManageServices = usePermission('service:manage');
   const canReadMoney = usePermission('money:read');
   const [stockTask, setStockTask] = useState<StockTask | null>(null);
-  if (product?.archivedAt !== null) return <ProductNotFoundScreen />;
+  if (product?.archivedAt !== null) return <MissingProductScreen />;
 
   const isLiquid = product.unit !== 'each';
   const isNegative = isStockNegative(product);

@@ -18,7 +18,7 @@ import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation'
 import type { ProductFields } from '@/sync/mutations/inventory';
 import { DeleteProductButton } from '../DeleteProductButton';
 import { listCategories } from '../list/inventoryList.view';
-import { ProductNotFoundScreen } from '../ProductNotFoundScreen';
+import { MissingProductScreen } from '../MissingProductScreen';
 import { ProductAmountSections } from './ProductAmountSections';
 import {
   createBlankValues,
@@ -115,6 +115,6 @@ function ProductForm({ original, initialName, newProductId }: ProductFormProps):
 export function ProductEditScreen(): ReactElement {
   const { productId, name = '', newProductId } = useRouteParams<'ProductEdit'>();
   const [original] = useState(useRecord('products', productId));
-  if (productId && original?.archivedAt !== null) return <ProductNotFoundScreen />;
+  if (productId && original?.archivedAt !== null) return <MissingProductScreen />;
   return <ProductForm original={original} initialName={name} newProductId={newProductId} />;
 }

@@ -4,7 +4,7 @@ import { Banner } from '@/components/common/Banner';
 import { ListScreen } from '@/components/list/ListScreen';
 import { useRecord } from '@/hooks/useReplica';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
-import { ProductNotFoundScreen } from '../ProductNotFoundScreen';
+import { MissingProductScreen } from '../MissingProductScreen';
 import { getHistoryEmptyState } from './historyEmptyState.view';
 import { MovementRow } from './MovementRow';
 import { useStockMovements, type StockMovement } from './useStockMovements';
@@ -15,7 +15,7 @@ export function StockHistoryScreen(): ReactElement {
   const { productId } = useRouteParams<'StockHistory'>();
   const product = useRecord('products', productId);
   const movements = useStockMovements(productId);
-  if (!product) return <ProductNotFoundScreen />;
+  if (!product) return <MissingProductScreen />;
 
   const { items, errorMessage, hasMore, loadMore, refresh } = movements;
   const retryAction = { label: t('common:actions.retry'), onPress: hasMore ? loadMore : refresh };
