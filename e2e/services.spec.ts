@@ -1,7 +1,17 @@
+import type { Page } from '@playwright/test';
 import type { Schemas } from '../dev/api/apiClient.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openJobs } from './support/jobScreens.ts';
 import { createProduct } from './support/records.ts';
+
+async function openNewService(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Services/ })
+    .click();
+  await page.getByRole('button', { name: 'Add service' }).click();
+}
 
 test('acceptance check 5: a 150 service with 32 oz at 1:10 shows cost 1.45 and margin 99.0%', async ({
   owner,
@@ -10,12 +20,7 @@ test('acceptance check 5: a 150 service with 32 oz at 1:10 shows cost 1.45 and m
 }) => {
   await createProduct(api, { containerSize: '128', costPerContainer: '64' });
   const page = await openApp(owner);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Services/ })
-    .click();
-  await page.getByRole('button', { name: 'Add service' }).click();
+  await openNewService(page);
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Full Detail');
   await page.getByRole('textbox', { name: 'Price' }).fill('150');
@@ -60,4 +65,25 @@ test('a service and its product, created from their pickers, are chosen on retur
 
   await expect(page.getByRole('button', { name: /^Hand Wash/ })).toContainText('1 × $60.00');
   await expect(page.getByRole('group', { name: 'Product cost, $2.00' })).toBeVisible();
+});
+
+test('an SOP that is written from the service editor is linked to the service', async ({
+  owner,
+  api,
+  openApp,
+}) => {
+  const page = await openApp(owner);
+  await openNewService(page);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Hand Wash');
+  await page.getByRole('textbox', { name: 'Price' }).fill('60');
+
+  await page.getByRole('button', { name: /^SOP/ }).click();
+  await page.getByRole('button', { name: 'New SOP' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Two-Bucket Wash');
+  await page.getByRole('textbox', { name: 'Step 1', exact: true }).fill('Rinse');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'SOP, Two-Bucket Wash' }).waitFor();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect.poll(() => api.list('/services')).toMatchObject([{ sopId: expect.any(String) }]);
 });

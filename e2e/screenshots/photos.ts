@@ -44,6 +44,7 @@ defineScenario({ name: 'rejected', role: 'owner', shop: 'demo' }, async ({ page,
   await page.route('**/api/photos', (route) =>
     route.fulfill({
       status: 413,
+      headers: { 'X-Server-Time': new Date().toISOString() },
       contentType: 'application/problem+json',
       json: { status: 413, code: 'photo_too_large', title: 'Payload Too Large' },
     }),

@@ -36,7 +36,7 @@ export const services = {
     minutesSuffix: 'min',
     sop: 'SOP',
     sopHint: 'Its steps become the job’s checklist.',
-    noSops: 'Write one in the SOP library first.',
+    noSops: 'Write the steps once, then use them for any service.',
     repeatInterval: 'Repeat every',
     repeatIntervalHint: 'The vehicle then shows under Due for service.',
     daysSuffix: 'days',
@@ -56,7 +56,7 @@ export const services = {
     title: 'Vehicle sizes',
     toggle: 'Vary by vehicle size',
     hint: 'A blank field follows the service.',
-    usageFactor: 'Product use',
+    usageFactor: 'Usage',
   },
   profit: {
     title: 'Profit',

@@ -49,7 +49,7 @@ export const sops = {
   reorder: {
     open: 'Reorder',
     title: 'Reorder steps',
-    hint: 'Drag a handle, or use the arrows',
+    hint: 'Drag, or use the arrows',
     moveUp: 'Move step {{number}} up',
     moveDown: 'Move step {{number}} down',
     moved: 'Now step {{number}}',

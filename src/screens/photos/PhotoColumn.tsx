@@ -56,11 +56,14 @@ export function PhotoColumn({
           />
         ))}
         {storageKeys.length === 0 && (
-          <Stack align="center" justify="center" padding="md" style={styles.empty}>
+          <Touchable
+            onPress={() => onAdd(isCameraDenied ? 'library' : 'camera')}
+            style={styles.empty}
+          >
             <Text variant="secondary" align="center">
               {t(`empty.${kind}`)}
             </Text>
-          </Stack>
+          </Touchable>
         )}
       </Row>
       <Row gap="sm">
@@ -85,12 +88,14 @@ export function PhotoColumn({
   );
 }
 
-const createStyles = ({ colors, radii, sizes, tones }: Theme) =>
+const createStyles = ({ colors, radii, sizes, spacing, tones }: Theme) =>
   StyleSheet.create({
     photos: { flexGrow: 1, alignContent: 'flex-start' },
     fullWidth: { width: '100%' },
     halfWidth: { width: '48%', aspectRatio: 1 },
     empty: {
+      justifyContent: 'center',
+      padding: spacing.md,
       width: '100%',
       aspectRatio: 4 / 3,
       borderRadius: radii.control,

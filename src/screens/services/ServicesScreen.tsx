@@ -29,6 +29,7 @@ export function ServicesScreen(): ReactElement {
     () => createSearchIndex(sortServices(services), (service) => service.name),
     [services],
   );
+  const search = { value: query, onChangeText: setQuery, placeholder: t('search') };
   const addAction = { label: t('add'), onPress: () => navigation.navigate('ServiceEdit', {}) };
 
   function editService({ id }: Service): void {
@@ -40,7 +41,7 @@ export function ServicesScreen(): ReactElement {
       title={t('title')}
       subtitle={t('count', { count: services.length })}
       onBack={navigation.goBack}
-      search={{ value: query, onChangeText: setQuery, placeholder: t('search') }}
+      search={services.length > 0 ? search : undefined}
       items={searchIndex.search(query)}
       getKey={(service) => service.id}
       renderItem={(service) => (

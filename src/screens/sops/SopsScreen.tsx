@@ -28,6 +28,7 @@ export function SopsScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [menuSop, setMenuSop] = useState<Sop | null>(null);
   const searchIndex = useMemo(() => createSearchIndex(sops, getSopSearchText), [sops]);
+  const search = { value: query, onChangeText: setQuery, placeholder: t('search') };
   const addAction = canManage
     ? { label: t('add'), onPress: () => navigation.navigate('SopEdit', {}) }
     : undefined;
@@ -56,7 +57,7 @@ export function SopsScreen(): ReactElement {
       title={t('title')}
       subtitle={t('count', { count: sops.length })}
       onBack={isTab ? undefined : navigation.goBack}
-      search={{ value: query, onChangeText: setQuery, placeholder: t('search') }}
+      search={sops.length > 0 ? search : undefined}
       items={groupSops(searchIndex.search(query))}
       getKey={(sop) => sop.id}
       renderItem={renderSop}

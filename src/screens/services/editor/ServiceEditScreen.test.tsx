@@ -51,7 +51,7 @@ describe('ServiceEditScreen', () => {
     const truck = within(screen.getByLabelText('Truck'));
 
     fireEvent.changeText(truck.getByLabelText('Price'), '200');
-    fireEvent.changeText(truck.getByLabelText('Product use'), '2');
+    fireEvent.changeText(truck.getByLabelText('Usage'), '2');
 
     expect(await truck.findByText('Margin 95.0%')).toBeOnTheScreen();
   });

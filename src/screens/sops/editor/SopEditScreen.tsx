@@ -33,7 +33,7 @@ import { StepFields } from './StepFields';
 
 export function SopEditScreen(): ReactElement {
   const { t } = useTranslation('sops');
-  const { sopId, copyOfId } = useRouteParams<'SopEdit'>();
+  const { sopId, copyOfId, newSopId } = useRouteParams<'SopEdit'>();
   const navigation = useAppNavigation();
   const { createId } = useDevice();
   const mutate = useMutate();
@@ -69,11 +69,11 @@ export function SopEditScreen(): ReactElement {
   }
 
   async function saveSop(sop: SopFields): Promise<void> {
-    const id = original?.id ?? createId();
+    const id = original?.id ?? newSopId ?? createId();
     if (!(await queueSave(id, sop))) return;
     showToast(t('saved'));
     markSaved();
-    if (original) navigation.goBack();
+    if (original || newSopId) navigation.goBack();
     else navigation.replace('SopDetail', { sopId: id });
   }
 
