@@ -13,7 +13,7 @@ import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useMembership } from '@/hooks/useMembership';
-import { formatVehicleDetails } from '@/screens/clients/clientList.model';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
 import { JobStatusPill } from '../JobStatusPill';
@@ -25,7 +25,8 @@ export function JobHeaderCard({ job }: { job: Job }): ReactElement {
   const styles = useStyles(createStyles);
   const { callClient, openMaps } = useJobLinks(job);
   const { client, vehicle } = job;
-  const vehicleDetails = formatVehicleDetails(vehicle, useMembership().shop.vehicleSizes);
+  const size = useMembership().shop.vehicleSizes.find(({ id }) => id === vehicle.sizeId);
+  const vehicleDetails = joinDetails([size?.name, vehicle.color, vehicle.plate]);
   const notes = [
     { label: t('detail.preferences'), text: client.preferences },
     { label: t('detail.vehicleNotes'), text: vehicle.notes },

@@ -13,6 +13,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
+import { useBackButton } from '@/components/common/useBackButton';
 import { Screen } from '@/components/layout/Screen';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { useDevice } from '@/device/DeviceContext';
@@ -34,6 +35,7 @@ export function ReorderSteps({ control, onMove, onDone }: ReorderStepsProps): Re
   const paddingBottom = useBottomPadding(false);
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
   const steps = useWatch({ control, name: 'steps' });
+  useBackButton(onDone);
 
   function moveStep(fromIndex: number, toIndex: number): void {
     onMove(fromIndex, toIndex);
