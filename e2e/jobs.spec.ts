@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import type { Schemas } from '../dev/api/apiClient.ts';
 import { createMember } from './support/accounts.ts';
 import { getDeviceState, setDeviceState } from './support/deviceState.ts';
@@ -113,4 +114,31 @@ test("keeps a detailer's offline work on a job through a restart", async ({
       usages: [{ concentrateUsed: '5' }],
       comments: [{ text: 'Chip on the hood' }],
     });
+});
+
+test.describe('starting a job while scrolled to its comments', () => {
+  async function startWithDraft(page: Page): Promise<void> {
+    await openJob(page);
+    await page.getByRole('textbox', { name: 'Comment' }).fill('Chip on the hood');
+    await page.getByRole('button', { name: 'Start job' }).click();
+    await page.getByRole('button', { name: 'Complete job' }).waitFor();
+  }
+
+  test('scrolls to the checklist', async ({ owner, api, openApp }) => {
+    await createScheduledJob(api);
+    const page = await openApp(owner);
+
+    await startWithDraft(page);
+
+    await expect(page.getByRole('checkbox', { name: 'Rinse' })).toBeInViewport();
+  });
+
+  test('keeps the unsent comment', async ({ owner, api, openApp }) => {
+    await createScheduledJob(api);
+    const page = await openApp(owner);
+
+    await startWithDraft(page);
+
+    await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Chip on the hood');
+  });
 });

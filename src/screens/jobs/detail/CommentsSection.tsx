@@ -1,7 +1,8 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore, type StoreApi } from 'zustand';
 import { LIMITS } from '@domain/limits';
 import type { Job } from '@/backend/types';
 import { Avatar } from '@/components/common/Avatar';
@@ -18,6 +19,12 @@ import { useNow } from '@/hooks/useNow';
 import { useIsPending, useRecord } from '@/hooks/useReplica';
 import { useFormat } from '@/i18n/useFormat';
 import { getMemberName } from '../job.view';
+
+interface CommentsSectionProps {
+  job: Job;
+  /** The unsent text, which outlives this section. */
+  draftStore: StoreApi<string>;
+}
 
 function CommentRow({
   comment,
@@ -48,17 +55,18 @@ function CommentRow({
   );
 }
 
-function CommentComposer({ jobId }: { jobId: string }): ReactElement {
+function CommentComposer({ job, draftStore }: CommentsSectionProps): ReactElement {
   const { t } = useTranslation('jobs');
   const mutate = useMutate();
   const { createId } = useDevice();
-  const [draft, setDraft] = useState('');
+  const draft = useStore(draftStore);
+  const setDraft = (nextDraft: string): void => draftStore.setState(nextDraft);
   const text = draft.trim();
   useDiscardGuard(text !== '');
 
   async function sendComment(): Promise<void> {
     setDraft('');
-    if (!(await mutate('createComment', { jobId, id: createId(), text }))) setDraft(draft);
+    if (!(await mutate('createComment', { jobId: job.id, id: createId(), text }))) setDraft(draft);
   }
 
   return (
@@ -86,7 +94,7 @@ function CommentComposer({ jobId }: { jobId: string }): ReactElement {
   );
 }
 
-export function CommentsSection({ job }: { job: Job }): ReactElement {
+export function CommentsSection({ job, draftStore }: CommentsSectionProps): ReactElement {
   const { t } = useTranslation('jobs');
   const now = useNow();
   return (
@@ -94,7 +102,7 @@ export function CommentsSection({ job }: { job: Job }): ReactElement {
       {job.comments.map((comment) => (
         <CommentRow key={comment.id} comment={comment} now={now} />
       ))}
-      <CommentComposer jobId={job.id} />
+      <CommentComposer job={job} draftStore={draftStore} />
     </SectionCard>
   );
 }

@@ -1,6 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { Fragment, memo, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Fragment, memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore } from 'zustand';
 import { isJobOpen } from '@domain/jobs';
 import type { Job } from '@/backend/types';
 import { Button } from '@/components/common/Button';
@@ -36,6 +37,7 @@ export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactEl
   const { feedback } = useDevice();
   const canManage = usePermission('job:manage');
   const usageBuffer = useUsageBuffer(job.id);
+  const [draftStore] = useState(() => createStore(() => ''));
   const isInProgress = job.status === 'in_progress';
 
   useEffect(
@@ -51,7 +53,7 @@ export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactEl
     inspection: <JobInspectionSection job={job} />,
     photos: <JobPhotosSection job={job} />,
     usage: <UsageSection job={job} buffer={usageBuffer} />,
-    comments: <CommentsSection job={job} />,
+    comments: <CommentsSection job={job} draftStore={draftStore} />,
     billing: <JobBillingSection job={job} />,
   };
 
@@ -70,6 +72,8 @@ export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactEl
 
   return (
     <Screen
+      // A new status reorders the sections, so the screen starts again from its top.
+      key={job.status}
       title={getServicesSummary(job)}
       subtitle={joinDetails([format.relativeDay(job.scheduledAt), format.time(job.scheduledAt)])}
       onBack={navigation.goBack}
