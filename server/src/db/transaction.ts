@@ -13,7 +13,7 @@ export async function runTransaction<Result>(
   task: (db: Database) => Promise<Result>,
   config?: PgTransactionConfig,
 ): Promise<Result> {
-  if (transactionDatabases.has(db) || !('$client' in db)) return task(db);
+  if (transactionDatabases.has(db)) return task(db);
 
   const client = await pool.connect();
   const clientDatabase = databasesByClient.get(client) ?? createDatabase(client);
