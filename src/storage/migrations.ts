@@ -11,8 +11,13 @@ export const MIGRATIONS = [
      data TEXT NOT NULL,
      PRIMARY KEY (collection, id)
    );
-   CREATE INDEX records_by_closed_at ON records (collection, closed_at);
+   CREATE INDEX records_by_closed_at ON records (collection, closed_at, status);
    CREATE INDEX records_by_client ON records (collection, client_id, closed_at);
+   -- Lets the estimate list search and count without reading any record's JSON.
+   CREATE INDEX closed_estimate_summaries ON records (
+     collection, closed_at, id, status, client_id, data ->> '$.archivedAt',
+     data ->> '$.vehicleId', data ->> '$.number', data ->> '$.createdAt'
+   ) WHERE collection = 'estimates' AND closed_at IS NOT NULL;
 
    CREATE TABLE mutations (
      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -24,15 +29,28 @@ export const MIGRATIONS = [
      key TEXT PRIMARY KEY,
      scope TEXT NOT NULL,
      data TEXT NOT NULL
-   );`,
+   );
 
-  // These let the history lists filter and count without reading any record's JSON.
-  `DROP INDEX records_by_closed_at;
-   CREATE INDEX records_by_closed_at ON records (collection, closed_at, status);
-   CREATE INDEX closed_estimate_summaries ON records (
-     collection, closed_at, id, status, client_id, data ->> '$.archivedAt',
-     data ->> '$.vehicleId', data ->> '$.number', data ->> '$.createdAt'
-   ) WHERE collection = 'estimates' AND closed_at IS NOT NULL;`,
+   -- A cache of each completed job's amounts, which completedJobIndex.ts fills.
+   CREATE TABLE completed_jobs (
+     revision INTEGER PRIMARY KEY AUTOINCREMENT,
+     job_id TEXT NOT NULL UNIQUE,
+     settings TEXT,
+     completed_at TEXT,
+     completed_date TEXT,
+     client_id TEXT,
+     vehicle_id TEXT,
+     revenue TEXT,
+     amount_owed TEXT,
+     service_ids TEXT,
+     invoice_numbers TEXT
+   );
+   CREATE TRIGGER index_completed_job AFTER INSERT ON records
+   WHEN new.collection = 'jobs' AND new.status = 'completed'
+   BEGIN INSERT OR REPLACE INTO completed_jobs (job_id) VALUES (new.id); END;
+   CREATE TRIGGER unindex_completed_job AFTER DELETE ON records
+   WHEN old.collection = 'jobs'
+   BEGIN DELETE FROM completed_jobs WHERE job_id = old.id; END;`,
 ];
 
 /** Applies the missing migrations, each in its own transaction. */

@@ -3,7 +3,7 @@ import { getLocalDate } from '@domain/dates';
 import { calculateAmountOwed } from '@domain/payments';
 import { calculateTotals } from '@domain/totals';
 import type { SqlValue } from '@/storage/database';
-import type { Statement, Storage } from '@/storage/storage';
+import type { Storage } from '@/storage/storage';
 import { JOB_PAGE_SIZE, selectStoredJobs, type BilledJob, type JobHistory } from './storedJobs';
 
 /**
@@ -12,30 +12,6 @@ import { JOB_PAGE_SIZE, selectStoredJobs, type BilledJob, type JobHistory } from
  * `queryCompletedJobs` fills blank rows by the domain's rules. `settings` holds the currency and
  * the time zone that a row was filled with.
  */
-const CREATE_INDEX = [
-  `CREATE TABLE IF NOT EXISTS completed_jobs (
-     revision INTEGER PRIMARY KEY AUTOINCREMENT,
-     job_id TEXT NOT NULL UNIQUE,
-     settings TEXT,
-     completed_at TEXT,
-     completed_date TEXT,
-     client_id TEXT,
-     vehicle_id TEXT,
-     revenue TEXT,
-     amount_owed TEXT,
-     service_ids TEXT,
-     invoice_numbers TEXT
-   )`,
-  `CREATE TRIGGER IF NOT EXISTS index_completed_job AFTER INSERT ON records
-   WHEN new.collection = 'jobs' AND new.status = 'completed'
-   BEGIN INSERT OR REPLACE INTO completed_jobs (job_id) VALUES (new.id); END`,
-  `CREATE TRIGGER IF NOT EXISTS unindex_completed_job AFTER DELETE ON records
-   WHEN old.collection = 'jobs'
-   BEGIN DELETE FROM completed_jobs WHERE job_id = old.id; END`,
-  `INSERT INTO completed_jobs (job_id) SELECT id FROM records
-   WHERE NOT EXISTS (SELECT 1 FROM completed_jobs) AND collection = 'jobs' AND status = 'completed'`,
-];
-
 const FILL_ROWS = `
   UPDATE completed_jobs SET
     settings = ?,
@@ -110,7 +86,6 @@ async function fillPage(
 }
 
 const mutexesByStorage = new WeakMap<Storage, Mutex>();
-const indexedStorages = new WeakSet<Storage>();
 
 /** Brings `completed_jobs` up to date, then runs a query on it. */
 export function queryCompletedJobs<Row>(
@@ -122,12 +97,6 @@ export function queryCompletedJobs<Row>(
   const mutex = mutexesByStorage.get(storage) ?? new Mutex();
   mutexesByStorage.set(storage, mutex);
   return mutex.runExclusive(async () => {
-    if (!indexedStorages.has(storage)) {
-      await storage.write(
-        CREATE_INDEX.map((statement): Statement => ({ sql: statement, params: [] })),
-      );
-      indexedStorages.add(storage);
-    }
     let lastRevision: number | null = 0;
     while (lastRevision !== null) lastRevision = await fillPage(history, lastRevision);
     return storage.query<Row>(sql, params);
