@@ -17,6 +17,7 @@ import { ScreenHeader } from '../layout/ScreenHeader';
 import { useBottomPadding } from '../layout/useBottomPadding';
 import { useIsScrolled } from '../layout/useIsScrolled';
 import { useRefreshControl } from '../layout/useRefreshControl';
+import { ListCell } from './ListCell';
 import { ListSkeleton } from './ListSkeleton';
 import { SearchField, type SearchFieldProps } from './SearchField';
 
@@ -117,6 +118,7 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>): R
     >
       <View style={styles.body}>
         <FlashList
+          CellRendererComponent={ListCell}
           data={isLoading ? [] : items}
           keyExtractor={(entry) =>
             isSection(entry) ? `section:${entry.sectionTitle}` : getKey(entry)
