@@ -37,7 +37,7 @@ function observeTextElements(textScale: number): void {
   }
 
   scaleAllElements();
-  new MutationObserver(scaleAllElements).observe(document.body, {
+  new MutationObserver(scaleAllElements).observe(document, {
     subtree: true,
     childList: true,
     attributeFilter: ['style'],
@@ -46,5 +46,6 @@ function observeTextElements(textScale: number): void {
 
 /** Multiplies font sizes and line heights by `textScale`, as a phone's text size setting does. */
 export async function applyTextScale(page: Page, textScale: number): Promise<void> {
+  await page.addInitScript(observeTextElements, textScale);
   await page.evaluate(observeTextElements, textScale);
 }

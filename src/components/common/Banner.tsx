@@ -41,29 +41,39 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles(createStyles);
   const { tint } = useTheme().tones[tone];
+  const actionButton = action && (
+    <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+      <Text variant="bodyStrong" tone={tone}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row style={[styles[variant], { backgroundColor: tint }]}>
       <Icon icon={icon} tone={tone} size={variant === 'card' ? 20 : 16} />
-      <Stack
-        accessible
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
-        flex={1}
-        gap="xxs"
-        style={variant === 'card' ? styles.cardText : styles.stripText}
-      >
-        {title ? <Text variant="bodyStrong">{title}</Text> : null}
-        <Text variant={title ? 'secondary' : 'secondaryStrong'} color={title ? 'body' : 'heading'}>
-          {message}
-        </Text>
-      </Stack>
-      {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="bodyStrong" tone={tone} align="right">
-            {action.label}
+      {/* The action wraps below the message when the two do not fit side by side. */}
+      <Row flex={1} wrap gap="none">
+        <Stack
+          accessible
+          role={tone === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          gap="xxs"
+          style={[
+            styles.text,
+            variant === 'card' ? styles.cardText : styles.stripText,
+            action && styles.textBesideAction,
+          ]}
+        >
+          {title ? <Text variant="bodyStrong">{title}</Text> : null}
+          <Text
+            variant={title ? 'secondary' : 'secondaryStrong'}
+            color={title ? 'body' : 'heading'}
+          >
+            {message}
           </Text>
-        </Touchable>
-      )}
+        </Stack>
+        {actionButton}
+      </Row>
     </Row>
   );
 }
@@ -72,12 +82,13 @@ const createStyles = ({ radii, sizes, spacing }: Theme) =>
   StyleSheet.create({
     card: { paddingHorizontal: spacing.lg, borderRadius: radii.control },
     strip: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+    textBesideAction: { paddingRight: spacing.sm },
     cardText: { paddingVertical: spacing.md },
     stripText: { paddingVertical: spacing.sm },
     action: {
       minHeight: sizes.touchTarget,
       minWidth: sizes.touchTarget,
-      maxWidth: '40%',
       justifyContent: 'center',
     },
   });

@@ -21,6 +21,9 @@ interface SegmentedControlProps<Value extends string> {
   isDisabled?: boolean;
 }
 
+/** Three labels with counts still fit a 360-point screen at this scale. */
+const MAX_TEXT_SCALE = 1.1;
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -47,11 +50,23 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <Row justify="center" style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="secondaryStrong" tone={tone} align="center" numberOfLines={2}>
+              <Text
+                variant="secondaryStrong"
+                tone={tone}
+                align="center"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              >
                 {option.label}
               </Text>
               {option.count !== undefined && (
-                <Text variant="label" tone={tone} isTabular style={styles.count}>
+                <Text
+                  variant="label"
+                  tone={tone}
+                  isTabular
+                  maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                  style={styles.count}
+                >
                   {option.count}
                 </Text>
               )}
