@@ -11,12 +11,13 @@ import { createSearchIndex } from '@/components/list/searchIndex';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useActiveRecords, useIsLoading } from '@/hooks/useReplica';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { StarterKitSheet } from '@/screens/onboarding/StarterKitSheet';
 import { ServiceRow } from './ServiceRow';
 import { sortServices } from './services.view';
 import { useDeleteService } from './useDeleteService';
 
 export function ServicesScreen(): ReactElement {
-  const { t } = useTranslation(['services', 'common']);
+  const { t } = useTranslation(['services', 'common', 'onboarding']);
   const navigation = useAppNavigation();
   const services = useActiveRecords('services');
   const isLoadingServices = useIsLoading('services');
@@ -24,6 +25,7 @@ export function ServicesScreen(): ReactElement {
   const refresh = useRefresh();
   const deleteService = useDeleteService();
   const [query, setQuery] = useState('');
+  const [isKitOpen, setIsKitOpen] = useState(false);
   const [menuService, setMenuService] = useState<Service | null>(null);
   const searchIndex = useMemo(
     () => createSearchIndex(sortServices(services), (service) => service.name),
@@ -58,9 +60,11 @@ export function ServicesScreen(): ReactElement {
         title: t('emptyTitle'),
         message: t('emptyMessage'),
         action: addAction,
+        secondaryAction: { label: t('onboarding:kit.offer'), onPress: () => setIsKitOpen(true) },
       }}
       fab={addAction}
     >
+      <StarterKitSheet isOpen={isKitOpen} onClose={() => setIsKitOpen(false)} />
       {menuService && (
         <ActionSheet
           isOpen
