@@ -46,7 +46,7 @@ export function JobHeaderCard({ job }: { job: Job }): ReactElement {
           {job.status !== 'cancelled' && <ChecklistRing job={job} />}
         </Row>
         {vehicleDetails !== '' && <Text color="muted">{vehicleDetails}</Text>}
-      </Stack>{' '}
+      </Stack>
       <Divider />
       <Row>
         <Avatar name={client.name} />
