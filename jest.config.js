@@ -23,6 +23,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // React Native loads its modules lazily, so a file's first test also waits for their transform.
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'logic',

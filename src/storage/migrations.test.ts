@@ -1,7 +1,10 @@
 import { createTestRuntime } from '@test/createTestRuntime';
 import { buildProduct } from '@test/records';
-import { selectMutations } from '@/sync/mutationStorage';
 import { migrateDatabase, MIGRATIONS } from './migrations';
+
+function selectMutations(storage) {
+  return storage.query("SELECT data ->> 'type' AS type, data ->> 'state' AS state FROM mutations");
+}
 
 async function createPhoneWithQueuedWrite() {
   const product = buildProduct();

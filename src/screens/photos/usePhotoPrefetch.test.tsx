@@ -20,7 +20,7 @@ function Launcher() {
 }
 
 async function launch() {
-  fireEvent.press(screen.getByText('Launch'));
+  fireEvent.press(screen.getByText(/^launch$/i));
   await act(async () => {});
 }
 
