@@ -57,10 +57,22 @@ test('reorders steps by dragging', async ({ owner, api, openApp }) => {
 
   const findHandle = (number: string) =>
     page.getByText(number, { exact: true }).filter({ visible: true });
+  // The list ignores touches until it has measured its rows and positioned them absolutely.
+  const firstRow = page.locator('[style*="position: absolute"]').filter({ hasText: /^1Dry$/ });
+  await firstRow.first().waitFor({ state: 'attached' });
   const lastHandleBox = await findHandle('3').boundingBox();
   await findHandle('1').hover();
+  const restingWidth = (await findHandle('1').boundingBox())?.width ?? 0;
   await page.mouse.down();
+  // A row grows when it has been picked up.
+  await expect
+    .poll(async () => (await findHandle('1').boundingBox())?.width)
+    .toBeGreaterThan(restingWidth);
   await page.mouse.move(lastHandleBox?.x ?? 0, (lastHandleBox?.y ?? 0) + 30, { steps: 30 });
+  // Like a user, release once the rows have made room, which takes the list a few frames.
+  await expect
+    .poll(async () => (await findHandle('3').boundingBox())?.y)
+    .toBeLessThan((lastHandleBox?.y ?? 0) - 30);
   await page.mouse.up();
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
