@@ -97,6 +97,7 @@ test("keeps a detailer's offline work on a job through a restart", async ({
   await page.context().setOffline(true);
 
   await page.getByRole('button', { name: 'Start job' }).click();
+  await page.getByRole('button', { name: 'Complete job' }).waitFor();
   await page.getByRole('textbox', { name: 'All Purpose Cleaner' }).fill('5');
   await page.getByRole('textbox', { name: 'Comment' }).fill('Chip on the hood');
   await page.getByRole('button', { name: 'Send comment' }).click();

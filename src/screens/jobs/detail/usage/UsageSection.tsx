@@ -1,6 +1,6 @@
 import Droplets from 'lucide-react-native/icons/droplets';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isJobOpen } from '@domain/jobs';
 import type { Job } from '@/backend/types';
@@ -24,6 +24,8 @@ interface UsageSectionProps {
 }
 
 function UsageEditor({ job, buffer }: UsageSectionProps): ReactElement {
+  // A change of status rearranges the screen, which takes a field's focus without a blur event.
+  useEffect(() => () => void buffer.flush(), [buffer, job.status]);
   const { t } = useTranslation('jobs');
   const mutate = useMutate();
   const products = useReplica((replica) => replica.products);
