@@ -16,7 +16,6 @@ export function startTaskRunner(dependencies: Dependencies): Promise<Runner> {
   return run({
     connectionString: config.DATABASE_URL,
     maxPoolSize: 2,
-    pollInterval: 60_000,
     noHandleSignals: true,
     crontab: CRONTAB,
     taskList: {
