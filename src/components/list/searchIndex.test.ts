@@ -22,3 +22,10 @@ it('does not read the items until a query needs them', () => {
   createSearchIndex(names, getSearchText).search('');
   expect(getSearchText).not.toHaveBeenCalled();
 });
+
+it('finds an item that no batch has reached yet', () => {
+  const numberIndex = createSearchIndex([...Array(1000).keys()], String);
+  numberIndex.indexNextBatch();
+
+  expect(numberIndex.search('999')).toEqual([999]);
+});

@@ -1,9 +1,14 @@
-import { allowsTypos, createTypoMatcher, type TypoMatcher } from './typoMatcher';
+import { allowsTypos, findSimilarWords } from './typoMatcher';
 
 export interface SearchIndex<Item> {
   /** Returns the items that match every word of `query`, in their original order. */
   search(query: string): readonly Item[];
+  /** Indexes a few more items ahead of the first search. Returns false when none is left. */
+  indexNextBatch(): boolean;
 }
+
+/** Keeps a batch within a third of a frame without a JIT compiler. */
+const BATCH_SIZE = 250;
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
@@ -32,37 +37,50 @@ function containsAny(text: string, spellings: readonly string[]): boolean {
   return false;
 }
 
-/** Creating the index is free: it reads `items` on the first query that is not blank. */
+/** Creating the index is free. A query that is not blank first indexes the items that are left. */
 export function createSearchIndex<Item>(
   items: readonly Item[],
   getSearchText: (item: Item) => string,
 ): SearchIndex<Item> {
-  let entries: { item: Item; text: string }[] | undefined;
-  let findSimilarWords: TypoMatcher | undefined;
-  const spellingsByWord = new Map<string, string[]>();
+  const entries: { item: Item; text: string }[] = [];
+  const knownWords = new Set<string>();
+  const matchesByPhrase = new Map<string, typeof entries>();
 
-  function getEntries() {
-    entries ??= items.map((item) => ({ item, text: normalizeText(getSearchText(item)) }));
-    return entries;
+  function indexNextBatch(): boolean {
+    for (const item of items.slice(entries.length, entries.length + BATCH_SIZE)) {
+      const text = normalizeText(getSearchText(item));
+      entries.push({ item, text });
+      for (const word of text.split(' ')) if (allowsTypos(word)) knownWords.add(word);
+    }
+    return entries.length < items.length;
   }
 
   function findSpellings(word: string): string[] {
-    if (!allowsTypos(word) || getEntries().some(({ text }) => text.includes(word))) return [word];
-    findSimilarWords ??= createTypoMatcher(getEntries().map(({ text }) => text));
-    return findSimilarWords(word);
+    const isTypo = allowsTypos(word) && !entries.some(({ text }) => text.includes(word));
+    return isTypo ? findSimilarWords(word, [...knownWords]) : [word];
+  }
+
+  /** The matches of all but the last of `words` are cached from the earlier keystrokes. */
+  function findMatches(words: string[]): typeof entries {
+    const lastWord = words.at(-1);
+    if (lastWord === undefined) return entries;
+    const phrase = words.join(' ');
+    let matches = matchesByPhrase.get(phrase);
+    if (!matches) {
+      const spellings = findSpellings(lastWord);
+      matches = findMatches(words.slice(0, -1)).filter(({ text }) => containsAny(text, spellings));
+      matchesByPhrase.set(phrase, matches);
+    }
+    return matches;
   }
 
   return {
+    indexNextBatch,
     search(query) {
       const words = normalizeText(query).match(/\S+/g);
       if (!words) return items;
-      let matches = getEntries();
-      for (const word of words) {
-        const spellings = spellingsByWord.get(word) ?? findSpellings(word);
-        spellingsByWord.set(word, spellings);
-        matches = matches.filter(({ text }) => containsAny(text, spellings));
-      }
-      return matches.map(({ item }) => item);
+      while (entries.length < items.length) indexNextBatch();
+      return findMatches(words).map(({ item }) => item);
     },
   };
 }

@@ -1,8 +1,5 @@
 import Fuse from 'fuse.js';
 
-/** Returns the known words that are closest to `word`. */
-export type TypoMatcher = (word: string) => string[];
-
 const MIN_WORD_LENGTH = 4;
 const MAX_MATCH_COUNT = 10;
 /** The share of a word's letters that may be wrong. */
@@ -22,14 +19,11 @@ function splitIntoParts(word: string): string[] {
   );
 }
 
-/** Runs Fuse on few words: the distinct ones of `texts` that have a part in common with the query. */
-export function createTypoMatcher(texts: readonly string[]): TypoMatcher {
-  const knownWords = [...new Set(texts.join(' ').split(' '))].filter(allowsTypos);
-  return (word) => {
-    const candidates = splitIntoParts(word).flatMap((part) =>
-      knownWords.filter((knownWord) => knownWord.includes(part)),
-    );
-    const fuse = new Fuse([...new Set(candidates)], { threshold: THRESHOLD, ignoreLocation: true });
-    return fuse.search(word, { limit: MAX_MATCH_COUNT }).map(({ item }) => item);
-  };
+/** Returns the closest of `knownWords`. Fuse runs only on those that share a part with `word`. */
+export function findSimilarWords(word: string, knownWords: readonly string[]): string[] {
+  const candidates = splitIntoParts(word).flatMap((part) =>
+    knownWords.filter((knownWord) => knownWord.includes(part)),
+  );
+  const fuse = new Fuse([...new Set(candidates)], { threshold: THRESHOLD, ignoreLocation: true });
+  return fuse.search(word, { limit: MAX_MATCH_COUNT }).map(({ item }) => item);
 }

@@ -6,6 +6,7 @@ import type { Client } from '@/backend/types';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { ListScreen } from '@/components/list/ListScreen';
+import { useSearch } from '@/components/list/useSearch';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useIsLoading } from '@/hooks/useReplica';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -27,7 +28,7 @@ export function ClientsScreen(): ReactElement {
   const [actionsClient, setActionsClient] = useState<Client | null>(null);
   const deferredQuery = useDeferredValue(query);
   const index = useMemo(() => createClientIndex(entries), [entries]);
-  const matches = useMemo(() => index.search(deferredQuery), [index, deferredQuery]);
+  const matches = useSearch(index, deferredQuery);
   const addAction = {
     label: t('client.add'),
     onPress: () => navigation.navigate('ClientEdit', {}),

@@ -2,6 +2,7 @@ import type { VehicleSize } from '@domain/services';
 import { getVehicleTitle } from '@domain/vehicles';
 import type { Client, Vehicle } from '@/backend/types';
 import { createSearchIndex, normalizeText, type SearchIndex } from '@/components/list/searchIndex';
+import { joinDetails } from '@/i18n/joinDetails';
 
 export interface ClientEntry {
   client: Client;
@@ -56,7 +57,7 @@ function normalizeQuery(query: string): string {
 
 export function createClientIndex(entries: readonly ClientEntry[]): SearchIndex<ClientEntry> {
   const index = createSearchIndex(entries, (entry) => removeHyphens(getClientSearchText(entry)));
-  return { search: (query) => index.search(normalizeQuery(query)) };
+  return { ...index, search: (query) => index.search(normalizeQuery(query)) };
 }
 
 export function formatContact({ phone, email }: Client): string | undefined {
@@ -66,7 +67,7 @@ export function formatContact({ phone, email }: Client): string | undefined {
 /** Returns the line under a vehicle's title, such as "Truck · Red · ABC 123". */
 export function formatVehicleDetails(vehicle: Vehicle, sizes: readonly VehicleSize[]): string {
   const size = sizes.find(({ id }) => id === vehicle.sizeId);
-  return [size?.name, vehicle.color, vehicle.plate].filter(Boolean).join(' · ');
+  return joinDetails([size?.name, vehicle.color, vehicle.plate]);
 }
 
 export function formatVehicleTitles(vehicles: readonly Vehicle[]): string {
