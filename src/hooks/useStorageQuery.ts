@@ -5,22 +5,26 @@ import { useSyncState } from './useReplica';
 import { useRuntime } from './useRuntime';
 
 /**
- * Returns the result of `query` on the phone's SQLite, or undefined until it has one. The query
- * must be a stable function; it runs again when a pull stores a new or closed job or estimate.
+ * Returns the latest result of `query` on the phone's SQLite, or undefined before the first.
+ * `query` must be a stable function. It runs again when it changes, and when a pull stores a new or
+ * closed job or estimate; `signal` then aborts the earlier run.
  */
 export function useStorageQuery<Result>(
-  query: (storage: Storage) => Promise<Result>,
+  query: (storage: Storage, signal: AbortSignal) => Promise<Result>,
 ): Result | undefined {
   const { storage } = useRuntime();
   const { showBoundary } = useErrorBoundary();
   const historyVersion = useSyncState((state) => state.historyVersion);
-  const [answer, setAnswer] = useState<{ query: unknown; result: Result }>();
+  const [result, setResult] = useState<Result>();
+
   useEffect(() => {
-    let isCurrent = true;
-    query(storage).then((result) => isCurrent && setAnswer({ query, result }), showBoundary);
-    return () => {
-      isCurrent = false;
-    };
+    const controller = new AbortController();
+    const { signal } = controller;
+    query(storage, signal).then((nextResult) => {
+      if (!signal.aborted) setResult(nextResult);
+    }, showBoundary);
+    return () => controller.abort();
   }, [query, storage, historyVersion, showBoundary]);
-  return answer?.query === query ? answer.result : undefined;
+
+  return result;
 }

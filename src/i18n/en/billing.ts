@@ -134,7 +134,7 @@ export const billing = {
     view: 'Show',
     unpaid: 'Unpaid',
     invoices: 'Invoices',
-    search: 'Client or invoice number',
+    search: 'Client, vehicle or number',
     summary_zero: 'Nothing owed',
     summary_one: '{{amount}} owed on {{count}} job',
     summary_other: '{{amount}} owed on {{count}} jobs',

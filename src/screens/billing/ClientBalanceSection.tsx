@@ -23,7 +23,7 @@ export function ClientBalanceSection({ clientId }: { clientId: string }): ReactE
   const loadedJobs = useReplica(
     useShallow(({ jobs }) => [...jobs.values()].filter((job) => job.clientId === clientId)),
   );
-  const { result } = useJobHistoryQuery(
+  const result = useJobHistoryQuery(
     useCallback(
       async (history: JobHistory) => {
         const { currency } = history.shop;

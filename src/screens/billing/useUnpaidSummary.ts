@@ -3,5 +3,5 @@ import { useJobHistoryQuery } from './history/useJobHistoryQuery';
 
 /** Returns what is owed on completed jobs, queued payments included, or undefined while it loads. */
 export function useUnpaidSummary(): UnpaidSummary | undefined {
-  return useJobHistoryQuery(getUnpaidSummary).result;
+  return useJobHistoryQuery(getUnpaidSummary);
 }

@@ -2,11 +2,11 @@ import type Big from 'big.js';
 import { JobReportBuilder, type JobReport } from '@domain/jobReport';
 import { getInstantRange, isInRange, type Period } from '@domain/periods';
 import type { Estimate } from '@/backend/types';
+import { IN_JSON_ARRAY } from '@/screens/shared/sqlFragments';
 import { sumAmountCounts } from '../billing/history/billingQueries';
 import { queryCompletedJobs, summarizePendingJobs } from '../billing/history/completedJobIndex';
 import {
   getPendingIdsJson,
-  IN_JSON_ARRAY,
   JOB_PAGE_SIZE,
   selectStoredJobs,
   type JobHistory,
@@ -71,7 +71,7 @@ export async function getRevenue(history: JobHistory, period: Period): Promise<B
   return sumAmountCounts([...storedRows, ...pendingRows]);
 }
 
-type SentEstimate = Pick<Estimate, 'status' | 'validUntil'>;
+type SentEstimate = Pick<Estimate, 'status' | 'validUntil' | 'archivedAt'>;
 
 /** Returns the estimates sent in `period`. `loadedEstimates` has every open one, and overrides SQLite. */
 export async function listSentEstimates(
@@ -82,7 +82,8 @@ export async function listSentEstimates(
   const range = getInstantRange(period, shop.timeZone);
   // An estimate closes after it is sent, so the index on `closed_at` skips all older ones.
   const closedEstimates = await storage.query<SentEstimate>(
-    `SELECT status, data ->> 'validUntil' AS validUntil FROM records
+    `SELECT status, data ->> 'validUntil' AS validUntil, data ->> 'archivedAt' AS archivedAt
+     FROM records
      WHERE collection = 'estimates' AND closed_at >= ? AND id NOT ${IN_JSON_ARRAY}
        AND data ->> 'sentAt' >= ? AND data ->> 'sentAt' < ?`,
     [range.start, JSON.stringify([...loadedEstimates.keys()]), range.start, range.end],

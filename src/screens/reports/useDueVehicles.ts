@@ -20,7 +20,7 @@ export function useDueVehicles(): DueVehicle[] | undefined {
   const clients = useReplica((replica) => replica.clients);
   const bookedKeys = useReplica(useShallow(getBookedKeys));
 
-  const { result: lastServices } = useJobHistoryQuery(
+  const lastServices = useJobHistoryQuery(
     useCallback(
       (history: JobHistory) => {
         const repeatingServices = [...services.values()].filter(

@@ -42,5 +42,5 @@ export function useReport(period: ReportPeriod): Report | undefined {
     },
     [period, today, estimates, jobReportsByKey],
   );
-  return useJobHistoryQuery(loadReport).result;
+  return useJobHistoryQuery(loadReport);
 }

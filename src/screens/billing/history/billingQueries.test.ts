@@ -10,7 +10,7 @@ import { DELETE_ALL_RECORDS } from '@/sync/recordStorage';
 import { getUnpaidSummary, listInvoices, listUnpaidJobs } from './billingQueries';
 import type { JobHistory } from './storedJobs';
 
-const noFilter = { clientIds: null, invoiceNumber: null, limit: 30 };
+const noFilter = { search: null, limit: 30 };
 
 async function getUnpaidTotal(history: JobHistory) {
   return (await getUnpaidSummary(history)).total.toFixed();
@@ -100,10 +100,11 @@ describe('listUnpaidJobs', () => {
     expect(await listUnpaidJobs(history, noFilter)).toMatchObject([{ notes: 'older' }]);
   });
 
-  it('filters by client', async () => {
+  it('filters by vehicle', async () => {
     const history = await createJobHistory([olderJob, newerJob]);
+    const search = { vehicleIds: [olderJob.vehicleId], number: null };
 
-    const jobs = await listUnpaidJobs(history, { ...noFilter, clientIds: [olderJob.clientId] });
+    const jobs = await listUnpaidJobs(history, { ...noFilter, search });
 
     expect(jobs).toMatchObject([{ notes: 'older' }]);
   });
@@ -121,7 +122,7 @@ describe('listInvoices', () => {
   });
 
   it('finds an invoice by its number', async () => {
-    const filter = { clientIds: [], invoiceNumber: 2, limit: 30 };
+    const filter = { search: { vehicleIds: [], number: 2 }, limit: 30 };
 
     const entries = await listInvoices(await createJobHistory(jobs), filter);
 

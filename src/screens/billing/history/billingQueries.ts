@@ -2,14 +2,10 @@ import Big from 'big.js';
 import { sumDecimals } from '@domain/decimal';
 import { calculateAmountOwed } from '@domain/payments';
 import type { Schemas } from '@/backend/types';
+import { IN_JSON_ARRAY } from '@/screens/shared/sqlFragments';
+import type { DocumentSearch } from '@/screens/shared/useDocumentSearch';
 import { queryCompletedJobs, summarizePendingJobs } from './completedJobIndex';
-import {
-  getPendingIdsJson,
-  IN_JSON_ARRAY,
-  selectStoredJobs,
-  type BilledJob,
-  type JobHistory,
-} from './storedJobs';
+import { getPendingIdsJson, selectStoredJobs, type BilledJob, type JobHistory } from './storedJobs';
 
 export interface UnpaidSummary {
   total: Big;
@@ -22,10 +18,8 @@ export interface InvoiceEntry {
 }
 
 interface BillingFilter {
-  /** Null matches every client. */
-  clientIds: readonly string[] | null;
-  /** Also matches this invoice, whoever its client is. */
-  invoiceNumber: number | null;
+  /** Null matches every job. */
+  search: DocumentSearch | null;
   limit: number;
 }
 
@@ -51,37 +45,32 @@ export async function getUnpaidSummary(history: JobHistory): Promise<UnpaidSumma
   };
 }
 
-const MATCHES_FILTER = `(? OR client_id ${IN_JSON_ARRAY} OR ? IN (SELECT value FROM json_each(invoice_numbers)))`;
+const MATCHES_SEARCH = `(vehicle_id ${IN_JSON_ARRAY} OR ? IN (SELECT value FROM json_each(invoice_numbers)))`;
 
-/** Returns up to `limit` stored jobs that match `filter`, and the pending jobs that match it. */
+function matchesSearch(job: BilledJob, { vehicleIds, number }: DocumentSearch): boolean {
+  const invoiceNumbers = (job.invoices ?? []).map((invoice) => invoice.number);
+  return vehicleIds.includes(job.vehicleId) || (number !== null && invoiceNumbers.includes(number));
+}
+
+/** Returns up to `limit` stored jobs that match `search`, and the pending jobs that match it. */
 async function selectMatchingJobs(
   history: JobHistory,
-  { clientIds, invoiceNumber, limit }: BillingFilter,
+  { search, limit }: BillingFilter,
   query: { condition: string; order: string },
 ): Promise<BilledJob[]> {
+  const searchParams = search ? [JSON.stringify(search.vehicleIds), search.number] : [];
   const rows = await queryCompletedJobs<{ jobId: string }>(
     history,
     `SELECT job_id AS jobId FROM completed_jobs
-     WHERE ${query.condition} AND job_id NOT ${IN_JSON_ARRAY} AND ${MATCHES_FILTER}
+     WHERE ${query.condition} AND job_id NOT ${IN_JSON_ARRAY} AND ${search ? MATCHES_SEARCH : 'TRUE'}
      ORDER BY ${query.order} LIMIT ?`,
-    [
-      getPendingIdsJson(history),
-      Number(!clientIds),
-      JSON.stringify(clientIds),
-      invoiceNumber,
-      limit,
-    ],
+    [getPendingIdsJson(history), ...searchParams, limit],
   );
   const storedJobs = await selectStoredJobs(
     history.storage,
     rows.map((row) => row.jobId),
   );
-  const pendingJobs = history.pendingJobs.filter(
-    (job) =>
-      !clientIds ||
-      clientIds.includes(job.clientId) ||
-      job.invoices?.some((invoice) => invoice.number === invoiceNumber),
-  );
+  const pendingJobs = history.pendingJobs.filter((job) => !search || matchesSearch(job, search));
   return [...storedJobs, ...pendingJobs];
 }
 

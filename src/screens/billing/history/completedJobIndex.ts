@@ -60,19 +60,16 @@ export function summarizePendingJobs(history: JobHistory): (JobSummary & { job: 
   });
 }
 
-/** Fills one page of rows after `lastRevision`. Returns its last revision, or null at the end. */
-async function fillPage(
-  { storage, shop }: JobHistory,
-  lastRevision: number,
-): Promise<number | null> {
+/** Fills one page of blank or outdated rows. Returns false when there was none. */
+async function fillPage({ storage, shop }: JobHistory): Promise<boolean> {
   const settings = `${shop.currency} ${shop.timeZone}`;
+  // Unlike `settings IS NOT ?`, this condition can use the index.
   const rows = await storage.query<{ revision: number; jobId: string }>(
     `SELECT revision, job_id AS jobId FROM completed_jobs
-     WHERE revision > ? AND settings IS NOT ? ORDER BY revision LIMIT ?`,
-    [lastRevision, settings, JOB_PAGE_SIZE],
+     WHERE settings IS NULL OR settings < ? OR settings > ? LIMIT ?`,
+    [settings, settings, JOB_PAGE_SIZE],
   );
-  const lastRow = rows.at(-1);
-  if (!lastRow) return null;
+  if (rows.length === 0) return false;
 
   // A job that a pull replaces meanwhile has a new revision, so this write misses it.
   const revisionsByJobId = new Map(rows.map(({ jobId, revision }) => [jobId, revision]));
@@ -82,7 +79,7 @@ async function fillPage(
     revision: revisionsByJobId.get(job.id),
   }));
   await storage.write([{ sql: FILL_ROWS, params: [settings, JSON.stringify(values)] }]);
-  return lastRow.revision;
+  return true;
 }
 
 const mutexesByStorage = new WeakMap<Storage, Mutex>();
@@ -97,8 +94,8 @@ export function queryCompletedJobs<Row>(
   const mutex = mutexesByStorage.get(storage) ?? new Mutex();
   mutexesByStorage.set(storage, mutex);
   return mutex.runExclusive(async () => {
-    let lastRevision: number | null = 0;
-    while (lastRevision !== null) lastRevision = await fillPage(history, lastRevision);
+    let hasMore = true;
+    while (hasMore) hasMore = await fillPage(history);
     return storage.query<Row>(sql, params);
   });
 }

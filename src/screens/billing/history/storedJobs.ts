@@ -1,4 +1,5 @@
 import type { Job, Shop } from '@/backend/types';
+import { IN_JSON_ARRAY } from '@/screens/shared/sqlFragments';
 import type { Storage } from '@/storage/storage';
 
 const WORK_FIELDS = ['sops', 'stepChecks', 'photos', 'comments', 'inspection'] as const;
@@ -17,9 +18,6 @@ export interface JobHistory {
 export const JOB_PAGE_SIZE = 50;
 
 const WORK_FIELD_PATHS = WORK_FIELDS.map((field) => `'$.${field}'`).join(', ');
-
-/** The SQL condition that a column is among the values of a JSON array parameter. */
-export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
 export function getPendingIdsJson({ pendingJobs }: JobHistory): string {
   return JSON.stringify(pendingJobs.map((job) => job.id));

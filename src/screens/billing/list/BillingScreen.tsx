@@ -19,9 +19,9 @@ export function BillingScreen(): ReactElement {
   const navigation = useAppNavigation();
   const refresh = useRefresh();
   const [view, setView] = useState<BillingView>('unpaid');
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
   const summary = useUnpaidSummary();
-  const { entries, isLoading, loadMore } = useBillingEntries(view, searchText);
+  const { entries, isLoading, loadMore } = useBillingEntries(view, query);
 
   const emptyStates: Record<BillingView, EmptyStateProps> = {
     unpaid: {
@@ -50,7 +50,7 @@ export function BillingScreen(): ReactElement {
       }
       onBack={navigation.goBack}
       onRefresh={refresh}
-      search={{ value: searchText, onChangeText: setSearchText, placeholder: t('list.search') }}
+      search={{ value: query, onChangeText: setQuery, placeholder: t('list.search') }}
       listHeader={
         <SegmentedControl<BillingView>
           label={t('list.view')}

@@ -1,6 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
-import { createSearchIndex } from '@/components/list/searchIndex';
-import { useReplica } from '@/hooks/useReplica';
+import { useCallback, useState } from 'react';
+import { useDocumentSearch } from '@/screens/shared/useDocumentSearch';
 import { listInvoices, listUnpaidJobs, type InvoiceEntry } from '../history/billingQueries';
 import type { JobHistory } from '../history/storedJobs';
 import { useJobHistoryQuery } from '../history/useJobHistoryQuery';
@@ -18,36 +17,19 @@ interface BillingEntries {
 
 const PAGE_SIZE = 30;
 
-function parseInvoiceNumber(searchText: string): number | null {
-  const digits = /^\s*#?(\d{1,9})\s*$/.exec(searchText)?.[1];
-  return digits ? Number(digits) : null;
-}
-
-/** Returns the ids of the clients that match `searchText`, or null when it is blank. */
-function useMatchingClientIds(searchText: string): string[] | null {
-  const clients = useReplica((replica) => replica.clients);
-  const isSearching = searchText.trim() !== '';
-  const index = useMemo(
-    () => (isSearching ? createSearchIndex([...clients.values()], (client) => client.name) : null),
-    [clients, isSearching],
-  );
-  return useMemo(() => index?.search(searchText).map(({ id }) => id) ?? null, [index, searchText]);
-}
-
-export function useBillingEntries(view: BillingView, searchText: string): BillingEntries {
+export function useBillingEntries(view: BillingView, query: string): BillingEntries {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const clientIds = useMatchingClientIds(searchText);
-  const invoiceNumber = parseInvoiceNumber(searchText);
+  const search = useDocumentSearch(query);
 
-  const { result } = useJobHistoryQuery(
+  const result = useJobHistoryQuery(
     useCallback(
       async (history: JobHistory) => {
-        const filter = { clientIds, invoiceNumber, limit };
+        const filter = { search, limit };
         if (view === 'invoices') return { view, entries: await listInvoices(history, filter) };
         const jobs = await listUnpaidJobs(history, filter);
         return { view, entries: jobs.map((job) => ({ job })) };
       },
-      [view, clientIds, invoiceNumber, limit],
+      [view, search, limit],
     ),
   );
 

@@ -75,7 +75,7 @@ export function ClientDetailScreen(): ReactElement {
   const { t } = useTranslation('clients');
   const isLoading = useIsLoading('clients');
   const client = useRecord('clients', useRouteParams<'ClientDetail'>().clientId);
-  if (client) return <ClientDetail client={client} />;
+  if (client) return <ClientDetail key={client.id} client={client} />;
   return (
     <MissingRecordScreen
       title={t('client.label')}

@@ -82,7 +82,7 @@ export function VehicleDetailScreen(): ReactElement {
   const { t } = useTranslation('clients');
   const isLoading = useIsLoading('vehicles');
   const vehicle = useRecord('vehicles', useRouteParams<'VehicleDetail'>().vehicleId);
-  if (vehicle) return <VehicleDetail vehicle={vehicle} />;
+  if (vehicle) return <VehicleDetail key={vehicle.id} vehicle={vehicle} />;
   return (
     <MissingRecordScreen
       title={t('vehicle.label')}

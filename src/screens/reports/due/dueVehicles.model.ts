@@ -1,9 +1,10 @@
 import { isJobOpen } from '@domain/jobs';
 import { getServiceDue, type DueStatus, type ServiceDue } from '@domain/serviceReminders';
 import type { Client, Service, Vehicle } from '@/backend/types';
+import { IN_JSON_ARRAY } from '@/screens/shared/sqlFragments';
 import type { Replica } from '@/sync/replica';
 import { queryCompletedJobs, summarizePendingJobs } from '../../billing/history/completedJobIndex';
-import { IN_JSON_ARRAY, type JobHistory } from '../../billing/history/storedJobs';
+import { type JobHistory } from '../../billing/history/storedJobs';
 
 interface LastService {
   vehicleId: string;
