@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './support/chromium.ts';
 
+const { SCREENSHOT_WIDTH, SCREENSHOT_SCALE = '1' } = process.env;
+const screenshotWidths = SCREENSHOT_WIDTH ? [Number(SCREENSHOT_WIDTH)] : [390, 360];
+
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: '../test-results',
@@ -21,15 +24,15 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    {
-      name: 'screenshots',
+    ...screenshotWidths.map((width) => ({
+      name: `screenshots-${width}`,
       testDir: 'screenshots',
       testMatch: '*.ts',
       timeout: 240_000,
       use: {
-        viewport: { width: Number(process.env.SCREENSHOT_WIDTH ?? 390), height: 844 },
-        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+        viewport: { width, height: 844 },
+        deviceScaleFactor: Number(SCREENSHOT_SCALE),
       },
-    },
+    })),
   ],
 });

@@ -10,7 +10,7 @@ defineScenario({ name: 'sheet', role: 'owner', shop: 'empty' }, async ({ page, c
   await page.getByRole('dialog').getByRole('textbox').fill('dana@shine-works.example');
   await capture('sheet');
 
-  await page.setViewportSize({ width: 360, height: 360 });
+  await page.setViewportSize({ width: await page.evaluate(() => innerWidth), height: 360 });
   await capture('sheet-scrolling');
 });
 

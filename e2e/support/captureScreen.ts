@@ -35,9 +35,11 @@ async function findAxeViolations(page: Page): Promise<string[]> {
   });
 }
 
-/** Saves `page` in both color schemes, in a directory named after `scenarioFile`. */
+/** Saves `page` in both color schemes, in a directory named after its width and `scenarioFile`. */
 export async function captureScreen(page: Page, scenarioFile: string, name: string): Promise<void> {
-  const outputDirectory = path.join(rootDirectory, 'screenshots', path.parse(scenarioFile).name);
+  const width = String(page.viewportSize()?.width);
+  const area = path.parse(scenarioFile).name;
+  const outputDirectory = path.join(rootDirectory, 'screenshots', width, area);
   await mkdir(outputDirectory, { recursive: true });
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });

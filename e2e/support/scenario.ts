@@ -17,7 +17,7 @@ interface Scenario {
 
 interface ScenarioContext extends AppFixtures {
   page: Page;
-  /** Saves screenshots/<file name>/<name>-dark.png and <name>-light.png. */
+  /** Saves screenshots/<width>/<file name>/<name>-dark.png and <name>-light.png. */
   capture: (name: string) => Promise<void>;
 }
 
