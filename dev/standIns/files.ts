@@ -1,6 +1,15 @@
+import { verifyDownload, type DownloadResponse } from '@/backend/download';
 import type { FilesAdapter } from '@/device/adapters';
 import { readState, writeState } from './deviceState';
-import { chooseFiles, downloadBlob } from './fileTransfer';
+import { chooseFiles } from './fileTransfer';
+
+async function describeResponse(response: Response): Promise<DownloadResponse> {
+  return {
+    statusCode: response.status,
+    headers: Object.fromEntries(response.headers),
+    body: response.ok ? undefined : await response.text(),
+  };
+}
 
 export const files: FilesAdapter = {
   async pickCsvFile() {
@@ -11,8 +20,11 @@ export const files: FilesAdapter = {
   },
 
   async shareDownload(file, url, headers) {
+    const download = fetch(url, { headers });
+    await verifyDownload(download.then(describeResponse));
+    const response = await download;
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(await downloadBlob(url, headers));
+    link.href = URL.createObjectURL(await response.blob());
     link.download = file.name;
     link.click();
     URL.revokeObjectURL(link.href);

@@ -64,7 +64,7 @@ export interface SharedFile {
 
 export interface FilesAdapter {
   pickCsvFile(): Promise<DeviceResult<PickedFile>>;
-  /** Downloads `url` to a file and opens the share sheet. Throws unless the response is a 200. */
+  /** Downloads `url` to a file and opens the share sheet. Throws as `verifyDownload` does. */
   shareDownload(file: SharedFile, url: string, headers: Record<string, string>): Promise<void>;
   shareText(text: string): Promise<void>;
 }

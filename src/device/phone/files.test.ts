@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { getErrorMessage } from '@/i18n/errorMessages';
 import { files } from './files';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -54,8 +55,19 @@ describe('pickCsvFile', () => {
 });
 
 describe('shareDownload', () => {
-  function shareDownload({ name = 'inventory.csv', statusCode = 200 } = {}) {
-    downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode }) });
+  const apiHeaders = { 'X-Server-Time': '2026-06-01T12:00:00.000Z' };
+
+  function mockResponse(response) {
+    downloadFile.mockReturnValue({ promise: Promise.resolve(response) });
+  }
+
+  function mockRefusal(status, code) {
+    mockResponse({ statusCode: status, headers: apiHeaders, body: JSON.stringify({ status, code }) });
+  }
+
+  beforeEach(() => mockResponse({ statusCode: 200, headers: apiHeaders }));
+
+  function shareDownload({ name = 'inventory.csv' } = {}) {
     return files.shareDownload({ name, mimeType: 'text/csv' }, 'https://api.test/export', {
       Authorization: 'Bearer token',
     });
@@ -64,11 +76,11 @@ describe('shareDownload', () => {
   it('downloads with the headers, to a name without path characters', async () => {
     await shareDownload({ name: '../Invoice #12.csv' });
 
-    expect(downloadFile).toHaveBeenCalledWith({
+    expect(downloadFile).toHaveBeenCalledWith(expect.objectContaining({
       fromUrl: 'https://api.test/export',
       toFile: '/cache/shared/..-Invoice-12.csv',
       headers: { Authorization: 'Bearer token' },
-    });
+    }));
   });
 
   it('opens a share sheet that the user can cancel without an error', async () => {
@@ -87,8 +99,30 @@ describe('shareDownload', () => {
     expect(unlink).toHaveBeenCalledWith('/cache/shared');
   });
 
-  it('shares nothing when the server refuses', async () => {
-    await expect(shareDownload({ statusCode: 403 })).rejects.toThrow('status 403');
+  it.each([
+    [401, 'unauthenticated', 'Your session has ended. Sign in again.'],
+    [403, 'forbidden', 'Your role does not allow this.'],
+  ])('gives the cause of a %i refusal', async (status, code, expected) => {
+    mockRefusal(status, code);
+
+    expect(await shareDownload().catch(getErrorMessage)).toBe(expected);
+  });
+
+  it.each([
+    ['fails', () => ({ promise: Promise.reject(new Error('Unable to resolve host')) })],
+    ['is interrupted on iOS', ({ resumable }) => ({ promise: new Promise(() => resumable()) })],
+  ])('reports a lost connection when the download %s', async (_, startDownload) => {
+    downloadFile.mockImplementation(startDownload);
+
+    expect(await shareDownload().catch(getErrorMessage)).toBe(
+      'No connection. Try again when you have signal.',
+    );
+  });
+
+  it('does not share the page of a captive portal', async () => {
+    mockResponse({ statusCode: 200, headers: { 'Content-Type': 'text/html' } });
+
+    await expect(shareDownload()).rejects.toMatchObject({ name: 'ConnectionError' });
     expect(Share.open).not.toHaveBeenCalled();
   });
 });

@@ -9,6 +9,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { getDocumentAsync } from 'expo-document-picker';
 import Share from 'react-native-share';
+import { verifyDownload, type DownloadResponse } from '@/backend/download';
 import type { FilesAdapter } from '../adapters';
 
 /** Android file providers label a CSV file with any of these. */
@@ -31,6 +32,25 @@ async function emptyShareDirectory(): Promise<void> {
   await mkdir(shareDirectory);
 }
 
+function downloadToPath(
+  url: string,
+  headers: Record<string, string>,
+  path: string,
+): Promise<DownloadResponse> {
+  return new Promise((resolve, reject) => {
+    const { promise } = downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers,
+      // iOS would keep a copy of the export in its URL cache.
+      cacheable: false,
+      // When iOS could resume an interrupted download, it calls this and never settles `promise`.
+      resumable: () => reject(new Error('The download was interrupted.')),
+    });
+    promise.then(resolve, reject);
+  });
+}
+
 export const files: FilesAdapter = {
   async pickCsvFile() {
     const { assets } = await getDocumentAsync({ type: csvMimeTypes, copyToCacheDirectory: true });
@@ -47,8 +67,7 @@ export const files: FilesAdapter = {
   async shareDownload(file, url, headers) {
     await emptyShareDirectory();
     const path = `${shareDirectory}/${file.name.replace(/[^\w.-]+/g, '-')}`;
-    const { statusCode } = await downloadFile({ fromUrl: url, toFile: path, headers }).promise;
-    if (statusCode !== 200) throw new Error(`The download returned status ${statusCode}.`);
+    await verifyDownload(downloadToPath(url, headers, path));
     await Share.open({ url: `file://${path}`, type: file.mimeType, failOnCancel: false });
   },
 
