@@ -18,7 +18,12 @@ function createPlatformProject(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(lucide-react-native|'),
     ),
-    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setupNativeMocks.ts',
+      '<rootDir>/test/failOnConsoleError.ts',
+    ],
+    // An animation or a toast's timeout then runs only inside `findBy`, `waitFor` or `act`.
+    fakeTimers: { enableGlobally: true },
   };
 }
 

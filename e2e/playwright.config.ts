@@ -1,8 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './support/chromium.ts';
 
-const { SCREENSHOT_WIDTH, SCREENSHOT_SCALE = '1' } = process.env;
-const screenshotWidths = SCREENSHOT_WIDTH ? [Number(SCREENSHOT_WIDTH)] : [390, 360];
+const screenshotWidths = process.env.SCREENSHOT_WIDTH
+  ? [Number(process.env.SCREENSHOT_WIDTH)]
+  : [390, 360];
 
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
@@ -31,7 +32,7 @@ export default defineConfig({
       timeout: 240_000,
       use: {
         viewport: { width, height: 844 },
-        deviceScaleFactor: Number(SCREENSHOT_SCALE),
+        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
       },
     })),
   ],

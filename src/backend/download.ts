@@ -13,7 +13,11 @@ export interface DownloadResponse {
  * `ApiClient.send`, it throws an `ApiError` or a `ConnectionError`.
  */
 export async function verifyDownload(download: Promise<DownloadResponse>): Promise<void> {
-  const { statusCode, headers = {}, body = '' } = await download.catch((error: unknown) => {
+  const {
+    statusCode,
+    headers = {},
+    body = '',
+  } = await download.catch((error: unknown) => {
     throw new ConnectionError('The API did not answer the download.', { cause: error });
   });
   if (!Object.keys(headers).some((name) => name.toLowerCase() === 'x-server-time')) {

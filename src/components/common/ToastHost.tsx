@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Theme } from '@/theme/theme';
@@ -44,9 +45,18 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows toasts under the header, where they cover neither Save, a footer nor the tab bar. */
 export function ToastHost(): ReactElement {
-  const { sizes, spacing } = useTheme();
+  const { durations, sizes, spacing } = useTheme();
   const topOffset = useSafeAreaInsets().top + sizes.header + spacing.sm;
-  return <Toast config={TOAST_CONFIG} topOffset={topOffset} swipeable={false} />;
+  const duration = useReducedMotion() ? 0 : durations.normal;
+  const animationConfig = useMemo(() => ({ type: 'timing' as const, duration }), [duration]);
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={animationConfig}
+      topOffset={topOffset}
+      swipeable={false}
+    />
+  );
 }
 
 const createStyles = ({ colors, radii, spacing, colorScheme }: Theme) =>

@@ -62,7 +62,11 @@ describe('shareDownload', () => {
   }
 
   function mockRefusal(status, code) {
-    mockResponse({ statusCode: status, headers: apiHeaders, body: JSON.stringify({ status, code }) });
+    mockResponse({
+      statusCode: status,
+      headers: apiHeaders,
+      body: JSON.stringify({ status, code }),
+    });
   }
 
   beforeEach(() => mockResponse({ statusCode: 200, headers: apiHeaders }));
@@ -76,11 +80,13 @@ describe('shareDownload', () => {
   it('downloads with the headers, to a name without path characters', async () => {
     await shareDownload({ name: '../Invoice #12.csv' });
 
-    expect(downloadFile).toHaveBeenCalledWith(expect.objectContaining({
-      fromUrl: 'https://api.test/export',
-      toFile: '/cache/shared/..-Invoice-12.csv',
-      headers: { Authorization: 'Bearer token' },
-    }));
+    expect(downloadFile).toHaveBeenCalledWith(
+      expect.objectContaining({
+        fromUrl: 'https://api.test/export',
+        toFile: '/cache/shared/..-Invoice-12.csv',
+        headers: { Authorization: 'Bearer token' },
+      }),
+    );
   });
 
   it('opens a share sheet that the user can cancel without an error', async () => {

@@ -8,7 +8,6 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('./buildSettings', () => ({ isServiceConfigured: jest.fn() }));
 jest.mock('./MapView', () => ({ MapView: 'MapView' }));
-jest.useFakeTimers();
 
 const library = jest.requireMock('expo-location');
 const { isServiceConfigured } = jest.requireMock('./buildSettings');
