@@ -118,7 +118,8 @@ export const jobs = {
     equivalent: '{{amount}} of product at {{ratio}}',
     add: 'Add product',
     correct: 'Correct',
-    correctionHint: 'Stock moves by the difference.',
+    correctionHint: 'Enter the concentrate that was used. Stock moves by the difference.',
+    corrected: 'Stock corrected',
     empty: 'No products recorded for this job.',
   },
   complete: {

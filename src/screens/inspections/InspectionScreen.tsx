@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useHistoryRecord } from '@/hooks/useHistory';
+import { useRecord } from '@/hooks/useReplica';
 import { useRouteParams } from '@/navigation/useAppNavigation';
 import { MissingJobScreen } from '@/screens/jobs/MissingJobScreen';
 import { DraftInspection } from './DraftInspection';
@@ -7,8 +7,8 @@ import { SignedInspection } from './SignedInspection';
 
 export function InspectionScreen(): ReactElement {
   const { jobId } = useRouteParams<'Inspection'>();
-  const { record: job, isLoading } = useHistoryRecord('jobs', jobId);
-  if (!job) return <MissingJobScreen isLoading={isLoading} />;
+  const job = useRecord('jobs', jobId);
+  if (!job) return <MissingJobScreen jobId={jobId} />;
 
   const { signerName, signature, signedAt } = job.inspection ?? {};
   return signerName && signature && signedAt ? (

@@ -14,8 +14,8 @@ import { TextField } from '@/components/forms/TextField';
 import { Screen } from '@/components/layout/Screen';
 import { useDevice } from '@/device/DeviceContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useHistoryRecord } from '@/hooks/useHistory';
 import { useMutate } from '@/hooks/useMutate';
+import { useRecord } from '@/hooks/useReplica';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
 import { MissingJobScreen } from '@/screens/jobs/MissingJobScreen';
 import {
@@ -81,6 +81,6 @@ function SignatureForm({ job }: { job: Job }): ReactElement {
 
 export function InspectionSignScreen(): ReactElement {
   const { jobId } = useRouteParams<'InspectionSign'>();
-  const { record: job, isLoading } = useHistoryRecord('jobs', jobId);
-  return job ? <SignatureForm job={job} /> : <MissingJobScreen isLoading={isLoading} />;
+  const job = useRecord('jobs', jobId);
+  return job ? <SignatureForm job={job} /> : <MissingJobScreen jobId={jobId} />;
 }

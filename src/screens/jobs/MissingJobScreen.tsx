@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHistoryRecord } from '@/hooks/useHistory';
 import { MissingRecordScreen } from '@/screens/shared/MissingRecordScreen';
 
-export function MissingJobScreen({ isLoading }: { isLoading: boolean }): ReactElement {
+/** Stands in for a job that is not in the replica, and loads it from SQLite if it is closed. */
+export function MissingJobScreen({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation('jobs');
+  const { isLoading } = useHistoryRecord('jobs', jobId);
   return (
     <MissingRecordScreen
       title={t('job')}

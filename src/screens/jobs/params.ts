@@ -11,4 +11,5 @@ export type JobParams = {
   };
   JobEdit: { jobId: string };
   JobSite: { jobId: string };
+  JobUsage: { jobId: string };
 };

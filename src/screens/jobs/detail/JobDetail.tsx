@@ -1,5 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { Fragment, memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStore } from 'zustand';
 import { isJobOpen } from '@domain/jobs';
@@ -26,17 +26,15 @@ import { ScheduleSection } from './ScheduleSection';
 import { ServicesSection } from './ServicesSection';
 import { SiteSection } from './SiteSection';
 import { UsageSection } from './usage/UsageSection';
-import { useUsageBuffer } from './usage/useUsageBuffer';
 
-/** `job.stepChecks` is empty here: see `useChecklistProgress` and `StepRow`. */
-export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactElement {
+/** `job.stepChecks` is empty here: see `useJobWithoutTicks`. */
+export function JobDetail({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('jobs');
   const format = useFormat();
   const navigation = useAppNavigation();
   const refresh = useRefresh();
   const { feedback } = useDevice();
   const canManage = usePermission('job:manage');
-  const usageBuffer = useUsageBuffer(job.id);
   const [draftStore] = useState(() => createStore(() => ''));
   const isInProgress = job.status === 'in_progress';
 
@@ -52,13 +50,13 @@ export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactEl
     checklist: <ChecklistSection job={job} />,
     inspection: <JobInspectionSection job={job} />,
     photos: <JobPhotosSection job={job} />,
-    usage: <UsageSection job={job} buffer={usageBuffer} />,
+    usage: <UsageSection job={job} />,
     comments: <CommentsSection job={job} draftStore={draftStore} />,
     billing: <JobBillingSection job={job} />,
   };
 
   function renderFooter(): ReactNode {
-    if (isJobOpen(job)) return <JobFooter job={job} buffer={usageBuffer} />;
+    if (isJobOpen(job)) return <JobFooter job={job} />;
     if (!canManage) return null;
     return (
       <Button
@@ -87,4 +85,4 @@ export const JobDetail = memo(function JobDetail({ job }: { job: Job }): ReactEl
       ))}
     </Screen>
   );
-});
+}

@@ -15,7 +15,6 @@ import { useNow } from '@/hooks/useNow';
 import { useFormat } from '@/i18n/useFormat';
 import { useChecklistProgress } from './checklist/useChecklistProgress';
 import { CompleteSheet } from './CompleteSheet';
-import type { UsageBuffer } from './usage/usageBuffer';
 
 function WorkSummary({ job, startedAt }: { job: Job; startedAt: string }): ReactElement {
   const { t } = useTranslation('jobs');
@@ -38,7 +37,7 @@ function WorkSummary({ job, startedAt }: { job: Job; startedAt: string }): React
 }
 
 /** The primary action of an open job: Start, then Complete. */
-export function JobFooter({ job, buffer }: { job: Job; buffer: UsageBuffer }): ReactElement {
+export function JobFooter({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('jobs');
   const mutate = useMutate();
   const { feedback } = useDevice();
@@ -47,11 +46,6 @@ export function JobFooter({ job, buffer }: { job: Job; buffer: UsageBuffer }): R
   function startJob(): void {
     feedback.playHaptic('success');
     void mutate('runJobAction', { id: job.id, action: 'start' });
-  }
-
-  async function requestCompletion(): Promise<void> {
-    await buffer.flush();
-    setIsConfirming(true);
   }
 
   async function completeJob(): Promise<void> {
@@ -69,7 +63,7 @@ export function JobFooter({ job, buffer }: { job: Job; buffer: UsageBuffer }): R
         flex={3}
         icon={CircleCheck}
         label={t('complete.action')}
-        onPress={requestCompletion}
+        onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <CompleteSheet job={job} onClose={() => setIsConfirming(false)} onConfirm={completeJob} />

@@ -7,14 +7,14 @@ import { calculateJobProductCost, isJobOpen } from '@domain/jobs';
 import { calculateTotals } from '@domain/totals';
 import { getVehicleTitle } from '@domain/vehicles';
 import type { Job } from '@/backend/types';
+import { Banner } from '@/components/common/Banner';
 import { SectionCard } from '@/components/common/SectionCard';
 import { showToast } from '@/components/common/showToast';
 import { TextField } from '@/components/forms/TextField';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useHistoryRecord } from '@/hooks/useHistory';
 import { useMutate } from '@/hooks/useMutate';
-import { useReplica } from '@/hooks/useReplica';
+import { useRecord, useReplica } from '@/hooks/useReplica';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
 import { parseDiscount } from '@/screens/estimates/discount.model';
@@ -76,6 +76,7 @@ function JobEditor({ job }: { job: Job }): ReactElement {
       isSaving={formState.isSubmitting}
       footer={<MarginFooter total={total} netTotal={netTotal} productCost={productCost} />}
     >
+      {!isJobOpen(job) && <Banner tone="warning" message={t('form.closed')} />}
       <LinesEditor
         lines={lines}
         onChange={linesField.onChange}
@@ -102,6 +103,7 @@ function JobEditor({ job }: { job: Job }): ReactElement {
 }
 
 export function JobEditScreen(): ReactElement {
-  const { record: job, isLoading } = useHistoryRecord('jobs', useRouteParams<'JobEdit'>().jobId);
-  return job ? <JobEditor job={job} /> : <MissingJobScreen isLoading={isLoading} />;
+  const { jobId } = useRouteParams<'JobEdit'>();
+  const job = useRecord('jobs', jobId);
+  return job ? <JobEditor job={job} /> : <MissingJobScreen jobId={jobId} />;
 }

@@ -10,8 +10,8 @@ import { TextField } from '@/components/forms/TextField';
 import { FormScreen } from '@/components/layout/FormScreen';
 import type { Coordinates } from '@/device/adapters';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useHistoryRecord } from '@/hooks/useHistory';
 import { useMutate } from '@/hooks/useMutate';
+import { useRecord } from '@/hooks/useReplica';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
 import { getChangedFields } from '@/sync/changedFields';
 import { getJobPin } from '../job.view';
@@ -68,6 +68,7 @@ function JobSiteEditor({ job }: { job: Job }): ReactElement {
 }
 
 export function JobSiteScreen(): ReactElement {
-  const { record: job, isLoading } = useHistoryRecord('jobs', useRouteParams<'JobSite'>().jobId);
-  return job ? <JobSiteEditor job={job} /> : <MissingJobScreen isLoading={isLoading} />;
+  const { jobId } = useRouteParams<'JobSite'>();
+  const job = useRecord('jobs', jobId);
+  return job ? <JobSiteEditor job={job} /> : <MissingJobScreen jobId={jobId} />;
 }

@@ -3,21 +3,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isJobOpen, type JobSop } from '@domain/jobs';
 import type { Job } from '@/backend/types';
+import { Row } from '@/components/common/Row';
 import { SectionCard } from '@/components/common/SectionCard';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { StepRow } from './StepRow';
 import { useChecklistProgress } from './useChecklistProgress';
 
-function SopChecklist({ job, sop }: { job: Job; sop: JobSop }): ReactElement {
+interface SopChecklistProps {
+  job: Job;
+  sop: JobSop;
+}
+
+function SopProgress({ job, sop }: SopChecklistProps): ReactElement {
   const { t } = useTranslation('jobs');
   const { doneCount, stepCount } = useChecklistProgress(job.id, [sop]);
   return (
-    <SectionCard
-      isDivided
-      icon={ListChecks}
-      title={sop.title}
-      detail={t('checklist.fraction', { doneCount, stepCount })}
-    >
+    <Text variant="secondary" isTabular>
+      {t('checklist.fraction', { doneCount, stepCount })}
+    </Text>
+  );
+}
+
+/** The count is a component of its own, so that a tick does not render the card. */
+function SopChecklist({ job, sop }: SopChecklistProps): ReactElement {
+  return (
+    <SectionCard isDivided>
+      <Row gap="sm" padding="lg">
+        <Stack flex={1}>
+          <SectionHeader icon={ListChecks} title={sop.title} />
+        </Stack>
+        <SopProgress job={job} sop={sop} />
+      </Row>
       {sop.steps.map((step, index) => (
         <StepRow
           key={step.id}

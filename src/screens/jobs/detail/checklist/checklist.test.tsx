@@ -75,7 +75,6 @@ describe('rendering', () => {
 
     expect(getRenderedTexts()).toEqual([
       '1/2',
-      'Wash',
       '1/2',
       'Rinse',
       expect.stringMatching(/^Test User · /),

@@ -1,42 +1,30 @@
 import Droplets from 'lucide-react-native/icons/droplets';
-import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isJobOpen } from '@domain/jobs';
-import type { Job } from '@/backend/types';
-import { Button } from '@/components/common/Button';
+import type { Job, Product } from '@/backend/types';
 import { DetailRow } from '@/components/common/DetailRow';
 import { SectionCard } from '@/components/common/SectionCard';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { usePermission } from '@/hooks/useMembership';
 import { useMutate } from '@/hooks/useMutate';
 import { useReplica } from '@/hooks/useReplica';
 import { useFormat } from '@/i18n/useFormat';
-import { ProductPickerSheet } from '@/screens/inventory/ProductPickerSheet';
-import { getDeductions, getUsageDilutionN, type UsageMode } from './usage.model';
-import type { UsageBuffer } from './usageBuffer';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { AddProductButton } from './AddProductButton';
+import { getDeductions, getUsageDilutionN, joinProducts, type UsageMode } from './usage.model';
 import { UsageRow } from './UsageRow';
 
-interface UsageSectionProps {
-  job: Job;
-  buffer: UsageBuffer;
-}
-
-function UsageEditor({ job, buffer }: UsageSectionProps): ReactElement {
-  // A change of status rearranges the screen, which takes a field's focus without a blur event.
-  useEffect(() => () => void buffer.flush(), [buffer, job.status]);
+function UsageEditor({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('jobs');
   const mutate = useMutate();
   const products = useReplica((replica) => replica.products);
   const [mode, setMode] = useState<UsageMode>('concentrate');
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const rows = job.usages.flatMap((usage) => {
-    const product = products.get(usage.productId);
-    return product ? { usage, product } : [];
-  });
+  const rows = joinProducts(job.usages, products);
 
-  function addProduct(productId: string): void {
+  function addProduct({ id: productId }: Product): void {
     void mutate('setUsage', { jobId: job.id, productId, concentrateUsed: '0' });
   }
 
@@ -54,27 +42,10 @@ function UsageEditor({ job, buffer }: UsageSectionProps): ReactElement {
         />
       )}
       {rows.map((row) => (
-        <UsageRow
-          key={`${row.product.id}/${mode}`}
-          {...row}
-          lines={job.lines}
-          mode={mode}
-          buffer={buffer}
-        />
+        <UsageRow key={`${row.product.id}/${mode}`} {...row} job={job} mode={mode} />
       ))}
       {rows.length === 0 && <Text color="muted">{t('usage.empty')}</Text>}
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label={t('usage.add')}
-        onPress={() => setIsPickerOpen(true)}
-      />
-      <ProductPickerSheet
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-        excludedIds={job.usages.map((usage) => usage.productId)}
-        onSelect={(product) => addProduct(product.id)}
-      />
+      <AddProductButton usages={job.usages} onSelect={addProduct} />
     </>
   );
 }
@@ -85,7 +56,7 @@ function UsageSummary({ job }: { job: Job }): ReactElement {
   const products = useReplica((replica) => replica.products);
   const deductions = getDeductions(job.usages, products);
   return (
-    <>
+    <Stack gap="sm">
       {deductions.map(({ product, concentrateUsed }) => (
         <DetailRow
           key={product.id}
@@ -94,34 +65,26 @@ function UsageSummary({ job }: { job: Job }): ReactElement {
         />
       ))}
       {deductions.length === 0 && <Text color="muted">{t('usage.empty')}</Text>}
-    </>
+    </Stack>
   );
 }
 
 /** Editable while the job is open. After completion only a manager can correct it. */
-export function UsageSection({ job, buffer }: UsageSectionProps): ReactElement {
-  const { t } = useTranslation(['jobs', 'common']);
+export function UsageSection({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const navigation = useAppNavigation();
   const canCorrect = usePermission('job:manage') && job.status === 'completed';
-  const [isCorrecting, setIsCorrecting] = useState(false);
-
-  async function toggleCorrection(): Promise<void> {
-    await buffer.flush();
-    setIsCorrecting(!isCorrecting);
-  }
-
-  const label = isCorrecting ? t('common:actions.done') : t('usage.correct');
+  const correctAction = {
+    label: t('usage.correct'),
+    onPress: () => navigation.navigate('JobUsage', { jobId: job.id }),
+  };
   return (
     <SectionCard
       icon={Droplets}
       title={t('usage.title')}
-      action={canCorrect ? { label, onPress: toggleCorrection } : undefined}
+      action={canCorrect ? correctAction : undefined}
     >
-      {isCorrecting && <Text variant="secondary">{t('usage.correctionHint')}</Text>}
-      {isJobOpen(job) || isCorrecting ? (
-        <UsageEditor job={job} buffer={buffer} />
-      ) : (
-        <UsageSummary job={job} />
-      )}
+      {isJobOpen(job) ? <UsageEditor job={job} /> : <UsageSummary job={job} />}
     </SectionCard>
   );
 }

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { buildJob, buildProduct } from '@test/records';
 import {
   createUsageScale,
@@ -37,14 +36,14 @@ describe('getUsageDilutionN', () => {
 
 describe('a usage scale', () => {
   it('stores 32 oz mixed at 1:10 as 2.909091 oz of concentrate', () => {
-    expect(toConcentrateAmount('32', createUsageScale('oz', 'oz', new Big(10)))).toBe('2.909091');
+    expect(toConcentrateAmount('32', createUsageScale('oz', 'oz', '10'))).toBe('2.909091');
   });
 
   it('shows 2.909091 oz of concentrate as 32 oz mixed at 1:10', () => {
-    expect(toDisplayAmount('2.909091', createUsageScale('oz', 'oz', new Big(10)))).toBe('32');
+    expect(toDisplayAmount('2.909091', createUsageScale('oz', 'oz', '10'))).toBe('32');
   });
 
   it("converts the shop's ml to the product's oz", () => {
-    expect(toConcentrateAmount('100', createUsageScale('oz', 'ml', new Big(0)))).toBe('3.381402');
+    expect(toConcentrateAmount('100', createUsageScale('oz', 'ml', '0'))).toBe('3.381402');
   });
 });

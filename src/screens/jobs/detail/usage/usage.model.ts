@@ -1,9 +1,11 @@
 import Big from 'big.js';
-import { sumDecimals, toQuantityString } from '@domain/decimal';
+import { sumDecimals, toQuantityString, type Decimal } from '@domain/decimal';
 import { calculateConcentrateAmount } from '@domain/dilution';
 import type { JobLine, JobUsage } from '@domain/jobs';
 import { convertQuantity, getDisplayUnit, type ProductUnit, type UnitSystem } from '@domain/units';
 import type { Product } from '@/backend/types';
+import { createDecimalSchema } from '@/components/forms/numberSchemas';
+import { allowBlank } from '@/components/forms/textSchemas';
 
 export type UsageMode = 'concentrate' | 'mixed';
 
@@ -12,8 +14,15 @@ export interface UsageScale {
   storedUnit: ProductUnit;
   displayUnit: ProductUnit;
   /** 0 when the user enters concentrate. */
-  dilutionN: Big;
+  dilutionN: string;
 }
+
+export const MAX_USAGE_AMOUNT = 1_000_000;
+
+/** A cleared field means that none was used. */
+export const usageAmountSchema = allowBlank(
+  createDecimalSchema({ max: MAX_USAGE_AMOUNT }),
+).transform((amount) => amount ?? '0');
 
 /** The stepper's step by unit, for concentrate and for a mix. */
 const STEPS = {
@@ -43,14 +52,19 @@ export function getUsageDilutionN(lines: readonly JobLine[], product: Product): 
 export function createUsageScale(
   storedUnit: ProductUnit,
   unitSystem: UnitSystem,
-  dilutionN: Big,
+  dilutionN: Decimal,
 ): UsageScale {
-  return { storedUnit, displayUnit: getDisplayUnit(storedUnit, unitSystem), dilutionN };
+  const displayUnit = getDisplayUnit(storedUnit, unitSystem);
+  return { storedUnit, displayUnit, dilutionN: new Big(dilutionN).toFixed() };
+}
+
+export function toMixVolume(concentrateAmount: string, { dilutionN }: UsageScale): Big {
+  return new Big(dilutionN).plus(1).times(concentrateAmount);
 }
 
 /** Rounds to 2 decimals, and to a whole number from 1,000 up so that it fits the stepper. */
 export function toDisplayAmount(concentrateAmount: string, scale: UsageScale): string {
-  const mixVolume = scale.dilutionN.plus(1).times(concentrateAmount);
+  const mixVolume = toMixVolume(concentrateAmount, scale);
   const amount = convertQuantity(mixVolume, scale.storedUnit, scale.displayUnit);
   return amount.round(amount.lt(1000) ? 2 : 0, Big.roundHalfUp).toFixed();
 }
@@ -61,7 +75,18 @@ export function toConcentrateAmount(displayAmount: string, scale: UsageScale): s
 }
 
 export function getUsageStep({ displayUnit, dilutionN }: UsageScale): string {
-  return STEPS[displayUnit][dilutionN.eq(0) ? 'concentrate' : 'mixed'];
+  return STEPS[displayUnit][dilutionN === '0' ? 'concentrate' : 'mixed'];
+}
+
+/** Leaves out a usage whose product is not on the phone yet. */
+export function joinProducts(
+  usages: readonly JobUsage[],
+  products: ReadonlyMap<string, Product>,
+): { usage: JobUsage; product: Product }[] {
+  return usages.flatMap((usage) => {
+    const product = products.get(usage.productId);
+    return product ? { usage, product } : [];
+  });
 }
 
 export interface Deduction {
@@ -76,9 +101,8 @@ export function getDeductions(
   usages: readonly JobUsage[],
   products: ReadonlyMap<string, Product>,
 ): Deduction[] {
-  return usages.flatMap(({ productId, concentrateUsed }) => {
-    const product = products.get(productId);
-    if (!product || new Big(concentrateUsed).eq(0)) return [];
+  return joinProducts(usages, products).flatMap(({ product, usage: { concentrateUsed } }) => {
+    if (new Big(concentrateUsed).eq(0)) return [];
     return { product, concentrateUsed, isShort: new Big(concentrateUsed).gt(product.qtyOnHand) };
   });
 }
