@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createJobPlan, withJobLine, withoutJobLine, withUsage, type Catalog } from './jobPlan.ts';
+import { createJobPlan, withJobLines, withoutJobLine, withUsage, type Catalog } from './jobPlan.ts';
 
 function createService(rtuAmount: string, dilutionN: string) {
   const recipeLines = [{ id: 'recipe-line', productId: 'cleaner', rtuAmount, dilutionN }];
@@ -20,6 +20,7 @@ const catalog: Catalog = {
 };
 
 const interiorPlan = createJobPlan([createLine('interior')], null, catalog);
+const enginePlan = createJobPlan([createLine('engine')], null, catalog);
 
 describe('createJobPlan', () => {
   it('lists an SOP that two services share once', () => {
@@ -35,11 +36,11 @@ describe('createJobPlan', () => {
   });
 });
 
-describe('withJobLine', () => {
+describe('withJobLines', () => {
   it('keeps the copy of an SOP that was edited since', () => {
-    const sops = new Map([['wash', { id: 'wash', title: 'Edited', steps: [] }]]);
+    const sops = [{ id: 'wash', title: 'Edited', steps: [] }];
 
-    const plan = withJobLine(interiorPlan, createLine('engine'), null, { ...catalog, sops });
+    const plan = withJobLines(interiorPlan, { ...enginePlan, sops });
 
     expect(plan.sops).toMatchObject([{ title: 'Wash' }]);
   });
@@ -48,7 +49,7 @@ describe('withJobLine', () => {
     const usage = { productId: 'cleaner', concentrateUsed: '1' };
     const usages = withUsage(interiorPlan.usages, usage, catalog.products);
 
-    const plan = withJobLine({ ...interiorPlan, usages }, createLine('engine'), null, catalog);
+    const plan = withJobLines({ ...interiorPlan, usages }, enginePlan);
 
     expect(plan.usages).toMatchObject([{ concentratePlanned: '5', concentrateUsed: '1' }]);
   });
@@ -56,22 +57,22 @@ describe('withJobLine', () => {
 
 describe('withoutJobLine', () => {
   it('drops the SOP and the planned usage of the line', () => {
-    const plan = withoutJobLine(interiorPlan, 'interior-line', catalog);
+    const plan = withoutJobLine(interiorPlan, 'interior-line');
 
     expect(plan).toEqual({ lines: [], sops: [], usages: [] });
   });
 
   it('keeps an SOP that another line still uses', () => {
-    const plan = withJobLine(interiorPlan, createLine('engine'), null, catalog);
+    const plan = withJobLines(interiorPlan, enginePlan);
 
-    expect(withoutJobLine(plan, 'interior-line', catalog).sops).toHaveLength(1);
+    expect(withoutJobLine(plan, 'interior-line').sops).toHaveLength(1);
   });
 
   it('keeps an entered usage amount, since the product was used', () => {
     const usage = { productId: 'cleaner', concentrateUsed: '1' };
     const usages = withUsage(interiorPlan.usages, usage, catalog.products);
 
-    const plan = withoutJobLine({ ...interiorPlan, usages }, 'interior-line', catalog);
+    const plan = withoutJobLine({ ...interiorPlan, usages }, 'interior-line');
 
     expect(plan.usages).toMatchObject([{ concentratePlanned: '0', concentrateUsed: '1' }]);
   });

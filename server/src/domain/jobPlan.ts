@@ -64,73 +64,69 @@ function sumConcentrateByProduct(lines: readonly JobLine[]): Map<string, Big> {
   return amounts;
 }
 
-function planUsages<Usage extends JobUsage>(
-  previous: Usage[],
-  lines: JobLine[],
-  catalog: Catalog,
-): (Usage | Required<JobUsage>)[] {
+/** Keeps the first usage of each product that `lines` plan or that the user entered. */
+function planUsages<Usage extends JobUsage>(usages: Usage[], lines: JobLine[]): Usage[] {
   const amounts = sumConcentrateByProduct(lines);
-  const editedProductIds = previous.filter((u) => u.isEdited).map((usage) => usage.productId);
-  return [...new Set([...amounts.keys(), ...editedProductIds])].map((productId) => {
-    const usage =
-      previous.find((candidate) => candidate.productId === productId) ??
-      createUsage(productId, catalog.products);
-    const concentratePlanned = toQuantityString(amounts.get(productId) ?? '0');
-    const concentrateUsed = usage.isEdited ? usage.concentrateUsed : concentratePlanned;
-    return { ...usage, concentratePlanned, concentrateUsed };
-  });
+  return usages
+    .filter((usage) => usage === usages.find(({ productId }) => productId === usage.productId))
+    .filter((usage) => usage.isEdited || amounts.has(usage.productId))
+    .map((usage) => {
+      const concentratePlanned = toQuantityString(amounts.get(usage.productId) ?? '0');
+      const concentrateUsed = usage.isEdited ? usage.concentrateUsed : concentratePlanned;
+      return { ...usage, concentratePlanned, concentrateUsed };
+    });
 }
 
-function planSops(previous: JobSop[], lines: JobLine[], catalog: Catalog): JobSop[] {
+/** Keeps the first copy of each SOP that `lines` use. */
+function planSops(sops: JobSop[], lines: JobLine[]): JobSop[] {
   return [...new Set(lines.flatMap((line) => line.sopId ?? []))].flatMap((sopId) => {
-    const sop = previous.find(({ id }) => id === sopId) ?? catalog.sops.get(sopId);
+    const sop = sops.find(({ id }) => id === sopId);
     return sop ? { id: sop.id, title: sop.title, steps: sop.steps } : [];
   });
 }
 
-function replanJob(previous: JobPlan, lines: JobLine[], catalog: Catalog): JobPlan {
-  return {
-    lines,
-    sops: planSops(previous.sops, lines, catalog),
-    usages: planUsages(previous.usages, lines, catalog),
-  };
-}
-
-/** Returns the snapshot of a new job on a vehicle of size `sizeId`. */
+/** Copies from `catalog` what `lines` need on a vehicle of size `sizeId`. */
 export function createJobPlan(
   lines: readonly EstimateLine[],
   sizeId: string | null,
   catalog: Catalog,
 ): PricedJobPlan {
   const jobLines = lines.map((line) => createJobLine(line, sizeId, catalog));
+  const usages = [...sumConcentrateByProduct(jobLines).keys()].map((productId) =>
+    createUsage(productId, catalog.products),
+  );
   return {
     lines: jobLines,
-    sops: planSops([], jobLines, catalog),
-    usages: planUsages([], jobLines, catalog),
+    sops: planSops([...catalog.sops.values()], jobLines),
+    usages: planUsages(usages, jobLines),
   };
 }
 
-/** Adds `line`, or changes the line with its id. Everything already copied stays as it is. */
-export function withJobLine(
-  plan: JobPlan,
-  line: EstimateLine,
-  sizeId: string | null,
-  catalog: Catalog,
-): JobPlan {
-  const existingLine = plan.lines.find(({ id }) => id === line.id);
-  const savedLine =
-    existingLine?.serviceItemId === line.serviceItemId
-      ? { ...existingLine, ...line }
-      : createJobLine(line, sizeId, catalog);
-  const lines = existingLine
-    ? plan.lines.map((candidate) => (candidate === existingLine ? savedLine : candidate))
-    : [...plan.lines, savedLine];
-  return replanJob(plan, lines, catalog);
+/** While its service stays the same, a line keeps its copied duration, recipe and SOP. */
+function updateJobLine(line: JobLine, update: JobLine | undefined): JobLine {
+  if (update?.serviceItemId !== line.serviceItemId) return update ?? line;
+  const { durationMin, recipeLines, sopId } = line;
+  return { ...update, durationMin, recipeLines, sopId };
 }
 
-export function withoutJobLine(plan: JobPlan, lineId: string, catalog: Catalog): JobPlan {
+/** Adds the lines of `addition`, or changes those with their ids. What `plan` copied stays. */
+export function withJobLines(plan: JobPlan, addition: JobPlan): JobPlan {
+  const updatesById = new Map(addition.lines.map((line) => [line.id, line]));
+  const existingIds = new Set(plan.lines.map((line) => line.id));
+  const lines = [
+    ...plan.lines.map((line) => updateJobLine(line, updatesById.get(line.id))),
+    ...addition.lines.filter((line) => !existingIds.has(line.id)),
+  ];
+  return {
+    lines,
+    sops: planSops([...plan.sops, ...addition.sops], lines),
+    usages: planUsages([...plan.usages, ...addition.usages], lines),
+  };
+}
+
+export function withoutJobLine(plan: JobPlan, lineId: string): JobPlan {
   const lines = plan.lines.filter(({ id }) => id !== lineId);
-  return replanJob(plan, lines, catalog);
+  return { lines, sops: planSops(plan.sops, lines), usages: planUsages(plan.usages, lines) };
 }
 
 /** Sets the concentrate used of one product, which need not be planned. */

@@ -1,5 +1,11 @@
 import type { EstimateLine } from '@domain/estimates';
-import { withJobLine, withoutJobLine, withUsage } from '@domain/jobPlan';
+import {
+  createJobPlan,
+  withJobLines,
+  withoutJobLine,
+  withUsage,
+  type PricedJobPlan,
+} from '@domain/jobPlan';
 import { applyJobAction, withStepCheck, type JobAction } from '@domain/jobs';
 import { createRequest } from '@/backend/request';
 import { i18n } from '@/i18n/i18n';
@@ -97,16 +103,18 @@ export const jobMutations = {
     },
   }),
 
-  setJobLine: defineMutation<{ jobId: string; line: EstimateLine }>({
-    createRequest: ({ jobId: id, line }) =>
+  setJobLine: defineMutation<{ jobId: string; line: EstimateLine; snapshot?: PricedJobPlan }>({
+    capture({ jobId, line }, { replica }) {
+      const sizeId = replica.jobs.get(jobId)?.vehicle.sizeId ?? null;
+      return { jobId, line, snapshot: createJobPlan([line], sizeId, replica) };
+    },
+    createRequest: ({ jobId: id, line, snapshot }) =>
       createRequest('put', '/jobs/{id}/lines/{lineId}', {
         params: { id, lineId: line.id },
-        body: line,
+        body: { ...line, snapshot },
       }),
-    apply: ({ jobId, line }, context) =>
-      changeJob(jobId, context, (job) =>
-        withJobLine(job, line, job.vehicle.sizeId, context.replica),
-      ),
+    apply: ({ jobId, snapshot }, context) =>
+      changeJob(jobId, context, (job) => (snapshot ? withJobLines(job, snapshot) : null)),
     describe: ({ jobId, line }, context) => ({
       title: i18n.t('sync:mutations.setJobLine', getJobName(jobId, context)),
       content: formatContent(line),
@@ -117,7 +125,7 @@ export const jobMutations = {
     createRequest: ({ jobId: id, lineId }) =>
       createRequest('delete', '/jobs/{id}/lines/{lineId}', { params: { id, lineId } }),
     apply: ({ jobId, lineId }, context) =>
-      changeJob(jobId, context, (job) => withoutJobLine(job, lineId, context.replica)),
+      changeJob(jobId, context, (job) => withoutJobLine(job, lineId)),
     describe: ({ jobId }, context) => ({
       title: i18n.t('sync:mutations.deleteJobLine', getJobName(jobId, context)),
     }),

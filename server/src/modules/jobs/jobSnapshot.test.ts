@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createClientWithVehicle, createStartedJob, get, post } from '../../../test/factories.ts';
 import { createWalkIn } from '../../../test/jobFactories.ts';
+import type { Job } from './schemas.ts';
 
 describe('a job in progress', () => {
   it('is unchanged by an edit of its SOP', async () => {
@@ -106,6 +107,42 @@ describe("a job's lines", () => {
     const response = await fixture.api.put(`/jobs/${job.id}/lines/${randomUUID()}`).send(line);
 
     expect(response.body.code).toBe('too_many_lines');
+  });
+});
+
+describe('a line with the snapshot of a phone', () => {
+  /** Returns the body of a line that was added when its service was the one on `job`. */
+  function createLineBody(job: Job) {
+    const { lines, sops, usages } = job;
+    return { serviceItemId: lines[0]?.serviceItemId, snapshot: { lines, sops, usages } };
+  }
+
+  it('keeps the recipe and SOP that were edited before it arrived', async () => {
+    const fixture = await createStartedJob();
+    const { api, service, sop } = fixture;
+    const emptyJob = await createWalkIn(fixture, {});
+    await api.patch(`/services/${service.id}`).send({ recipeLines: [] }).expect(200);
+    await api.patch(`/sops/${sop.id}`).send({ title: 'New wash' }).expect(200);
+
+    const response = await api
+      .put(`/jobs/${emptyJob.id}/lines/${randomUUID()}`)
+      .send(createLineBody(fixture.job));
+
+    expect(response.body).toMatchObject({
+      sops: [{ title: 'Wash' }],
+      usages: [{ concentratePlanned: '2' }],
+    });
+  });
+
+  it("is refused when the snapshot has another shop's product", async () => {
+    const { api, job, service } = await createStartedJob();
+    const otherShop = await createStartedJob();
+
+    const response = await api
+      .put(`/jobs/${job.id}/lines/${randomUUID()}`)
+      .send({ ...createLineBody(otherShop.job), serviceItemId: service.id });
+
+    expect(response.status).toBe(404);
   });
 });
 

@@ -2,15 +2,16 @@ import type { ShopContext, Write } from '../../context.ts';
 import { isLatestEdit } from '../../db/fieldEdits.ts';
 import { getRow } from '../../db/records.ts';
 import { writeShop } from '../../db/writeShop.ts';
-import { withJobLine, withoutJobLine, type JobPlan } from '../../domain/jobPlan.ts';
+import { createJobPlan, withJobLines, withoutJobLine, type JobPlan } from '../../domain/jobPlan.ts';
 import { LIMITS } from '../../domain/limits.ts';
 import { Problem } from '../../http/problem.ts';
-import { priceLines, type LineInput } from '../services/lines.ts';
+import { priceLines } from '../services/lines.ts';
 import { getClientVehicle } from '../vehicles/service.ts';
 import { loadCatalog } from './catalog.ts';
 import { loadJob } from './loadJobs.ts';
-import type { Job } from './schemas.ts';
+import type { Job, JobLineEdit } from './schemas.ts';
 import { assertJobOpen, saveJob } from './service.ts';
+import { assertSnapshotInShop } from './snapshot.ts';
 import { jobs, type JobRow } from './tables.ts';
 
 interface LineParams {
@@ -42,7 +43,7 @@ async function replanOpenJob(
 export function setJobLine(
   context: ShopContext,
   params: LineParams,
-  input: LineInput,
+  { snapshot, ...input }: JobLineEdit,
 ): Promise<Job> {
   return replanOpenJob(context, params, async (write, job) => {
     const { sizeId } = await getClientVehicle(write, job);
@@ -52,14 +53,17 @@ export function setJobLine(
     );
     const { description = savedLine?.description, unitPrice = savedLine?.unitPrice } = input;
     const lineInput = { ...input, id: params.lineId, description, unitPrice };
-    const [line] = await priceLines(write, [lineInput], sizeId);
-    if (!line) throw new Error(`priceLines returned nothing for line ${params.lineId}.`);
-    return withJobLine(job, line, sizeId, await loadCatalog(write, [line]));
+    const lines = await priceLines(write, [lineInput], sizeId);
+    if (!snapshot) {
+      return withJobLines(job, createJobPlan(lines, sizeId, await loadCatalog(write, lines)));
+    }
+    await assertSnapshotInShop(write, snapshot);
+    // The request names and prices the line. `snapshot` gives its duration, recipe and SOP.
+    const copiedLines = snapshot.lines.map((copiedLine) => ({ ...copiedLine, ...lines[0] }));
+    return withJobLines(job, { ...snapshot, lines: copiedLines });
   });
 }
 
 export function deleteJobLine(context: ShopContext, params: LineParams): Promise<Job> {
-  return replanOpenJob(context, params, async (write, job) =>
-    withoutJobLine(job, params.lineId, await loadCatalog(write, [])),
-  );
+  return replanOpenJob(context, params, async (_write, job) => withoutJobLine(job, params.lineId));
 }

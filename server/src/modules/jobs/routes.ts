@@ -4,9 +4,14 @@ import { decimalOutput, idOutput } from '../../http/outputSchemas.ts';
 import { defineRecordRoutes } from '../../http/recordRoutes.ts';
 import { defineRoute } from '../../http/route.ts';
 import { expectedUnitInput } from '../products/schemas.ts';
-import { lineInput } from '../services/lines.ts';
 import { deleteJobLine, setJobLine } from './lines.ts';
-import { jobPatchSchema, jobSchema, jobStateSchema, newJobSchema } from './schemas.ts';
+import {
+  jobLineEditSchema,
+  jobPatchSchema,
+  jobSchema,
+  jobStateSchema,
+  newJobSchema,
+} from './schemas.ts';
 import { createJob, getJob, listJobs, runJobAction, updateJob } from './service.ts';
 import { setStepCheck, setUsage } from './work.ts';
 
@@ -82,7 +87,7 @@ export const jobRoutes = [
     ...lineRoute,
     method: 'put',
     summary: 'Add or change a line of an open job; its reservation and checklist follow',
-    body: lineInput,
+    body: jobLineEditSchema,
     handler: ({ context, params, body }) => setJobLine(context, params, body),
   }),
   defineRoute({

@@ -16,11 +16,11 @@ import { inspectionSchema } from '../inspections/schemas.ts';
 import { invoiceSchema } from '../invoices/schemas.ts';
 import { paymentSchema } from '../payments/schemas.ts';
 import { jobPhotoSchema } from '../photos/schemas.ts';
-import { linesInput } from '../services/lines.ts';
+import { lineInput, linesInput } from '../services/lines.ts';
 import { recipeLineSchema } from '../services/schemas.ts';
 import { sopStepSchema } from '../sops/schemas.ts';
 import { vehicleDescriptionSchema } from '../vehicles/schemas.ts';
-import { jobSnapshotSchema } from './snapshot.ts';
+import { jobLineSnapshotSchema, jobSnapshotSchema } from './snapshot.ts';
 
 const jobLineSchema = z.object({
   id: idOutput,
@@ -117,7 +117,12 @@ export const jobPatchSchema = z
   .refine(hasWholePin, WHOLE_PIN_ERROR)
   .meta({ id: 'JobPatch' });
 
+export const jobLineEditSchema = lineInput
+  .extend({ snapshot: jobLineSnapshotSchema.optional() })
+  .meta({ id: 'JobLineEdit' });
+
 export type Job = z.infer<typeof jobSchema>;
 export type JobState = z.infer<typeof jobStateSchema>;
 export type NewJob = z.infer<typeof newJobSchema>;
 export type JobPatch = z.infer<typeof jobPatchSchema>;
+export type JobLineEdit = z.infer<typeof jobLineEditSchema>;

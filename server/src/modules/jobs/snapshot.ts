@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ShopScope } from '../../context.ts';
 import { getRowMap } from '../../db/records.ts';
-import { createJobPlan } from '../../domain/jobPlan.ts';
+import { createJobPlan, type JobPlan } from '../../domain/jobPlan.ts';
 import { LIMITS } from '../../domain/limits.ts';
 import {
   createItemsInput,
@@ -43,23 +43,34 @@ const jobUsageInput = z.object({
   unitCost: z.string().regex(/^\d{1,20}(\.\d{1,20})?$/),
 });
 
+const planFields = {
+  sops: z.array(jobSopInput).max(LIMITS.lineCount),
+  usages: z
+    .array(jobUsageInput)
+    .refine(
+      (usages) => new Set(usages.map((usage) => usage.productId)).size === usages.length,
+      'Must not repeat a productId',
+    ),
+};
+
 export const jobSnapshotSchema = z
   .object({
     taxRate: percentInput,
     laborRate: decimalInput.nullable(),
     lines: createItemsInput(jobLineInput, LIMITS.lineCount, 'too_many_lines'),
-    sops: z.array(jobSopInput).max(LIMITS.lineCount),
-    usages: z
-      .array(jobUsageInput)
-      .refine(
-        (usages) => new Set(usages.map((usage) => usage.productId)).size === usages.length,
-        'Must not repeat a productId',
-      ),
+    ...planFields,
   })
   .meta({
     id: 'JobSnapshot',
     description:
       'What a phone copied when the user booked the job, which can be long before the request.',
+  });
+
+export const jobLineSnapshotSchema = z
+  .object({ lines: z.array(jobLineInput).length(1), ...planFields })
+  .meta({
+    id: 'JobLineSnapshot',
+    description: 'What a phone copied for one line when the user added it to the job.',
   });
 
 export type JobSnapshot = z.infer<typeof jobSnapshotSchema>;
@@ -78,7 +89,7 @@ export async function createSnapshot(
 /** Throws a 404 problem unless the services and products of `snapshot` are in the shop. */
 export async function assertSnapshotInShop(
   scope: ShopScope,
-  { lines, usages }: JobSnapshot,
+  { lines, usages }: JobPlan,
 ): Promise<void> {
   const productUses = [...usages, ...lines.flatMap((line) => line.recipeLines)];
   await getRowMap(

@@ -1,7 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import type { EstimateLine } from '@domain/estimates';
-import { withJobLine, withoutJobLine, type Catalog, type JobPlan } from '@domain/jobPlan';
+import {
+  createJobPlan,
+  withJobLines,
+  withoutJobLine,
+  type Catalog,
+  type JobPlan,
+} from '@domain/jobPlan';
 import type { Job } from '@/backend/types';
 import { discountInputSchema, toDiscountInput } from '@/screens/estimates/discount.model';
 import { workSchema } from '@/screens/services/work.model';
@@ -48,9 +54,6 @@ export function getLineChanges(
 
 /** Returns the plan that `job` will have once `changes` are saved. */
 export function previewJobPlan(job: Job, changes: LineChanges, catalog: Catalog): JobPlan {
-  let plan: JobPlan = job;
-  for (const line of changes.savedLines)
-    plan = withJobLine(plan, line, job.vehicle.sizeId, catalog);
-  for (const lineId of changes.removedIds) plan = withoutJobLine(plan, lineId, catalog);
-  return plan;
+  const addition = createJobPlan(changes.savedLines, job.vehicle.sizeId, catalog);
+  return changes.removedIds.reduce(withoutJobLine, withJobLines(job, addition));
 }

@@ -101,6 +101,16 @@ describe('editing a job', () => {
     ]);
   });
 
+  it('queues an added service with its SOP as the phone has it now', async () => {
+    const { getMutations } = await renderEditor();
+
+    await press('Add service');
+    await press(/Hand Wax/);
+    await press('Save');
+
+    expect(getMutations()).toMatchObject([{ payload: { snapshot: { sops: [{ title: 'Wax' }] } } }]);
+  });
+
   it('writes no line when only the notes change', async () => {
     const { getMutations } = await renderEditor();
 
