@@ -13,10 +13,10 @@ export const MIGRATIONS = [
    );
    CREATE INDEX records_by_closed_at ON records (collection, closed_at, status);
    CREATE INDEX records_by_client ON records (collection, client_id, closed_at);
-   -- Lets the estimate list search and count without reading any record's JSON.
-   CREATE INDEX closed_estimate_summaries ON records (
-     collection, closed_at, id, status, client_id, data ->> '$.archivedAt',
-     data ->> '$.vehicleId', data ->> '$.number', data ->> '$.createdAt'
+   -- Lets the estimate list page, search and count without reading any record's JSON.
+   CREATE INDEX closed_estimates ON records (
+     collection, data ->> '$.archivedAt', data ->> '$.createdAt', closed_at, id, status,
+     data ->> '$.vehicleId', data ->> '$.number'
    ) WHERE collection = 'estimates' AND closed_at IS NOT NULL;
 
    CREATE TABLE mutations (
@@ -45,6 +45,12 @@ export const MIGRATIONS = [
      service_ids TEXT,
      invoice_numbers TEXT
    );
+   CREATE INDEX completed_jobs_by_settings ON completed_jobs (settings);
+   CREATE INDEX completed_jobs_by_date ON completed_jobs (completed_date, job_id, revenue);
+   CREATE INDEX unpaid_jobs ON completed_jobs (completed_at, amount_owed, job_id)
+     WHERE amount_owed <> '0';
+   CREATE INDEX invoiced_jobs ON completed_jobs (invoice_numbers ->> '$[#-1]')
+     WHERE invoice_numbers <> '[]';
    CREATE TRIGGER index_completed_job AFTER INSERT ON records
    WHEN new.collection = 'jobs' AND new.status = 'completed'
    BEGIN INSERT OR REPLACE INTO completed_jobs (job_id) VALUES (new.id); END;

@@ -1,6 +1,11 @@
 import { getMentionedIds } from './mutation';
 import { selectMutations } from './mutationStorage';
-import { selectOpenRecords, selectRecordsById, type HistoryCollection } from './recordStorage';
+import {
+  closeInactiveEstimates,
+  selectOpenRecords,
+  selectRecordsById,
+  type HistoryCollection,
+} from './recordStorage';
 import { mergeChanges, type Collection, type RecordChanges } from './replica';
 import type { SyncContext } from './syncContext';
 import { PULL_STATE, setStateAndReplay } from './syncStore';
@@ -33,10 +38,11 @@ export async function loadRecords(
 
 /** Loads what the first screen needs, which does not grow with the shop. */
 export async function loadWorkingSet(context: SyncContext): Promise<void> {
-  const { storage, store, values } = context;
+  const { storage, store, values, clock } = context;
   const { role, download } = values.getValue(PULL_STATE);
   const mutations = await selectMutations(storage);
   store.setState({ role, download, mutations });
+  await closeInactiveEstimates(storage, clock.getNow());
   addConfirmedRecords(context, await selectOpenRecords(storage, SMALL_COLLECTIONS));
   const mentionedIds = mutations.flatMap(getMentionedIds);
   await loadRecords(context, 'jobs', mentionedIds);

@@ -43,6 +43,20 @@ export function createPageStatements(page: SyncPage): Statement[] {
   return [...(page.isReset ? [DELETE_ALL_RECORDS] : []), ...deletes, ...upserts];
 }
 
+/**
+ * Closes the estimates that were deleted or that expired with no reply, so that they stay out of
+ * memory. By the margin of a day they have expired in every time zone. A pull can reopen one.
+ */
+export function closeInactiveEstimates(storage: Storage, now: Date): Promise<void> {
+  const sql = `
+    UPDATE records SET closed_at = ? WHERE collection = 'estimates' AND closed_at IS NULL AND (
+      data ->> '$.archivedAt' IS NOT NULL OR
+      status = 'sent' AND data ->> '$.clientReply' IS NULL AND
+        data ->> '$.validUntil' < date(?, '-1 day')
+    )`;
+  return storage.write([{ sql, params: [now.toISOString(), now.toISOString()] }]);
+}
+
 /** Reads each collection as one JSON array, which parses several times faster than row by row. */
 async function selectRecords(
   storage: Storage,

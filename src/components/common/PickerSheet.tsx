@@ -10,6 +10,7 @@ import { useTheme } from '@/theme/useTheme';
 import { ListRow } from '../list/ListRow';
 import { SearchField } from '../list/SearchField';
 import { createSearchIndex } from '../list/searchIndex';
+import { useSearch } from '../list/useSearch';
 import { BottomInset } from './BottomInset';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
@@ -63,6 +64,7 @@ function PickerContent<Value extends string>({
   const { spacing } = useTheme();
   const [query, setQuery] = useState('');
   const searchIndex = useMemo(() => createSearchIndex(options, getSearchText), [options]);
+  const matches = useSearch(searchIndex, query);
   const checkMark = <Icon icon={Check} tone="accent" />;
 
   const closeAndRun = (action: () => void) => () => {
@@ -133,7 +135,7 @@ function PickerContent<Value extends string>({
         <SearchField value={query} onChangeText={setQuery} />
       </View>
       <BottomSheetFlatList
-        data={searchIndex.search(query)}
+        data={matches}
         keyExtractor={(option: PickerOption<Value>) => option.value}
         renderItem={({ item }: { item: PickerOption<Value> }) => renderOption(item)}
         initialNumToRender={14}

@@ -1,6 +1,7 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { Product } from '@/backend/types';
+import { useSearch } from '@/components/list/useSearch';
 import { useActiveRecords } from '@/hooks/useReplica';
 import type { TabParams } from '@/navigation/types';
 import { isProductLow } from '../product.view';
@@ -36,12 +37,13 @@ export function useInventoryList(): InventoryList {
 
   const query = useDeferredValue(criteria.query);
   const index = useMemo(() => createProductIndex(products), [products]);
+  const matches = useSearch(index, query);
   return {
     products,
     lowCount: useMemo(() => products.filter(isProductLow).length, [products]),
     matchesByFilter: useMemo(
-      () => groupByStockFilter(index.search(query), criteria.category),
-      [index, query, criteria.category],
+      () => groupByStockFilter(matches, criteria.category),
+      [matches, criteria.category],
     ),
     criteria,
     changeCriteria: (changes) => setCriteria((current) => ({ ...current, ...changes })),
