@@ -2,6 +2,7 @@ import type { ApiClient, Schemas } from './apiClient.ts';
 
 /** A running server and the inbox that receives its email. */
 export interface Backend {
+  databaseUrl: string;
   /** Returns a client that sends no token. */
   createApi(): ApiClient;
   getLatestEmailText(address: string): Promise<string | undefined>;

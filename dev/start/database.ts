@@ -16,8 +16,8 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
 }
 
 /** Loads the demo shop into a database without users. Returns whether the database has it. */
-export async function loadDemoShopOnce(databaseUrl: string, backend: Backend): Promise<boolean> {
-  const pool = createPool(databaseUrl);
+export async function loadDemoShopOnce(backend: Backend): Promise<boolean> {
+  const pool = createPool(backend.databaseUrl);
   try {
     const { rows } = await pool.query<{ email: string | null }>('select email from users');
     if (rows.length > 0) return rows.some(({ email }) => email === demoEmails.owner);

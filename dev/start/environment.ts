@@ -44,7 +44,8 @@ export async function runEnvironment(isLan: boolean): Promise<void> {
   const processes = startProcesses(ports, publicHost, settings);
   try {
     await waitUntilReady(`${apiUrl}/health`, processes.exitSignal);
-    const hasDemoShop = await loadDemoShopOnce(databaseUrl, {
+    const hasDemoShop = await loadDemoShopOnce({
+      databaseUrl,
       createApi: () => createApiClient(apiUrl),
       getLatestEmailText: inbox.getLatestEmailText,
       importClubMember: (email) => importClubMember(settings, email),

@@ -24,6 +24,12 @@ export interface AppFixtures {
 
 const appStartTimeoutMs = 30_000;
 
+/** The previous test may have killed the server or made the inbox refuse email. */
+export async function resetBackend(backend: TestBackend): Promise<void> {
+  await backend.start();
+  backend.inbox.setRefusing(false);
+}
+
 export const test = baseTest.extend<AppFixtures, { workerBackend: TestBackend }>({
   workerBackend: [
     async ({}, provide) => {
@@ -35,9 +41,7 @@ export const test = baseTest.extend<AppFixtures, { workerBackend: TestBackend }>
   ],
 
   async backend({ workerBackend }, provide) {
-    // The previous test may have killed the server or made the inbox refuse email.
-    await workerBackend.start();
-    workerBackend.inbox.setRefusing(false);
+    await resetBackend(workerBackend);
     await provide(workerBackend);
   },
 

@@ -4,7 +4,7 @@ import type { DemoShop } from '../../dev/demo/demoShop.ts';
 import { loadDemoShop } from '../../dev/demo/loadDemoShop.ts';
 import { createMember, createOwner, createUser } from './accounts.ts';
 import { captureScreen } from './captureScreen.ts';
-import { test as appTest, type AppFixtures } from './fixtures.ts';
+import { resetBackend, test as appTest, type AppFixtures } from './fixtures.ts';
 import { startTestBackend, type TestBackend } from './testBackend.ts';
 import { applyTextScale } from './textScale.ts';
 
@@ -54,7 +54,11 @@ async function getFileState({ titlePath }: TestInfo): Promise<FileState> {
 
 const test = appTest.extend<object, { backendCleanup: void }>({
   timezoneId: timeZone,
-  backend: async ({}, provide, testInfo) => provide((await getFileState(testInfo)).backend),
+  async backend({}, provide, testInfo) {
+    const { backend } = await getFileState(testInfo);
+    await resetBackend(backend);
+    await provide(backend);
+  },
   backendCleanup: [
     async ({}, provide) => {
       await provide();
