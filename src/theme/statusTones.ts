@@ -15,6 +15,7 @@ export const STATUS_TONES = {
   expired: 'warning',
   // Payment
   unpaid: 'danger',
+  overdue: 'danger',
   partial: 'warning',
   paid: 'success',
   void: 'neutral',

@@ -72,6 +72,7 @@ export const common = {
     declined: 'Declined',
     expired: 'Expired',
     unpaid: 'Unpaid',
+    overdue: 'Overdue',
     partial: 'Part paid',
     paid: 'Paid',
     void: 'Void',

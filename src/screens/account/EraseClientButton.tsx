@@ -38,7 +38,7 @@ export function EraseClientButton({ client }: { client: Client }): ReactElement 
 
   return (
     <Button
-      variant="danger"
+      variant="ghost"
       icon={Eraser}
       label={t('erase.action')}
       onPress={eraseClient}
