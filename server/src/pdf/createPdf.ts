@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
 import { COLORS, drawBlocks, drawRule, getContentColumn, MARGINS, type Pdf } from './drawing.ts';
 
 /** The currencies of the countries that print on US Letter. The others print on A4. */
@@ -28,11 +27,13 @@ function drawPageFrames(pdf: Pdf, title: string): void {
 }
 
 /** Returns the bytes of the shop's document whose content `drawContent` draws. */
-export function createPdf(
+export async function createPdf(
   shop: { name: string; currency: string },
   title: string,
   drawContent: (pdf: Pdf) => void,
 ): Promise<Buffer> {
+  // Loaded on first use: PDFKit takes about 15 MB.
+  const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     size: LETTER_CURRENCIES.includes(shop.currency) ? 'LETTER' : 'A4',
     margins: MARGINS,

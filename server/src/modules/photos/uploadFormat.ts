@@ -3,7 +3,6 @@ import { rm } from 'node:fs/promises';
 import { LIMITS } from '../../domain/limits.ts';
 import { runMiddleware, type BodyFormat } from '../../http/bodyFormats.ts';
 import { Problem } from '../../http/problem.ts';
-import { normalizePhoto } from '../../media/normalizePhoto.ts';
 
 // Uploads wait for their turn in temporary files rather than in memory.
 const parseMultipart = multer({
@@ -29,6 +28,8 @@ export const photoUploadFormat: BodyFormat = {
     const { file, body } = request;
     if (!file) return { ...body, photo: undefined };
     try {
+      // Loaded on first use: sharp takes about 25 MB.
+      const { normalizePhoto } = await import('../../media/normalizePhoto.ts');
       return { ...body, photo: await normalizePhoto(file.path) };
     } finally {
       await rm(file.path);
