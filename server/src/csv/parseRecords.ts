@@ -41,7 +41,7 @@ function trimCell(cell: string): string {
 }
 
 function countLineBreaks(cells: string[]): number {
-  return cells.join('').split('\n').length - 1;
+  return cells.reduce((count, cell) => count + (cell.match(/\n/g)?.length ?? 0), 0);
 }
 
 /** Calls `onRecord` for each record of `text` that has a cell that is not blank. */

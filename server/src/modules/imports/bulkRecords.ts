@@ -1,6 +1,7 @@
 import { getTableColumns, sql, type SQL, type SQLChunk } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Write } from '../../context.ts';
+import type { FieldEditTimes } from '../../db/fieldEdits.ts';
 import type { RecordTable, Row } from '../../db/records.ts';
 
 type Field<Table extends RecordTable> = keyof Row<Table> & string;
@@ -49,18 +50,27 @@ export async function bulkInsertRecords<Table extends RecordTable, Key extends F
     from ${createRowSource(table, fields, records)}`);
 }
 
-/** Overwrites the `fields` of `records` in one statement, stamped for sync. */
+/** Dates each field of `changedValues`, so that an older edit that arrives later does not win. */
+export function createEditTimes(changedValues: object, editedAt: string): FieldEditTimes {
+  return Object.fromEntries(Object.keys(changedValues).map((field) => [field, editedAt]));
+}
+
+/**
+ * Overwrites the `fields` of `records` in one statement, stamped for sync. A record's
+ * `fieldEditedAt` is merged into the stored one.
+ */
 export async function bulkUpdateRecords<Table extends RecordTable, Key extends Field<Table>>(
   write: Write,
   table: Table,
   fields: readonly Key[],
-  records: (Pick<Row<Table>, Key> & { id: string })[],
+  records: (Pick<Row<Table>, Key> & { id: string; fieldEditedAt: FieldEditTimes })[],
 ): Promise<void> {
   if (records.length === 0) return;
   await write.db.execute(sql`
     update ${table}
     set (change_seq, updated_at, ${listColumns(fields)}) =
-      (${write.changeSeq}, ${write.getNow().toISOString()}, ${listSourceValues(fields)})
-    from ${createRowSource(table, fields, records)}
+        (${write.changeSeq}, ${write.getNow().toISOString()}, ${listSourceValues(fields)}),
+      field_edited_at = field_edited_at || source."fieldEditedAt"
+    from ${createRowSource(table, ['fieldEditedAt', ...fields], records)}
     where ${table.shopId} = ${write.shop.id} and ${table.id} = source.id`);
 }

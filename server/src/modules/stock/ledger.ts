@@ -27,7 +27,7 @@ export interface NewMovement {
 /** Appends to the ledger in one statement. The caller changes `qtyOnHand` by the same deltas. */
 export async function insertMovements(write: Write, movements: NewMovement[]): Promise<void> {
   if (movements.length === 0) return;
-  const rows = movements.map((movement) => ({ ...movement, id: movement.id ?? write.createId() }));
+  const rows = movements.map(({ id = write.createId(), ...movement }) => ({ id, ...movement }));
   await write.db.execute(sql`
     insert into ${stockMovements}
       (shop_id, user_id, at, id, product_id, delta, reason, counted_qty, job_id, unit)

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { drainInBatches } from '../../../batches.ts';
 import type { Write } from '../../../context.ts';
-import { selectLatestEdits, type FieldEditTimes } from '../../../db/fieldEdits.ts';
+import type { FieldEditTimes } from '../../../db/fieldEdits.ts';
 import { isAnyOf, updateRecords } from '../../../db/records.ts';
 import { CLIENT_IMPORT_FIELDS, VEHICLE_IMPORT_FIELDS } from '../../../domain/imports.ts';
 import { newClientSchema } from '../../clients/schemas.ts';
@@ -9,7 +9,7 @@ import { clients } from '../../clients/tables.ts';
 import { jobs } from '../../jobs/tables.ts';
 import { newVehicleSchema } from '../../vehicles/schemas.ts';
 import { vehicles } from '../../vehicles/tables.ts';
-import { bulkInsertRecords, bulkUpdateRecords } from '../bulkRecords.ts';
+import { bulkInsertRecords, bulkUpdateRecords, createEditTimes } from '../bulkRecords.ts';
 import type { ClientDraft, Draft } from './drafts.ts';
 
 function getEditedRecords<Stored extends { fieldEditedAt: FieldEditTimes }, Values>(
@@ -19,7 +19,7 @@ function getEditedRecords<Stored extends { fieldEditedAt: FieldEditTimes }, Valu
   const editedAt = write.getNow().toISOString();
   return drafts.flatMap(({ stored, changedValues }) =>
     stored && Object.keys(changedValues).length > 0
-      ? { ...stored, ...selectLatestEdits(stored.fieldEditedAt, changedValues, editedAt) }
+      ? { ...stored, ...changedValues, fieldEditedAt: createEditTimes(changedValues, editedAt) }
       : [],
   );
 }
@@ -33,7 +33,7 @@ async function insertNewRecords(write: Write, drafts: ClientDraft[]): Promise<vo
     client.vehicles
       .filter((draft) => !draft.stored)
       .map(({ id, changedValues }) => ({
-        ...newVehicleSchema.parse({ ...changedValues, clientId: client.id }),
+        ...newVehicleSchema.parse({ clientId: client.id, ...changedValues }),
         id,
       })),
   );
@@ -46,10 +46,8 @@ async function updateStoredRecords(write: Write, drafts: ClientDraft[]): Promise
   const vehicleDrafts = drafts.flatMap((draft) => draft.vehicles);
   const editedClients = getEditedRecords(write, drafts);
   const editedVehicles = getEditedRecords(write, vehicleDrafts);
-  const clientFields = [...CLIENT_IMPORT_FIELDS, 'fieldEditedAt'] as const;
-  const vehicleFields = [...VEHICLE_IMPORT_FIELDS, 'fieldEditedAt'] as const;
-  await bulkUpdateRecords(write, clients, clientFields, editedClients);
-  await bulkUpdateRecords(write, vehicles, vehicleFields, editedVehicles);
+  await bulkUpdateRecords(write, clients, CLIENT_IMPORT_FIELDS, editedClients);
+  await bulkUpdateRecords(write, vehicles, VEHICLE_IMPORT_FIELDS, editedVehicles);
 
   // Jobs carry the client's contact and the vehicle's description, so they change with them.
   const clientIds = editedClients.map((client) => client.id);

@@ -78,6 +78,33 @@ describe('confirming an inventory preview', () => {
     ]);
   });
 
+  it('wins over an older edit that arrives later', async () => {
+    const { api, product } = await createStockedShop();
+    clock.advance(60_000);
+    await importCsv(api, 'sku,cost\nCIT-1,70');
+
+    const response = await api
+      .patch(`/products/${product.id}`)
+      .set('X-Edited-At', '2030-06-03T15:00:30Z')
+      .send({ costPerContainer: '50' });
+
+    expect(response.body.costPerContainer).toBe('70');
+  });
+
+  it('keeps the edit times of the fields that it does not change', async () => {
+    const { api, product } = await createStockedShop();
+    clock.advance(60_000);
+    await api.patch(`/products/${product.id}`).send({ brand: 'Newer' }).expect(200);
+    await importCsv(api, 'sku,cost\nCIT-1,70');
+
+    const response = await api
+      .patch(`/products/${product.id}`)
+      .set('X-Edited-At', '2030-06-03T15:00:30Z')
+      .send({ brand: 'Older' });
+
+    expect(response.body.brand).toBe('Newer');
+  });
+
   it("gives a 404 for another shop's preview", async () => {
     const preview = await previewCsv((await createShop()).api, NEW_PRODUCT_CSV);
     const { api } = await createShop();

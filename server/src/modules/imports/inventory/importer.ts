@@ -5,13 +5,14 @@ import { getProductIdentityKey } from '../../../domain/products.ts';
 import type { ProductUnit } from '../../../domain/units.ts';
 import { createRowError } from '../rowErrors.ts';
 import type { Importer, RowOutcome } from '../service.ts';
-import { insertProducts, updateProducts, type ProductWrite } from './apply.ts';
 import { inventoryFormat, type ProductValues } from './columns.ts';
+import { insertProducts, type ProductInsert } from './insertProducts.ts';
 import { describeRow, isUnitChange, planRows, type PlannedRow } from './plan.ts';
 import { loadProductIndex, type ProductIndex } from './productIndex.ts';
 import { findRecentQuantities, saveQuantitySnapshot } from './quantitySnapshots.ts';
 import { matchProduct, readProductRows, type MatchedRow } from './readRows.ts';
 import type { StoredProduct } from './storedProducts.ts';
+import { updateProducts, type ProductUpdate } from './updateProducts.ts';
 
 interface PendingRow {
   lineNumber: number;
@@ -28,7 +29,7 @@ function createPendingRow(row: PlannedRow): PendingRow {
   return {
     lineNumber,
     match: product && { productId: product.id, unit: product.unit },
-    values: isUnitChange(row) ? values : { ...changedValues, unit: values.unit },
+    values: isUnitChange(row) ? values : { unit: values.unit, ...changedValues },
     fileQty: values.qtyOnHand,
     staleQty,
   };
@@ -111,15 +112,16 @@ export const inventoryImporter: Importer<PendingRow> = {
   async applyRows(write, pendingRows, { shouldApplyFileQty, previewedAt }) {
     const fileQuantities = pendingRows.map((row) => row.fileQty);
     const plannedRows = await replanRows(write, pendingRows, shouldApplyFileQty);
-    const inserts: ProductWrite[] = [];
-    const updates: ProductWrite[] = [];
+    const inserts: ProductInsert[] = [];
+    const updates: ProductUpdate[] = [];
     const fileQtyByProductId: Record<string, string> = {};
     const outcomes = plannedRows.map((row, index): RowOutcome => {
       const { lineNumber, product, changedValues } = row;
       if (!isValidRow(row)) return { lineNumber, status: 'error', hasChanges: false };
       const id = product?.id ?? write.createId();
       const hasChanges = Object.keys(changedValues).length > 0;
-      if (hasChanges) (product ? updates : inserts).push({ id, changedValues });
+      if (!product) inserts.push({ id, values: changedValues });
+      else if (hasChanges) updates.push({ product, changedValues });
       const fileQty = fileQuantities[index];
       if (fileQty) fileQtyByProductId[id] = fileQty;
       return { lineNumber, status: product ? 'update' : 'new', hasChanges };

@@ -2,7 +2,6 @@ import { drainInBatches } from '../../../batches.ts';
 import { PRODUCT_IMPORT_FIELDS, REQUIRED_PRODUCT_FIELDS } from '../../../domain/imports.ts';
 import { getProductIdentityKey } from '../../../domain/products.ts';
 import { describeChanges, selectChangedValues } from '../changes.ts';
-import { addToMultimap } from '../multimap.ts';
 import { createRowError, findMissingFields } from '../rowErrors.ts';
 import type { PreviewRow, RowError } from '../schemas.ts';
 import { NUMBER_FIELDS, type ProductValues } from './columns.ts';
@@ -71,18 +70,22 @@ function getCollisionKeys({ product, values }: MatchedRow): string[] {
   return product ? [product.id, ...identityKeys] : identityKeys;
 }
 
+function addDuplicateError(row: PlannedRow, otherRow: PlannedRow): void {
+  if (row.errors.some((error) => error.code === 'duplicate_product')) return;
+  row.errors.push(createRowError('duplicate_product', { otherLineNumber: otherRow.lineNumber }));
+}
+
 function addDuplicateErrors(rows: PlannedRow[]): void {
-  const rowsByKey = new Map<string, PlannedRow[]>();
+  const firstRowsByKey = new Map<string, PlannedRow>();
   for (const row of rows) {
     if (row.errors.some((error) => error.code === 'exponent_notation')) continue;
-    for (const key of getCollisionKeys(row)) addToMultimap(rowsByKey, key, row);
-  }
-  for (const collidingRows of rowsByKey.values()) {
-    for (const row of collidingRows) {
-      const otherRow = collidingRows.find((candidate) => candidate !== row);
-      if (otherRow && !row.errors.some((error) => error.code === 'duplicate_product')) {
-        const otherLineNumber = otherRow.lineNumber;
-        row.errors.push(createRowError('duplicate_product', { otherLineNumber }));
+    for (const key of getCollisionKeys(row)) {
+      const firstRow = firstRowsByKey.get(key);
+      if (firstRow) {
+        addDuplicateError(row, firstRow);
+        addDuplicateError(firstRow, row);
+      } else {
+        firstRowsByKey.set(key, row);
       }
     }
   }

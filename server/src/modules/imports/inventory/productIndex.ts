@@ -18,15 +18,18 @@ function preferExactMatch(matches: StoredProduct[], identityKey: string): Stored
 
 export async function loadProductIndex(scope: ShopScope): Promise<ProductIndex> {
   const products = await selectActiveProducts(scope);
-  const productsBySku = groupItems(products, (product) => toMatchKey(product.sku));
-  const productsByName = groupItems(products, (product) => toMatchKey(product.name));
+  // Built on first use: a file of known SKUs needs no names, and confirming it needs neither.
+  let productsBySku: Map<string, StoredProduct[]> | undefined;
+  let productsByName: Map<string, StoredProduct[]> | undefined;
 
   function findBySku(sku: string): StoredProduct[] {
+    productsBySku ??= groupItems(products, (product) => toMatchKey(product.sku));
     const matches = productsBySku.get(toMatchKey(sku)) ?? [];
     return preferExactMatch(matches, getProductIdentityKey({ sku, name: '' }));
   }
 
   function findByName(name: string, sku: string | null): StoredProduct[] {
+    productsByName ??= groupItems(products, (product) => toMatchKey(product.name));
     const matches = productsByName.get(toMatchKey(name)) ?? [];
     const matchesWithoutSku = matches.filter((product) => product.sku === null);
     if (matchesWithoutSku.length > 0) {
