@@ -29,6 +29,8 @@ export interface MutationDefinition<Payload> {
   describe(payload: Payload, context: MutationContext): MutationDescription;
   /** Later mutations that mention one of these ids depend on this one. */
   getCreatedIds?(payload: Payload): string[];
+  /** True if `payload` overwrites all that `previousPayload` writes, which then leaves the queue. */
+  supersedes?(payload: Payload, previousPayload: Payload): boolean;
 }
 
 /** Stored on the phone, so a change to a type's name or payload needs a SQLite migration. */

@@ -15,6 +15,19 @@ function getEditTime({ clock, store }: SyncContext): string {
   return new Date(Math.max(clock.getNow().getTime(), earliestMs)).toISOString();
 }
 
+/**
+ * Returns the last of `queue` if `mutation` supersedes it. That one may be in flight: its answer
+ * then updates nothing, and `mutation` follows with its own idempotency key and a later `editedAt`.
+ */
+function getSupersededMutations(queue: Mutation[], mutation: Mutation): Mutation[] {
+  const { type, userId, payload } = mutation;
+  const previous = queue.at(-1);
+  if (previous?.state !== 'pending' || previous.type !== type || previous.userId !== userId) {
+    return [];
+  }
+  return getMutationDefinition(type).supersedes?.(payload, previous.payload) ? [previous] : [];
+}
+
 /** Saves a mutation to SQLite, then shows its effect. */
 export async function enqueueMutation(
   context: SyncContext,
@@ -43,9 +56,10 @@ export async function enqueueMutation(
   };
   // A mutation that cannot be applied must throw before it is stored, or every start would.
   const nextReplica = applyMutation(replica, mutation);
-  await storage.write([createInsertStatement(mutation)]);
+  const superseded = getSupersededMutations(store.getState().mutations, mutation);
+  await storage.write([...superseded.map(createDeleteStatement), createInsertStatement(mutation)]);
   store.setState((state) => ({
-    mutations: [...state.mutations, mutation],
+    mutations: [...withoutMutations(state.mutations, superseded), mutation],
     replica: state.replica === replica ? nextReplica : applyMutation(state.replica, mutation),
   }));
 }

@@ -82,6 +82,8 @@ export const jobMutations = {
 
   setUsage: defineMutation<{ jobId: string; concentrateUsed: string } & ProductAmount>({
     capture: captureUnit,
+    supersedes: (usage, previous) =>
+      usage.jobId === previous.jobId && usage.productId === previous.productId,
     createRequest: ({ jobId: id, productId, concentrateUsed, unit }) =>
       createRequest('put', '/jobs/{id}/usage/{productId}', {
         params: { id, productId },
