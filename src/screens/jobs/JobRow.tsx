@@ -1,3 +1,4 @@
+import Car from 'lucide-react-native/icons/car';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,21 +31,47 @@ interface JobRowProps {
   variant?: 'card' | 'plain';
   /** Leaves out the date, under a heading that gives it. */
   isTimeOnly?: boolean;
+  onLongPress?: () => void;
+}
+
+/** Names the assignee. A detailer is always that person, so they get what finds the vehicle. */
+function JobCaption({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const canManage = usePermission('job:manage');
+  const assignee = useRecord('members', job.assigneeId);
+  const assigneeName = job.assigneeId ? getMemberName(assignee) : t('unassigned');
+  const text = canManage ? assigneeName : joinDetails([job.vehicle.plate, job.vehicle.color]);
+  return (
+    <Row flex={1} gap="xs">
+      {text !== '' && <Icon icon={canManage ? UserRound : Car} size={14} />}
+      <Text variant="secondary" numberOfLines={1} style={{ flex: 1 }}>
+        {text}
+      </Text>
+    </Row>
+  );
 }
 
 /** Opens the job when pressed. */
-export function JobRow({ job, variant = 'card', isTimeOnly = false }: JobRowProps): ReactElement {
+export function JobRow({
+  job,
+  variant = 'card',
+  isTimeOnly = false,
+  onLongPress,
+}: JobRowProps): ReactElement {
   const { t } = useTranslation('jobs');
   const format = useFormat();
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const canReadMoney = usePermission('money:read');
-  const assignee = useRecord('members', job.assigneeId);
   const timeColumn = getTimeColumn(job, format, { today: useToday(), isTimeOnly });
   const { doneCount, stepCount } = getChecklistProgress(job);
 
   const row = (
-    <Touchable onPress={() => navigation.push('JobDetail', { jobId: job.id })} style={styles.row}>
+    <Touchable
+      onPress={() => navigation.push('JobDetail', { jobId: job.id })}
+      onLongPress={onLongPress}
+      style={styles.row}
+    >
       <Stack gap="none" align="center" justify="center" style={styles.time}>
         <Text variant="bodyStrong" align="center" isTabular>
           {timeColumn.title}
@@ -64,10 +91,7 @@ export function JobRow({ job, variant = 'card', isTimeOnly = false }: JobRowProp
           {joinDetails([job.client.name, getServicesSummary(job)])}
         </Text>
         <Row gap="xs">
-          <Icon icon={UserRound} size={14} />
-          <Text variant="secondary" numberOfLines={1} style={styles.assignee}>
-            {job.assigneeId ? getMemberName(assignee) : t('unassigned')}
-          </Text>
+          <JobCaption job={job} />
           <JobStatusPill job={job} />
         </Row>
         {job.status === 'in_progress' && stepCount > 0 && (
@@ -101,5 +125,4 @@ const createStyles = ({ colors, spacing }: Theme) =>
       borderRightColor: colors.border,
     },
     total: { flexShrink: 0 },
-    assignee: { flex: 1 },
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press } from '@test/press';
-import { buildClient, buildJob, buildVehicle } from '@test/records';
+import { buildClient, buildJob, buildVehicle, USER_ID } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import type { Job } from '@/backend/types';
 import { JobsScreen } from './JobsScreen';
@@ -20,8 +20,7 @@ function getRowTitles() {
   return screen.queryAllByText(/^Make /).map((title) => title.props.children);
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(NOW), advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date(NOW)));
 
 describe('the jobs list', () => {
   const upcomingJobs = [
@@ -74,6 +73,17 @@ describe('the jobs list', () => {
     await press('Completed', 'radio');
 
     expect(getReplica().jobs.size).toBe(30);
+  });
+
+  it('unassigns a job from the actions of its row', async () => {
+    const { getMutations } = await renderJobs([buildModelJob('Mine', { assigneeId: USER_ID })]);
+
+    fireEvent(screen.getByText('Make Mine'), 'longPress');
+    await press('Reschedule or assign');
+    await press('Unassigned', 'radio');
+    await press('Save');
+
+    expect(getMutations()).toMatchObject([{ payload: { changes: { assigneeId: null } } }]);
   });
 
   it('shows a detailer no prices and no way to book', async () => {

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobStatus } from '@domain/jobs';
+import type { Job } from '@/backend/types';
 import type { EmptyStateProps } from '@/components/common/EmptyState';
 import { ListScreen } from '@/components/list/ListScreen';
 import { usePermission } from '@/hooks/useMembership';
@@ -10,6 +11,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { JobActionSheet } from './JobActionSheet';
 import { JobRow } from './JobRow';
 import { JobListFilters } from './list/JobListFilters';
 import { useJobList } from './list/useJobList';
@@ -21,13 +23,14 @@ export function JobsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const refresh = useRefresh();
   const today = useToday();
-  const canBook = usePermission('job:manage');
+  const canManage = usePermission('job:manage');
   const [status, setStatus] = useState<JobStatus>('scheduled');
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const date = status === 'scheduled' ? selectedDate : null;
   const list = useJobList(status, date);
   const [query, setQuery] = useState('');
   const search = useJobSearch(query);
+  const [menuJob, setMenuJob] = useState<Job | null>(null);
 
   const bookAction = {
     icon: Plus,
@@ -37,14 +40,14 @@ export function JobsScreen(): ReactElement {
 
   function getEmptyState(): EmptyStateProps {
     const isUpcoming = status === 'scheduled';
-    const key = isUpcoming && !canBook ? 'assigned' : status;
+    const key = isUpcoming && !canManage ? 'assigned' : status;
     return {
       icon: ClipboardList,
       title: date
         ? t('empty.day.title', { date: format.date(date, 'weekdayAndDate') })
         : t(`empty.${key}.title`),
       message: t(date ? 'empty.day.message' : `empty.${key}.message`),
-      action: isUpcoming && canBook ? bookAction : undefined,
+      action: isUpcoming && canManage ? bookAction : undefined,
     };
   }
 
@@ -69,13 +72,21 @@ export function JobsScreen(): ReactElement {
       }
       items={search?.jobs ?? list.entries}
       getKey={(job) => job.id}
-      renderItem={(job) => <JobRow job={job} isTimeOnly={!search && list.isUnderDayHeading(job)} />}
+      renderItem={(job) => (
+        <JobRow
+          job={job}
+          isTimeOnly={!search && list.isUnderDayHeading(job)}
+          onLongPress={canManage ? () => setMenuJob(job) : undefined}
+        />
+      )}
       emptyState={getEmptyState()}
       isLoading={(search ?? list).isLoading}
       onEndReached={(search ?? list).loadMore}
       isLoadingMore={!search && list.hasMore}
       onRefresh={refresh}
-      fab={canBook ? bookAction : undefined}
-    />
+      fab={canManage ? bookAction : undefined}
+    >
+      <JobActionSheet job={menuJob} onClose={() => setMenuJob(null)} />
+    </ListScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isJobOpen } from '@domain/jobs';
 import { JOB_PHOTO_KINDS } from '@domain/photos';
 import type { Job } from '@/backend/types';
 import { getMentionedIds, type Mutation } from '@/sync/mutation';
@@ -44,7 +45,7 @@ export function listJobPhotos(
 
 /** Returns the photos that must show with no signal: all step photos, and those of open jobs. */
 export function listOfflinePhotos({ sops, jobs }: Pick<Replica, 'sops' | 'jobs'>): PhotoVariant[] {
-  const openJobs = [...jobs.values()].filter((job) => !job.completedAt && !job.cancelledAt);
+  const openJobs = [...jobs.values()].filter(isJobOpen);
   const steps = [...openJobs.flatMap((job) => job.sops), ...getActiveRecords(sops)].flatMap(
     (sop) => sop.steps,
   );

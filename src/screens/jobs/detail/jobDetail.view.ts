@@ -27,8 +27,8 @@ export const SECTIONS_BY_STATUS: Record<JobStatus, JobSectionName[]> = {
   in_progress: [
     'checklist',
     'photos',
-    'usage',
     'inspection',
+    'usage',
     'comments',
     'services',
     'billing',

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { getVehicleTitle } from '@domain/vehicles';
 import type { Job } from '@/backend/types';
 import { SectionCard } from '@/components/common/SectionCard';
 import { TextField } from '@/components/forms/TextField';
@@ -46,7 +47,7 @@ function JobSiteEditor({ job }: { job: Job }): ReactElement {
   return (
     <FormScreen
       title={t('site.title')}
-      subtitle={job.client.name}
+      subtitle={getVehicleTitle(job.vehicle)}
       onClose={navigation.goBack}
       onSave={formState.isDirty ? handleSubmit(saveSite) : navigation.goBack}
       isSaving={formState.isSubmitting}

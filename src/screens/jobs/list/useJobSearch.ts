@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Job } from '@/backend/types';
 import { createSearchIndex } from '@/components/list/searchIndex';
+import { useSearch } from '@/components/list/useSearch';
 import { useRecordPages } from '@/hooks/useRecordPages';
 import { useReplica } from '@/hooks/useReplica';
 import { useStorageQuery } from '@/hooks/useStorageQuery';
@@ -28,14 +29,16 @@ export function useJobSearch(query: string): JobSearch | null {
   const otherJobs = useReplica(
     useShallow((replica) => [...replica.jobs.values()].filter(({ id }) => !closedIds.has(id))),
   );
-  const index = useMemo(
-    () =>
-      closedSummaries &&
-      createSearchIndex(listSummaries(otherJobs, closedSummaries), getJobSearchText),
-    [otherJobs, closedSummaries],
-  );
-  const matches = useMemo(() => index?.search(query) ?? [], [index, query]);
+  const index = useMemo(() => {
+    const summaries = closedSummaries ? listSummaries(otherJobs, closedSummaries) : [];
+    return createSearchIndex(summaries, getJobSearchText);
+  }, [otherJobs, closedSummaries]);
+  const matches = useSearch(index, query);
   const { records: jobs, loadMore } = useRecordPages('jobs', matches);
   if (!isSearching) return null;
-  return { jobs, isLoading: !index || (matches.length > 0 && jobs.length === 0), loadMore };
+  return {
+    jobs,
+    isLoading: !closedSummaries || (matches.length > 0 && jobs.length === 0),
+    loadMore,
+  };
 }
