@@ -9,7 +9,7 @@ import { Stack } from '@/components/common/Stack';
 import { Screen } from '@/components/layout/Screen';
 import { useMembership, usePermission } from '@/hooks/useMembership';
 import { useRefresh } from '@/hooks/useRefresh';
-import { useActiveRecords } from '@/hooks/useReplica';
+import { useActiveRecords, useSyncState } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -47,6 +47,8 @@ export function DashboardScreen(): ReactElement {
   const canManage = usePermission('job:manage');
   const jobs = useActiveRecords('jobs');
   const estimates = useActiveRecords('estimates');
+  // During the first download, a figure or an empty section would be a false one.
+  const isLoading = useSyncState(({ download }) => download !== null);
   const agenda = useMemo(() => getAgenda(jobs, today, timeZone), [jobs, today, timeZone]);
   const { replied, awaitingReply } = useMemo(
     () => getOpenEstimates(estimates, today),
@@ -65,8 +67,8 @@ export function DashboardScreen(): ReactElement {
     >
       <SetupChecklist />
       <Stack>
-        <WorkStats agenda={agenda} />
-        {canManage && <MoneyStats awaitingReply={awaitingReply} />}
+        <WorkStats agenda={agenda} isLoading={isLoading} />
+        {canManage && <MoneyStats awaitingReply={awaitingReply} isLoading={isLoading} />}
         <QuickActions />
       </Stack>
       <DashboardSection
@@ -78,6 +80,7 @@ export function DashboardScreen(): ReactElement {
         title={t('today.title')}
         rows={renderJobs(agenda.todayJobs, TODAY_ROW_COUNT)}
         onSeeAll={openJobs}
+        isLoading={isLoading}
         emptyState={{
           icon: CalendarCheck,
           title: t('today.empty'),
@@ -96,6 +99,7 @@ export function DashboardScreen(): ReactElement {
         title={t('upcoming.title')}
         rows={renderJobs(agenda.upcomingJobs, SECTION_ROW_COUNT)}
         onSeeAll={openJobs}
+        isLoading={isLoading}
         emptyState={{ icon: CalendarDays, title: t('upcoming.empty') }}
       />
       {canManage && (
@@ -103,6 +107,7 @@ export function DashboardScreen(): ReactElement {
           title={t('estimates.title')}
           rows={renderEstimates(awaitingReply)}
           onSeeAll={() => navigate('Estimates', { status: 'sent' })}
+          isLoading={isLoading}
           emptyState={{
             icon: FileText,
             title: t('estimates.empty'),

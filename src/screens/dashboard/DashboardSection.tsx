@@ -4,11 +4,13 @@ import { EmptyState, type EmptyStateProps } from '@/components/common/EmptyState
 import { SectionCard } from '@/components/common/SectionCard';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Stack } from '@/components/common/Stack';
+import { ListSkeleton } from '@/components/list/ListSkeleton';
 
 interface DashboardSectionProps {
   title: string;
   rows: ReactElement[];
   onSeeAll: () => void;
+  isLoading?: boolean;
   /** Without it, a section that has no rows is left out. */
   emptyState?: EmptyStateProps;
 }
@@ -17,6 +19,7 @@ export function DashboardSection({
   title,
   rows,
   onSeeAll,
+  isLoading = false,
   emptyState,
 }: DashboardSectionProps): ReactElement | null {
   if (rows.length > 0) {
@@ -31,9 +34,13 @@ export function DashboardSection({
   return (
     <Stack>
       <SectionHeader title={title} />
-      <Card padding="xs">
-        <EmptyState {...emptyState} isCompact />
-      </Card>
+      {isLoading ? (
+        <ListSkeleton rowCount={2} />
+      ) : (
+        <Card padding="xs">
+          <EmptyState {...emptyState} isCompact />
+        </Card>
+      )}
     </Stack>
   );
 }

@@ -6,29 +6,35 @@ import { sumDecimals } from '@domain/decimal';
 import { calculateTotals } from '@domain/totals';
 import type { Estimate } from '@/backend/types';
 import { Row } from '@/components/common/Row';
-import { StatCard } from '@/components/common/StatCard';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useUnpaidSummary } from '@/screens/billing/useUnpaidSummary';
+import { DashboardStat } from './DashboardStat';
 
-function UnpaidStat(): ReactElement {
-  const { t } = useTranslation(['dashboard', 'common']);
+interface MoneyStatsProps {
+  awaitingReply: Estimate[];
+  isLoading: boolean;
+}
+
+function UnpaidStat({ isLoading }: { isLoading: boolean }): ReactElement {
+  const { t } = useTranslation('dashboard');
   const format = useFormat();
   const navigation = useAppNavigation();
   const summary = useUnpaidSummary();
   return (
-    <StatCard
+    <DashboardStat
+      isLoading={isLoading || !summary}
       icon={Wallet}
       tone="warning"
       label={t('stats.unpaid')}
-      value={summary ? format.money(summary.total) : t('common:format.noValue')}
-      caption={summary ? t('stats.unpaidJobs', { count: summary.jobCount }) : t('common:loading')}
+      value={format.money(summary?.total ?? '0')}
+      caption={t('stats.unpaidJobs', { count: summary?.jobCount ?? 0 })}
       onPress={() => navigation.navigate('Unpaid')}
     />
   );
 }
 
-export function MoneyStats({ awaitingReply }: { awaitingReply: Estimate[] }): ReactElement {
+export function MoneyStats({ awaitingReply, isLoading }: MoneyStatsProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -38,7 +44,8 @@ export function MoneyStats({ awaitingReply }: { awaitingReply: Estimate[] }): Re
   );
   return (
     <Row>
-      <StatCard
+      <DashboardStat
+        isLoading={isLoading}
         icon={FileText}
         tone="info"
         label={t('stats.awaitingReply')}
@@ -50,7 +57,7 @@ export function MoneyStats({ awaitingReply }: { awaitingReply: Estimate[] }): Re
         }
         onPress={() => navigation.navigate('Estimates', { status: 'sent' })}
       />
-      <UnpaidStat />
+      <UnpaidStat isLoading={isLoading} />
     </Row>
   );
 }

@@ -3,13 +3,18 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/common/Row';
-import { StatCard } from '@/components/common/StatCard';
 import { useActiveRecords, useIsLoading } from '@/hooks/useReplica';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { isProductLow } from '@/screens/inventory/product.view';
 import type { Agenda } from './dashboard.view';
+import { DashboardStat } from './DashboardStat';
 
-function JobsTodayStat({ agenda }: { agenda: Agenda }): ReactElement {
+interface WorkStatsProps {
+  agenda: Agenda;
+  isLoading: boolean;
+}
+
+function JobsTodayStat({ agenda, isLoading }: WorkStatsProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useAppNavigation();
   const { todayJobs, inProgressCount, overdueCount } = agenda;
@@ -21,7 +26,8 @@ function JobsTodayStat({ agenda }: { agenda: Agenda }): ReactElement {
   }
 
   return (
-    <StatCard
+    <DashboardStat
+      isLoading={isLoading}
       icon={CalendarCheck}
       label={t('stats.jobsToday')}
       value={String(todayJobs.length)}
@@ -32,20 +38,20 @@ function JobsTodayStat({ agenda }: { agenda: Agenda }): ReactElement {
 }
 
 function LowStockStat(): ReactElement {
-  const { t } = useTranslation(['dashboard', 'common']);
+  const { t } = useTranslation('dashboard');
   const navigation = useAppNavigation();
   const products = useActiveRecords('products');
   const isLoading = useIsLoading('products');
   const count = useMemo(() => products.filter(isProductLow).length, [products]);
-  const caption = count > 0 ? t('stats.toReorder') : t('stats.nothingLow');
   return (
-    <StatCard
+    <DashboardStat
+      isLoading={isLoading}
       icon={PackageOpen}
       tone="danger"
       label={t('stats.lowStock')}
-      value={isLoading ? t('common:format.noValue') : String(count)}
+      value={String(count)}
       valueTone={count > 0 ? 'danger' : undefined}
-      caption={isLoading ? t('common:loading') : caption}
+      caption={count > 0 ? t('stats.toReorder') : t('stats.nothingLow')}
       onPress={() =>
         navigation.navigate('Tabs', {
           screen: 'InventoryTab',
@@ -57,10 +63,10 @@ function LowStockStat(): ReactElement {
 }
 
 /** The figures that every role sees. */
-export function WorkStats({ agenda }: { agenda: Agenda }): ReactElement {
+export function WorkStats({ agenda, isLoading }: WorkStatsProps): ReactElement {
   return (
     <Row>
-      <JobsTodayStat agenda={agenda} />
+      <JobsTodayStat agenda={agenda} isLoading={isLoading} />
       <LowStockStat />
     </Row>
   );

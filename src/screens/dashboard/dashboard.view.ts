@@ -2,7 +2,7 @@ import { getLocalDate } from '@domain/dates';
 import { getEstimateStatus, isEstimateClosed } from '@domain/estimates';
 import { isJobOpen } from '@domain/jobs';
 import type { Estimate, Job } from '@/backend/types';
-import { isJobOverdue } from '@/screens/jobs/schedule/schedule.model';
+import { compareScheduledAt, isJobOverdue } from '@/screens/jobs/schedule/schedule.model';
 
 export interface Agenda {
   /** Jobs in progress, then overdue jobs, then the rest of today's. */
@@ -13,7 +13,7 @@ export interface Agenda {
 }
 
 export function getAgenda(jobs: readonly Job[], today: string, timeZone: string): Agenda {
-  const openJobs = jobs.filter(isJobOpen).sort((a, b) => (a.scheduledAt < b.scheduledAt ? -1 : 1));
+  const openJobs = jobs.filter(isJobOpen).sort(compareScheduledAt);
   const inProgressJobs = openJobs.filter((job) => job.status === 'in_progress');
   const scheduledJobs = openJobs.filter((job) => job.status === 'scheduled');
   const firstUpcomingIndex = scheduledJobs.findIndex(

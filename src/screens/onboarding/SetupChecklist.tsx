@@ -40,7 +40,10 @@ function ChecklistCard({ onDismiss }: { onDismiss: () => void }): ReactElement |
     name: () => setOpenSheet('name'),
     products: openInventory,
     stock: openInventory,
-    services: () => navigation.navigate('ServiceEdit', {}),
+    services: () =>
+      services.length > 0
+        ? navigation.navigate('Services')
+        : navigation.navigate('ServiceEdit', {}),
     clients: () => navigation.navigate('ClientEdit', {}),
     estimates: () => navigation.navigate('EstimateEdit', {}),
   };
