@@ -29,6 +29,7 @@ export const services = {
   editor: {
     newTitle: 'New service',
     editTitle: 'Edit service',
+    deleted: 'This service was deleted. Saving adds it again.',
     details: 'Service',
     name: 'Name',
     namePlaceholder: 'e.g. Full Detail',

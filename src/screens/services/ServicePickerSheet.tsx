@@ -59,7 +59,8 @@ export function ServicePickerSheet({
       onSelect={selectService}
       createAction={{
         label: t('editor.newTitle'),
-        onPress: () => navigation.navigate('ServiceEdit', { newServiceId: reserveServiceId() }),
+        onPress: (name) =>
+          navigation.navigate('ServiceEdit', { name, newServiceId: reserveServiceId() }),
       }}
       emptyMessage={t('picker.empty')}
     />

@@ -8,6 +8,7 @@ import type { Service } from '@/backend/types';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { ListScreen } from '@/components/list/ListScreen';
 import { createSearchIndex } from '@/components/list/searchIndex';
+import { useSearch } from '@/components/list/useSearch';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useActiveRecords, useIsLoading } from '@/hooks/useReplica';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -31,6 +32,7 @@ export function ServicesScreen(): ReactElement {
     () => createSearchIndex(sortServices(services), (service) => service.name),
     [services],
   );
+  const matches = useSearch(searchIndex, query);
   const search = { value: query, onChangeText: setQuery, placeholder: t('search') };
   const addAction = { label: t('add'), onPress: () => navigation.navigate('ServiceEdit', {}) };
 
@@ -44,7 +46,7 @@ export function ServicesScreen(): ReactElement {
       subtitle={t('count', { count: services.length })}
       onBack={navigation.goBack}
       search={services.length > 0 ? search : undefined}
-      items={searchIndex.search(query)}
+      items={matches}
       getKey={(service) => service.id}
       renderItem={(service) => (
         <ServiceRow

@@ -1,5 +1,5 @@
 export type ServiceParams = {
   Services: undefined;
-  /** Edits `serviceId`, or else creates `newServiceId`: blank, or a copy of `copyOfId`. */
-  ServiceEdit: { serviceId?: string; copyOfId?: string; newServiceId?: string };
+  /** Edits `serviceId`, or else creates `newServiceId`: named `name`, or a copy of `copyOfId`. */
+  ServiceEdit: { serviceId?: string; copyOfId?: string; newServiceId?: string; name?: string };
 };

@@ -43,6 +43,7 @@ export function SopDetailScreen(): ReactElement {
         title={t('detailTitle')}
         isLoading={isLoading}
         missingTitle={t('missingTitle')}
+        missingMessage={t('missingMessage')}
       />
     );
   }

@@ -42,13 +42,13 @@ export function toSopValues({ title, category, steps }: SopFields): SopValues {
   };
 }
 
-/** The steps get new ids, since a job that has both SOPs ticks each step by its id. */
-export function copySop(sop: SopFields, createId: () => string): SopFields {
-  return {
-    title: i18n.t('sops:copyTitle', { title: sop.title }),
-    category: sop.category,
-    steps: sop.steps.map((step) => ({ ...step, id: createId() })),
-  };
+/** A new SOP needs step ids of its own, since a job that has both SOPs ticks each step by its id. */
+export function withNewStepIds(sop: SopFields, createId: () => string): SopFields {
+  return { ...sop, steps: sop.steps.map((step) => ({ ...step, id: createId() })) };
+}
+
+export function copySop({ title, category, steps }: SopFields, createId: () => string): SopFields {
+  return withNewStepIds({ title: i18n.t('sops:copyTitle', { title }), category, steps }, createId);
 }
 
 /** Returns the photos of `sop` that `savedSop` does not have, which must be uploaded. */

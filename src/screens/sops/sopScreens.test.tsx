@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press } from '@test/press';
 import { buildService, buildSop } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
+import { getActiveRecords } from '@/sync/replica';
 import { SopEditScreen } from './editor/SopEditScreen';
 import { SopDetailScreen } from './SopDetailScreen';
 import { SopsScreen } from './SopsScreen';
@@ -13,12 +15,6 @@ jest.mock('react-native-sortables', () => {
 
 const sop = buildSop();
 const options = { params: { sopId: sop.id }, records: { sops: [sop] } };
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  fireEvent.press(button);
-  await act(async () => {});
-}
 
 describe('SopsScreen', () => {
   it('finds an SOP by the text of a step', async () => {
@@ -52,9 +48,9 @@ describe('SopDetailScreen', () => {
     const records = { sops: [sop], services: [buildService({ sopId: sop.id })] };
     const { getReplica, isClosed } = await renderScreen(SopDetailScreen, { ...options, records });
 
-    await pressButton('More actions');
-    await pressButton('Delete SOP');
-    await pressButton('Delete');
+    await press('More actions');
+    await press('Delete SOP');
+    await press('Delete');
 
     await waitFor(() => expect(isClosed()).toBe(true));
     expect([...getReplica().services.values()]).toMatchObject([{ sopId: null }]);
@@ -66,10 +62,10 @@ describe('SopEditScreen', () => {
     const { getReplica, isClosed } = await renderScreen(SopEditScreen, options);
     fireEvent.changeText(screen.getByLabelText('Step 2'), 'Dry well');
 
-    await pressButton('Reorder');
-    await pressButton('Move step 2 up');
-    await pressButton('Done');
-    await pressButton('Save');
+    await press('Reorder');
+    await press('Move step 2 up');
+    await press('Done');
+    await press('Save');
 
     await waitFor(() => expect(isClosed()).toBe(true));
     expect(getReplica().sops.get(sop.id)?.steps).toMatchObject([
@@ -81,17 +77,27 @@ describe('SopEditScreen', () => {
   it('removes the step that was confirmed', async () => {
     await renderScreen(SopEditScreen, options);
 
-    await pressButton('Remove step 1');
-    await pressButton('Remove');
+    await press('Remove step 1');
+    await press('Remove');
 
     await waitFor(() => expect(screen.getByLabelText('Step 1')).toHaveDisplayValue('Dry'));
+  });
+
+  it('saves an SOP that was deleted meanwhile as a new one', async () => {
+    const { runtime, getReplica } = await renderScreen(SopEditScreen, options);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Hand wash');
+    await act(() => runtime.sync.mutate('deleteSop', { id: sop.id }));
+
+    await press('Save');
+
+    expect(getActiveRecords(getReplica().sops)).toMatchObject([{ title: 'Hand wash' }]);
   });
 
   it('asks before it closes with unsaved edits', async () => {
     await renderScreen(SopEditScreen, options);
     fireEvent.changeText(screen.getByLabelText('Title'), 'Hand wash');
 
-    await pressButton('Close');
+    await press('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

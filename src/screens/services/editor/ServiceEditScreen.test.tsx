@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { buildProduct, buildService, buildShop } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
+import { getActiveRecords } from '@/sync/replica';
 import { ServiceEditScreen } from './ServiceEditScreen';
 
 const product = buildProduct({ containerSize: '100', costPerContainer: '50' });
@@ -54,6 +55,22 @@ describe('ServiceEditScreen', () => {
     fireEvent.changeText(truck.getByLabelText('Usage'), '2');
 
     expect(await truck.findByText('Margin 95.0%')).toBeOnTheScreen();
+  });
+
+  it('saves a service that was deleted meanwhile as a new one', async () => {
+    const editor = await renderEditor({ serviceId: service.id });
+    fireEvent.changeText(screen.getByLabelText('Price'), '140');
+    await act(() => editor.runtime.sync.mutate('deleteService', { id: service.id }));
+
+    await saveAndWait(editor);
+
+    expect(getActiveRecords(editor.getReplica().services)).toMatchObject([{ price: '140' }]);
+  });
+
+  it('starts with the name that was typed in the picker', async () => {
+    await renderEditor({ name: 'Hand Wax' });
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hand Wax');
   });
 
   it('saves a duplicate as a new service', async () => {

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { showToast } from '@/components/common/showToast';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -30,21 +31,23 @@ import { SizesSection } from './SizesSection';
 
 export function ServiceEditScreen(): ReactElement {
   const { t } = useTranslation('services');
-  const { serviceId, copyOfId, newServiceId } = useRouteParams<'ServiceEdit'>();
+  const { serviceId, copyOfId, newServiceId, name } = useRouteParams<'ServiceEdit'>();
   const navigation = useAppNavigation();
   const { createId } = useDevice();
   const mutate = useMutate();
   const deleteService = useDeleteService();
   const { shop } = useMembership();
   const products = useReplica((replica) => replica.products);
-  const [original] = useState(useRecord('services', serviceId));
+  const current = useRecord('services', serviceId);
+  const [original] = useState(current);
+  const isDeleted = Boolean(current?.archivedAt);
   const source = useRecord('services', copyOfId);
   const copy = source && { ...source, name: t('copyName', { name: source.name }) };
 
   const context = { shop, products };
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createServiceSchema(context)),
-    defaultValues: toServiceValues(original ?? copy, context),
+    defaultValues: { ...toServiceValues(original ?? copy, context), ...(name && { name }) },
   });
   const markSaved = useDiscardGuard(formState.isDirty);
   const values = useWatch({ control, compute: (formValues: ServiceValues) => formValues });
@@ -57,7 +60,9 @@ export function ServiceEditScreen(): ReactElement {
   }
 
   async function queueSave(fields: ServiceFields): Promise<boolean> {
-    if (!original) return mutate('createService', { id: newServiceId ?? createId(), ...fields });
+    if (!original || isDeleted) {
+      return mutate('createService', { id: newServiceId ?? createId(), ...fields });
+    }
     const changes = getChangedFields(original, fields);
     return (
       Object.keys(changes).length === 0 || mutate('updateService', { id: original.id, changes })
@@ -84,11 +89,12 @@ export function ServiceEditScreen(): ReactElement {
         />
       }
     >
+      {isDeleted && <Banner tone="warning" message={t('editor.deleted')} />}
       <ServiceDetailsSection control={control} />
       <RecipeSection control={control} draft={draft} />
       <ProfitSection figures={figures} />
       <SizesSection control={control} draft={draft} />
-      {original && (
+      {original && !isDeleted && (
         <Button
           variant="danger"
           icon={Trash}

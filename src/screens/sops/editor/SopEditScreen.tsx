@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@domain/limits';
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { SectionCard } from '@/components/common/SectionCard';
 import { showToast } from '@/components/common/showToast';
@@ -25,6 +26,7 @@ import {
   listNewPhotoKeys,
   sopSchema,
   toSopValues,
+  withNewStepIds,
   type SopValues,
 } from '../sop.model';
 import { ReorderSteps } from './ReorderSteps';
@@ -38,7 +40,9 @@ export function SopEditScreen(): ReactElement {
   const { createId } = useDevice();
   const mutate = useMutate();
   const capture = usePhotoCapture();
-  const [original] = useState(useRecord('sops', sopId));
+  const current = useRecord('sops', sopId);
+  const [original] = useState(current);
+  const isDeleted = Boolean(current?.archivedAt);
   const [source] = useState(useRecord('sops', copyOfId));
   const [isReordering, setIsReordering] = useState(false);
   const [defaultValues] = useState((): SopValues => {
@@ -64,16 +68,18 @@ export function SopEditScreen(): ReactElement {
       if (!(await mutate('addStepPhoto', { id: photoKey }))) return false;
     }
     if (!original) return mutate('createSop', { id, ...sop });
+    if (isDeleted) return mutate('createSop', { id, ...withNewStepIds(sop, createId) });
     const changes = getChangedFields(original, sop);
     return Object.keys(changes).length === 0 || mutate('updateSop', { id, changes });
   }
 
   async function saveSop(sop: SopFields): Promise<void> {
-    const id = original?.id ?? newSopId ?? createId();
+    const id = original && !isDeleted ? original.id : (newSopId ?? createId());
     if (!(await queueSave(id, sop))) return;
     showToast(t('saved'));
     markSaved();
-    if (original || newSopId) navigation.goBack();
+    if (isDeleted) navigation.popTo('Sops');
+    else if (original || newSopId) navigation.goBack();
     else navigation.replace('SopDetail', { sopId: id });
   }
 
@@ -94,6 +100,7 @@ export function SopEditScreen(): ReactElement {
       onSave={handleSubmit(saveSop)}
       isSaving={formState.isSubmitting}
     >
+      {isDeleted && <Banner tone="warning" message={t('editor.deleted')} />}
       <SopDetailsSection control={control} />
       <SectionCard
         title={t('steps')}
