@@ -54,7 +54,7 @@ export const inspections = {
     name: 'Client’s name',
     pad: 'Signature pad',
     prompt: 'Sign above the line',
-    clear: 'Clear',
+    clear: 'Clear the signature',
     missing: 'Sign in the box above.',
     lockNotice: 'Once signed, the inspection cannot be changed.',
     confirm: 'Sign inspection',

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Eraser from 'lucide-react-native/icons/eraser';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -32,7 +31,7 @@ function SignatureForm({ job }: { job: Job }): ReactElement {
   const { feedback } = useDevice();
   const mutate = useMutate();
   const content = getInspectionContent(job);
-  const { control, handleSubmit, getValues, resetField, formState } = useForm({
+  const { control, handleSubmit, getValues, formState } = useForm({
     resolver: zodResolver(signatureFormSchema),
     defaultValues: { signerName: job.client.name, signature: [] },
   });
@@ -55,11 +54,7 @@ function SignatureForm({ job }: { job: Job }): ReactElement {
     >
       <Text color="muted">{t('sign.instructions')}</Text>
       <InspectionRecord {...content} />
-      <SectionCard
-        title={t('sign.agreementTitle')}
-        icon={Signature}
-        action={{ label: t('sign.clear'), icon: Eraser, onPress: () => resetField('signature') }}
-      >
+      <SectionCard title={t('sign.agreementTitle')} icon={Signature}>
         <Text color="heading">{t('sign.agreement')}</Text>
         <TextField
           control={control}

@@ -14,7 +14,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 export function JobInspectionSection({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation('inspections');
   const navigation = useAppNavigation();
-  const openInspection = () => navigation.navigate('Inspection', { jobId: job.id });
+  const openInspection = (): void => navigation.navigate('Inspection', { jobId: job.id });
 
   if (!job.inspection) {
     if (!isJobOpen(job)) return null;
