@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import type { Schemas } from '../dev/api/apiClient.ts';
 import { createMember } from './support/accounts.ts';
 import { expect, test } from './support/fixtures.ts';
+import { openJob } from './support/jobScreens.ts';
 import { createScheduledJob } from './support/records.ts';
 import { drawSignature } from './support/signature.ts';
 
@@ -18,8 +19,7 @@ test('emails an inspection that a detailer had signed offline', async ({
   const photo = { name: 'door.jpg', mimeType: 'image/jpeg', buffer: await image.jpeg().toBuffer() };
   const page = await openApp(detailer);
   page.on('filechooser', (chooser) => chooser.setFiles(photo));
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await page.getByRole('button', { name: /Toyota Tacoma/ }).click();
+  await openJob(page);
   await page.context().setOffline(true);
 
   await page.getByRole('button', { name: 'Start inspection' }).click();

@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../dev/api/apiClient.ts';
+import { openDestination } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openJobs } from './support/jobScreens.ts';
 import { createProduct } from './support/records.ts';
 
 async function openNewService(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Services/ })
-    .click();
+  await openDestination(page, 'Services');
   await page.getByRole('button', { name: 'Add service' }).click();
 }
 

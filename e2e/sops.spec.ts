@@ -1,15 +1,10 @@
-import type { Page } from '@playwright/test';
 import type { ApiClient, Schemas } from '../dev/api/apiClient.ts';
 import { drawSeats } from '../dev/demo/photos/scenes.ts';
 import { uploadPhoto } from '../dev/demo/photos/uploadPhoto.ts';
 import { createMember } from './support/accounts.ts';
 import { choosePhoto } from './support/choosePhoto.ts';
+import { openDestination } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-
-async function openSops(page: Page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^SOP/ }).click();
-}
 
 async function getSteps(api: ApiClient) {
   const [sop] = await api.list<Schemas['Sop']>('/sops');
@@ -23,7 +18,7 @@ test('uploads an SOP and its step photo that were written offline', async ({
 }) => {
   const page = await openApp(owner);
   await page.context().setOffline(true);
-  await openSops(page);
+  await openDestination(page, 'SOPs');
   await page.getByRole('button', { name: 'Add SOP' }).click();
   await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Wheels');
   await page.getByRole('textbox', { name: 'Step 1', exact: true }).fill('Spray and let it dwell');
@@ -50,7 +45,7 @@ test('reorders steps by dragging', async ({ owner, api, openApp }) => {
     steps: [{ text: 'Dry' }, { text: 'Foam' }, { text: 'Rinse' }],
   });
   const page = await openApp(owner);
-  await openSops(page);
+  await openDestination(page, 'SOPs');
   await page.getByRole('button', { name: /^Wash/ }).click();
   await page.getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('button', { name: 'Reorder' }).click();

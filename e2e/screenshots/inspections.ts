@@ -1,3 +1,5 @@
+import { clickButton, clickDialogButton } from '../support/controls.ts';
+import { setDeviceState } from '../support/deviceState.ts';
 import { openJob } from '../support/jobScreens.ts';
 import { defineScenario } from '../support/scenario.ts';
 import { drawSignature } from '../support/signature.ts';
@@ -19,9 +21,16 @@ defineScenario({ name: 'draft', role: 'detailer', shop: 'demo' }, async ({ page,
   await page.getByRole('img', { name: /^Vehicle diagram/ }).click({ position: { x: 40, y: 150 } });
   await page.getByRole('textbox', { name: 'Note' }).fill('Door ding below the handle');
   await capture('mark');
+  await setDeviceState(page, 'cameraPermission', 'denied');
+  await clickDialogButton(page, 'Camera');
+  await page.getByText('Camera access is off.').waitFor();
+  await capture('mark-camera-denied');
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByText('Scratch · Left front door').waitFor();
   await capture('draft');
+  await clickButton(page, 'Add notes');
+  await capture('notes');
+  await clickDialogButton(page, 'Close');
 
   await page.getByRole('button', { name: 'Get the signature' }).click();
   await page.getByRole('button', { name: 'Sign inspection' }).click();

@@ -28,3 +28,11 @@ defineScenario({ name: 'kit offline', role: 'owner', shop: 'empty' }, async ({ p
   await page.context().setOffline(true);
   await capture('starter-kit-offline');
 });
+
+defineScenario({ name: 'kit failed', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await page.route('**/api/starter-kit', (route) => route.abort());
+  await page.getByRole('button', { name: 'Use the starter kit' }).click();
+  await page.getByRole('button', { name: 'Add starter kit' }).click();
+  await page.getByRole('dialog').getByRole('alert').waitFor();
+  await capture('starter-kit-failed');
+});

@@ -14,3 +14,10 @@ export async function openJob(
   await openJobs(page, tabName);
   await page.getByRole('button', { name: vehicleModel }).first().click();
 }
+
+/** Longer than the app's poll interval, which brings another phone's change. */
+const remoteChangeTimeoutMs = 30_000;
+
+export function waitForRemoteChange(page: Page, text: string | RegExp): Promise<void> {
+  return page.getByText(text).waitFor({ timeout: remoteChangeTimeoutMs });
+}
