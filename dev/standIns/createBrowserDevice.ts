@@ -35,10 +35,10 @@ const calendar: CalendarAdapter = {
     }),
 };
 
+/** A crash shows as an uncaught error: in the browser's console, and as a failure of any test. */
 const crashReports: CrashReportsAdapter = {
-  setUserId: (userId) => writeState('crashUserId', userId),
-  recordCrash: ({ name, message }) =>
-    writeState('crashReports', [...readState('crashReports'), { name, message }]),
+  setUserId() {},
+  recordCrash: (error) => reportError(error),
 };
 
 async function recordLink(url: string): Promise<void> {

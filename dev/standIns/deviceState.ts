@@ -20,8 +20,6 @@ export interface DeviceState {
   /** URLs that a phone would open, oldest first. Settings is `app-settings:`. */
   openedLinks: string[];
   sharedTexts: string[];
-  crashReports: { name: string; message: string }[];
-  crashUserId: string | null;
   token: string | null;
 }
 
@@ -33,8 +31,6 @@ const initialState: DeviceState = {
   calendarEvents: {},
   openedLinks: [],
   sharedTexts: [],
-  crashReports: [],
-  crashUserId: null,
   token: null,
 };
 

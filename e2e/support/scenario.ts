@@ -30,9 +30,11 @@ interface FileState {
 /** Returns a time zone where it is now 10 a.m., so that the demo's day looks the same at any hour. */
 function findMorningTimeZone(): string {
   const now = new Date();
-  const timeZone = Intl.supportedValuesOf('timeZone').find(
-    (candidate) => now.toLocaleString('en-GB', { timeZone: candidate, hour: 'numeric' }) === '10',
-  );
+  const timeZone = Intl.supportedValuesOf('timeZone')
+    .filter((candidate) => !candidate.startsWith('Antarctica/'))
+    .find(
+      (candidate) => now.toLocaleString('en-GB', { timeZone: candidate, hour: 'numeric' }) === '10',
+    );
   return timeZone ?? 'UTC';
 }
 

@@ -1,19 +1,26 @@
 import type { Page } from '@playwright/test';
 
-/** React's record of an element. `return` is its parent. */
+/** React's record of an element. `return` is its parent, and `alternate` its other render. */
 interface Fiber {
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
   return: Fiber | null;
+  alternate: Fiber | null;
 }
 
 /** Runs in the page, so it cannot use anything else in this module. */
 function observeTextElements(textScale: number): void {
   const scaledFontSizes = new WeakMap<HTMLElement, string>();
 
+  function getCurrentFiber(element: HTMLElement): Fiber | null {
+    const entries = Object.entries(element);
+    const fiber: Fiber = entries.find(([key]) => key.startsWith('__reactFiber$'))?.[1];
+    const props = entries.find(([key]) => key.startsWith('__reactProps$'))?.[1];
+    return fiber?.memoizedProps === props ? fiber : fiber.alternate;
+  }
+
   // react-native-web does not copy these props to the DOM, so they are read from the React tree.
   function getMaxScale(element: HTMLElement): number {
-    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
-    for (let fiber: Fiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
+    for (let fiber = getCurrentFiber(element); fiber; fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
