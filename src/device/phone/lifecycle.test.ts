@@ -30,3 +30,11 @@ it('reports the current foreground state, then each change', () => {
 
   expect(listener.mock.calls).toEqual([[true], [false]]);
 });
+
+it('reads the network state again when the app returns to the foreground', () => {
+  createLifecycleAdapter();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});

@@ -5,6 +5,10 @@ import type { LifecycleAdapter } from '../adapters';
 export function createLifecycleAdapter(): LifecycleAdapter {
   // NetInfo would poll a third-party host. The sync loop finds out whether our server answers.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS reports no network change to an app in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') NetInfo.refresh().catch(console.warn);
+  });
 
   return {
     subscribeToConnection(listener) {
