@@ -16,6 +16,8 @@ describe('numbers', () => {
     ['money', '-0.001', '$0.00'],
     ['money', '999999999.99', '$999,999,999.99'],
     ['unitCost', '0.01775', '$0.0178'],
+    ['unitCost', '0.000046', '< $0.0001'],
+    ['unitCost', '0', '$0.0000'],
     ['decimal', '2.500', '2.5'],
     ['percent', '42.55', '42.6%'],
     ['percent', null, '—'],
@@ -40,6 +42,16 @@ describe('numbers', () => {
 
   it('converts a quantity to the unit system of the shop', () => {
     expect(format.quantity('1000', 'ml')).toBe('33.81 oz');
+  });
+
+  it.each([
+    ['9999', '9,999 ml'],
+    ['10000', '10 L'],
+    ['-355178.09', '-355.18 L'],
+  ])('formats %s ml as %s in a metric shop', (amount, expected) => {
+    expect(createFormatter({ ...settings, unitSystem: 'ml' }).quantity(amount, 'ml')).toBe(
+      expected,
+    );
   });
 
   it('does not convert a count', () => {

@@ -1,7 +1,13 @@
 import Big from 'big.js';
 import type { Decimal } from '@domain/decimal';
 import { getMinorUnitDigits } from '@domain/money';
-import { convertQuantity, getDisplayUnit, type ProductUnit, type UnitSystem } from '@domain/units';
+import {
+  convertQuantity,
+  convertVolume,
+  getDisplayUnit,
+  type ProductUnit,
+  type UnitSystem,
+} from '@domain/units';
 import { i18n } from './i18n';
 
 export interface NumberSettings {
@@ -13,18 +19,21 @@ export interface NumberSettings {
 export interface NumberFormatter {
   currencySymbol: string;
   money(amount: Decimal): string;
+  /** Has 4 decimals. A cost that would round to zero gives `< $0.0001`. */
   unitCost(amount: Decimal): string;
   /** Drops trailing zeros. `maxDecimals` defaults to 2. */
   decimal(value: Decimal | number, maxDecimals?: number): string;
   /** `percentage` is on a scale of 100: `'42.5'` gives `42.5%`. */
   percent(percentage: Decimal | null): string;
-  /** Converts `amount` from `unit` to the shop's unit system. `maxDecimals` defaults to 2. */
+  /** Converts `amount` to the shop's units, or to liters from 10 L. `maxDecimals` defaults to 2. */
   quantity(amount: Decimal, unit: ProductUnit, maxDecimals?: number): string;
   ratio(dilutionN: Decimal): string;
   duration(minuteCount: number): string;
 }
 
 const UNIT_COST_DECIMALS = 4;
+const MIN_UNIT_COST = '0.0001';
+const MIN_MILLILITERS_AS_LITERS = 10_000;
 
 /** Rounds in decimal arithmetic, so that Intl never rounds a binary float. */
 function roundForDisplay(value: Decimal | number, decimalCount: number): number {
@@ -55,6 +64,7 @@ export function createNumberFormatter({
   }
 
   const currencyOptions = { style: 'currency', currency } as const;
+  const formatUnitCost = createFixedFormat(UNIT_COST_DECIMALS, currencyOptions);
   const formatOneDecimal = createFixedFormat(1);
   const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 10 });
 
@@ -66,13 +76,19 @@ export function createNumberFormatter({
     // Hermes on iOS has no NumberFormat.formatToParts, so the digit is removed instead.
     currencySymbol: createFixedFormat(0, currencyOptions)('0').replace(formatDecimal(0), '').trim(),
     money: createFixedFormat(getMinorUnitDigits(currency), currencyOptions),
-    unitCost: createFixedFormat(UNIT_COST_DECIMALS, currencyOptions),
+    unitCost: (amount) =>
+      new Big(amount).gt(0) && roundForDisplay(amount, UNIT_COST_DECIMALS) === 0
+        ? `< ${formatUnitCost(MIN_UNIT_COST)}`
+        : formatUnitCost(amount),
     decimal: formatDecimal,
     percent: (percentage) =>
       percentage === null ? i18n.t('format.noValue') : `${formatOneDecimal(percentage)}%`,
     quantity(amount, unit, maxDecimals) {
       const displayUnit = getDisplayUnit(unit, unitSystem);
       const displayAmount = convertQuantity(amount, unit, displayUnit);
+      if (displayUnit === 'ml' && displayAmount.abs().gte(MIN_MILLILITERS_AS_LITERS)) {
+        return `${formatDecimal(convertVolume(displayAmount, 'ml', 'L'), maxDecimals)} ${i18n.t('units.L')}`;
+      }
       return `${formatDecimal(displayAmount, maxDecimals)} ${i18n.t(`units.${displayUnit}`)}`;
     },
     ratio: (dilutionN) =>
