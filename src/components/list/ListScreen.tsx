@@ -27,7 +27,7 @@ export interface ListSection {
   sectionDetail?: string;
 }
 
-interface ListScreenProps<Item> extends Pick<
+export interface ListScreenProps<Item> extends Pick<
   ScreenProps,
   'title' | 'subtitle' | 'onBack' | 'headerActions' | 'footer' | 'onRefresh'
 > {

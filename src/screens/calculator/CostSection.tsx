@@ -6,12 +6,11 @@ import { DetailRow } from '@/components/common/DetailRow';
 import { Divider } from '@/components/common/Divider';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
-import { Field } from '@/components/forms/Field';
-import { Input } from '@/components/forms/Input';
 import { useFormat } from '@/i18n/useFormat';
 import { MeasureInput } from '@/screens/inventory/measure/MeasureInput';
 import { formatUnitCosts } from '@/screens/inventory/product.view';
 import type { CalculatorSectionProps } from './MixControls';
+import { NumberInput } from './NumberInput';
 
 const RESULT_DECIMALS = 4;
 
@@ -21,26 +20,22 @@ function ManualPriceFields({ inputs, result, onChange }: CalculatorSectionProps)
   const { errors } = result;
   return (
     <Row align="flex-start">
-      <Field label={t('costs.price')} error={errors.manualPrice} flex={1}>
-        <Input
-          label={t('costs.price')}
-          prefix={currencySymbol}
-          inputMode="decimal"
-          selectTextOnFocus
-          value={inputs.manualPrice}
-          onChangeText={(manualPrice) => onChange({ manualPrice })}
-          isInvalid={errors.manualPrice !== undefined}
-        />
-      </Field>
-      <Field label={t('costs.size')} error={errors.manualSize} flex={1}>
-        <MeasureInput
-          label={t('costs.size')}
-          units={VOLUME_UNITS}
-          value={inputs.manualSize}
-          onChange={(manualSize) => onChange({ manualSize })}
-          isInvalid={errors.manualSize !== undefined}
-        />
-      </Field>
+      <NumberInput
+        label={t('costs.price')}
+        error={errors.manualPrice}
+        flex={1}
+        prefix={currencySymbol}
+        value={inputs.manualPrice}
+        onChange={(manualPrice) => onChange({ manualPrice })}
+      />
+      <MeasureInput
+        label={t('costs.size')}
+        error={errors.manualSize}
+        flex={1}
+        units={VOLUME_UNITS}
+        value={inputs.manualSize}
+        onChange={(manualSize) => onChange({ manualSize })}
+      />
     </Row>
   );
 }

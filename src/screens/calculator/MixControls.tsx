@@ -5,13 +5,12 @@ import { ChipRow } from '@/components/common/ChipRow';
 import { Row } from '@/components/common/Row';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Stack } from '@/components/common/Stack';
-import { Field } from '@/components/forms/Field';
-import { Input } from '@/components/forms/Input';
 import { useFormat } from '@/i18n/useFormat';
 import { getUnitSymbol } from '@/screens/inventory/measure/measure.model';
 import { MeasureInput } from '@/screens/inventory/measure/MeasureInput';
 import type { CalculatorInputs, CalculatorResult } from './calculator.view';
 import { MIX_MODES } from './mix.model';
+import { NumberInput } from './NumberInput';
 import { RATIO_PRESETS, VOLUME_PRESETS, type Volume } from './presets';
 
 export interface CalculatorSectionProps {
@@ -44,26 +43,22 @@ export function MixControls({ inputs, result, onChange }: CalculatorSectionProps
         onChange={(value) => onChange({ mode: value })}
       />
       <Row align="flex-start">
-        <Field label={t('ratio.label')} error={errors.ratio} flex={1}>
-          <Input
-            label={t('ratio.label')}
-            prefix="1 :"
-            inputMode="decimal"
-            selectTextOnFocus
-            value={inputs.ratio}
-            onChangeText={(ratio) => onChange({ ratio })}
-            isInvalid={errors.ratio !== undefined}
-          />
-        </Field>
-        <Field label={t(`volume.${mode}`)} error={errors.volume} flex={1}>
-          <MeasureInput
-            label={t(`volume.${mode}`)}
-            units={VOLUME_UNITS}
-            value={volumes[mode]}
-            onChange={changeVolume}
-            isInvalid={errors.volume !== undefined}
-          />
-        </Field>
+        <NumberInput
+          label={t('ratio.label')}
+          error={errors.ratio}
+          flex={1}
+          prefix="1 :"
+          value={inputs.ratio}
+          onChange={(ratio) => onChange({ ratio })}
+        />
+        <MeasureInput
+          label={t(`volume.${mode}`)}
+          error={errors.volume}
+          flex={1}
+          units={VOLUME_UNITS}
+          value={volumes[mode]}
+          onChange={changeVolume}
+        />
       </Row>
       <Stack gap="none">
         <ChipRow

@@ -5,11 +5,10 @@ import { calculateMarginPercent } from '@domain/services';
 import { Card } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { Field } from '@/components/forms/Field';
-import { Input } from '@/components/forms/Input';
 import { useFormat } from '@/i18n/useFormat';
 import { getMarginTone } from '@/screens/services/marginTone';
 import type { CalculatorSectionProps } from './MixControls';
+import { NumberInput } from './NumberInput';
 
 function ProfitFigures({ price, cost }: { price: string; cost: Big }): ReactElement {
   const { t } = useTranslation('calculator');
@@ -41,17 +40,14 @@ export function ProfitSection({ inputs, result, onChange }: CalculatorSectionPro
   const { errors, priceCharged, mixCost } = result;
   return (
     <Card>
-      <Field label={t('profit.priceCharged')} error={errors.priceCharged} isOptional>
-        <Input
-          label={t('profit.priceCharged')}
-          prefix={currencySymbol}
-          inputMode="decimal"
-          selectTextOnFocus
-          value={inputs.priceCharged}
-          onChangeText={(text) => onChange({ priceCharged: text })}
-          isInvalid={errors.priceCharged !== undefined}
-        />
-      </Field>
+      <NumberInput
+        label={t('profit.priceCharged')}
+        error={errors.priceCharged}
+        isOptional
+        prefix={currencySymbol}
+        value={inputs.priceCharged}
+        onChange={(text) => onChange({ priceCharged: text })}
+      />
       {priceCharged !== null && mixCost && <ProfitFigures price={priceCharged} cost={mixCost} />}
     </Card>
   );

@@ -39,7 +39,7 @@ export function DeleteProductButton({
       isDestructive: true,
     });
     if (!isConfirmed || !(await mutate('deleteProduct', { id: product.id }))) return;
-    showToast(t('deletion.done'), 'success');
+    showToast(t('deletion.done'));
     onDeleted();
   }
 

@@ -63,7 +63,7 @@ function ProductForm({ original, initialName, newProductId }: ProductFormProps):
   async function saveAndClose(fields: ProductFields): Promise<void> {
     if (!(await saveFields(fields))) return;
     markSaved();
-    showToast(t('editor.saved'), 'success');
+    showToast(t('editor.saved'));
     navigation.goBack();
   }
 

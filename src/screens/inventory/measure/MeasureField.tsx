@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Field, type BoundFieldProps } from '@/components/forms/Field';
+import type { BoundFieldProps } from '@/components/forms/Field';
 import type { MeasureUnit } from './measure.model';
 import { MeasureInput } from './MeasureInput';
 
@@ -23,16 +23,14 @@ export function MeasureField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
-      <MeasureInput<MeasureUnit>
-        ref={ref}
-        label={fieldProps.label}
-        units={units}
-        value={value}
-        onChange={onChange}
-        onBlur={onBlur}
-        isInvalid={fieldState.invalid}
-      />
-    </Field>
+    <MeasureInput<MeasureUnit>
+      {...fieldProps}
+      ref={ref}
+      units={units}
+      value={value}
+      onChange={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
   );
 }

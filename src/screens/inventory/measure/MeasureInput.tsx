@@ -6,26 +6,28 @@ import { Icon } from '@/components/common/Icon';
 import { PickerSheet } from '@/components/common/PickerSheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { Field, type FieldProps } from '@/components/forms/Field';
 import { Input, type InputProps } from '@/components/forms/Input';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
 import { getUnitSymbol, type Measure, type MeasureUnit } from './measure.model';
 
-interface MeasureInputProps<Unit extends MeasureUnit> extends Pick<
-  InputProps,
-  'label' | 'isInvalid' | 'onBlur' | 'ref'
-> {
+interface MeasureInputProps<Unit extends MeasureUnit>
+  extends FieldProps, Pick<InputProps, 'onBlur' | 'ref'> {
+  error: string | undefined;
   value: Measure<Unit>;
   onChange: (value: Measure<Unit>) => void;
   units: readonly Unit[];
 }
 
-/** A number input whose suffix opens a choice of units. */
+/** A labelled number input whose suffix opens a choice of units. */
 export function MeasureInput<Unit extends MeasureUnit>({
   value,
   onChange,
   units,
-  ...inputProps
+  onBlur,
+  ref,
+  ...fieldProps
 }: MeasureInputProps<Unit>): ReactElement {
   const { t } = useTranslation('inventory');
   const styles = useStyles(createStyles);
@@ -36,7 +38,7 @@ export function MeasureInput<Unit extends MeasureUnit>({
 
   const unitButton = (
     <Touchable
-      aria-label={t('measure.unitLabel', { label: inputProps.label, unit: symbol })}
+      aria-label={t('measure.unitLabel', { label: fieldProps.label, unit: symbol })}
       onPress={() => setIsPickerOpen(true)}
       style={styles.unit}
     >
@@ -48,9 +50,12 @@ export function MeasureInput<Unit extends MeasureUnit>({
   );
 
   return (
-    <>
+    <Field {...fieldProps}>
       <Input
-        {...inputProps}
+        ref={ref}
+        label={fieldProps.label}
+        isInvalid={fieldProps.error !== undefined}
+        onBlur={onBlur}
         inputMode="decimal"
         autoCorrect={false}
         selectTextOnFocus
@@ -68,7 +73,7 @@ export function MeasureInput<Unit extends MeasureUnit>({
         value={value.unit}
         onSelect={(unit) => onChange({ ...value, unit })}
       />
-    </>
+    </Field>
   );
 }
 

@@ -50,7 +50,7 @@ export function CountStockSheet({ product, onClose }: CountStockSheetProps): Rea
   async function saveCount({ countedQty }: { countedQty: string }): Promise<void> {
     if (!(await mutate('countStock', { id: createId(), productId: product.id, countedQty })))
       return;
-    showToast(t('count.saved', { quantity: format.quantity(countedQty, product.unit) }), 'success');
+    showToast(t('count.saved', { quantity: format.quantity(countedQty, product.unit) }));
     onClose();
   }
 

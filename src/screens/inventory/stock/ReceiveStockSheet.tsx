@@ -56,7 +56,7 @@ export function ReceiveStockSheet({
     });
     if (!isSaved) return;
     const order = formatOrder(receipt.containerCount, original, format);
-    showToast(t('receive.saved', { order }), 'success');
+    showToast(t('receive.saved', { order }));
     onClose();
   }
 
