@@ -26,9 +26,7 @@ export function MoreSheet({ isOpen, onClose }: MoreSheetProps): ReactElement {
     <Sheet isOpen={isOpen} onClose={onClose} title={t('tabs.More')} subtitle={shop.name}>
       {getDestinationGroups(role).map((group) => (
         <Stack key={group.key} gap="sm">
-          <Text variant="label" color="muted">
-            {t(`groups.${group.key}`)}
-          </Text>
+          <Text variant="label">{t(`groups.${group.key}`)}</Text>
           <View style={styles.grid}>
             {group.destinations.map(({ key, icon, tone, open }) => (
               <Touchable
@@ -41,7 +39,7 @@ export function MoreSheet({ isOpen, onClose }: MoreSheetProps): ReactElement {
                 }}
               >
                 <IconTile icon={icon} tone={tone} size={32} />
-                <Text variant="bodyStrong" color="heading" style={styles.label}>
+                <Text variant="bodyStrong" maxFontSizeMultiplier={1.2} style={styles.label}>
                   {t(`destinations.${key}`)}
                 </Text>
               </Touchable>

@@ -65,7 +65,11 @@ function PickerContent<Value extends string>({
   const [query, setQuery] = useState('');
   const searchIndex = useMemo(() => createSearchIndex(options, getSearchText), [options]);
   const matches = useSearch(searchIndex, query);
-  const checkMark = <Icon icon={Check} tone="accent" />;
+  const checkMark = (
+    <View style={{ paddingRight: spacing.xs }}>
+      <Icon icon={Check} tone="accent" />
+    </View>
+  );
 
   const closeAndRun = (action: () => void) => () => {
     onClose();

@@ -21,8 +21,11 @@ interface SegmentedControlProps<Value extends string> {
   isDisabled?: boolean;
 }
 
-/** Three labels with counts still fit a 360-point screen at this scale. */
-const MAX_TEXT_SCALE = 1.1;
+/** Returns the largest text scale at which `options` still fit a 360-point screen. */
+function getMaxTextScale(options: readonly Segment<string>[]): number {
+  const isCrowded = options.length > 3 || options.some(({ count }) => count !== undefined);
+  return isCrowded ? 1.1 : 1.3;
+}
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -32,6 +35,7 @@ export function SegmentedControl<Value extends string>({
   isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
+  const maxTextScale = getMaxTextScale(options);
   return (
     <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.track}>
       {options.map((option) => {
@@ -55,7 +59,7 @@ export function SegmentedControl<Value extends string>({
                 tone={tone}
                 align="center"
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                maxFontSizeMultiplier={maxTextScale}
               >
                 {option.label}
               </Text>
@@ -64,7 +68,7 @@ export function SegmentedControl<Value extends string>({
                   variant="label"
                   tone={tone}
                   isTabular
-                  maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                  maxFontSizeMultiplier={maxTextScale}
                   style={styles.count}
                 >
                   {option.count}

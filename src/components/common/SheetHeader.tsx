@@ -19,7 +19,11 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): Rea
   return (
     <Row
       gap="none"
-      style={{ paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.sm }}
+      style={{
+        paddingLeft: spacing.lg,
+        paddingRight: spacing.xs,
+        paddingBottom: subtitle ? spacing.lg : spacing.sm,
+      }}
     >
       <Stack flex={1} gap="none">
         <Text role="heading" variant="sectionTitle" numberOfLines={2}>

@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles Android's back button while mounted. The component that mounted last receives it. */
-export function useBackButton(onPress: () => void): void {
+/** Handles Android's back button while `isEnabled`. The handler that was enabled last receives it. */
+export function useBackButton(onPress: () => void, isEnabled = true): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS !== 'android' || !isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { CODE_LENGTH } from '@domain/signIn';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
+import { useTheme } from '@/theme/useTheme';
 import { Row } from '../common/Row';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -17,8 +19,6 @@ interface CodeInputProps {
   autoFocus?: boolean;
 }
 
-const CODE_LENGTH = 6;
-
 /** One invisible input covers the cells, so that typing, paste and autofill all work natively. */
 export function CodeInput({
   label,
@@ -30,6 +30,7 @@ export function CodeInput({
 }: CodeInputProps): ReactElement {
   const inputStyles = useStyles(createInputStyles);
   const styles = useStyles(createStyles);
+  const { colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
 
@@ -67,6 +68,7 @@ export function CodeInput({
           autoFocus={autoFocus}
           inputMode="numeric"
           autoComplete="one-time-code"
+          keyboardAppearance={colorScheme}
           caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
         />

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStyles } from '@/theme/useStyles';
+import { useTheme } from '@/theme/useTheme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -29,13 +30,18 @@ export function PickerButton({
   isDisabled,
 }: PickerButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   const styles = useStyles(createInputStyles);
   return (
     <Touchable
       aria-label={valueText ? `${label}, ${valueText}` : label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.box, { minHeight: 50 }, isInvalid && styles.invalid]}
+      style={[
+        styles.box,
+        { minHeight: 50, paddingVertical: spacing.sm },
+        isInvalid && styles.invalid,
+      ]}
     >
       <Text color={valueText ? 'heading' : 'muted'} numberOfLines={2} style={{ flex: 1 }}>
         {valueText || (placeholder ?? t('picker.placeholder'))}

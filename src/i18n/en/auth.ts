@@ -17,7 +17,7 @@ export const auth = {
   },
   code: {
     title: 'Check your email',
-    subtitle: 'We sent a 6-digit code to {{email}}. It works for {{minutes}} minutes.',
+    subtitle: 'Your 6-digit code works for {{minutes}} minutes. We sent it to',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits.',
     incorrect_zero: 'Code incorrect, 0 tries left. Request a new code.',
@@ -29,7 +29,7 @@ export const auth = {
   },
   password: {
     title: 'Welcome back',
-    subtitle: 'Enter the password for {{email}}.',
+    subtitle: 'Enter the password for',
     label: 'Password',
     forgot: 'Forgot password?',
     resetTitle: 'Choose a new password',

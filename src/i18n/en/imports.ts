@@ -16,10 +16,11 @@ export const imports = {
     },
   },
   start: {
-    message: 'Review every change before it is saved',
+    message: 'Preview first, then save',
     chooseFile: 'Choose file',
     offline: 'Importing needs a connection. Try again when you have signal.',
     refused: '{{fileName}} was not imported',
+    unreadable: 'The file could not be opened. Save a copy on this phone, then choose that copy.',
     columnsTitle: 'Columns',
     required: 'Needed for new rows',
     optional: 'Optional',

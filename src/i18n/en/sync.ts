@@ -4,6 +4,7 @@ export const sync = {
     upToDate: 'Everything is saved',
     waiting_one: '{{count}} change waiting',
     waiting_other: '{{count}} changes waiting',
+    downloading: 'Getting your shop ready',
     notSaved: 'Needs your attention',
     offline: 'Offline',
     lastSynced: 'Last synced: {{time}}',
@@ -36,7 +37,6 @@ export const sync = {
     title: 'Getting your shop ready',
     message: 'After this, Glossbay works with no signal.',
     failedTitle: 'Your shop could not be downloaded',
-    signOut: 'Sign out',
   },
   crash: {
     title: 'Something went wrong',

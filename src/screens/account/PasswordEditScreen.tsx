@@ -25,7 +25,7 @@ import { createPasswordFormSchema, getPasswordFormError, toPasswordChange } from
 import { useAccount } from './useAccount';
 
 export function PasswordEditScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'auth']);
+  const { t } = useTranslation('account');
   const navigation = useAppNavigation();
   const { session } = useRuntime();
   const [{ email, hasPassword }] = useState(useAccount().user);
@@ -89,7 +89,7 @@ export function PasswordEditScreen(): ReactElement {
       )}
       {resendAfterSeconds !== null && (
         <SectionCard>
-          <Text>{t('auth:code.subtitle', { email, minutes: CODE_LIFETIME_MINUTES })}</Text>
+          <Text>{t('password.codeSent', { minutes: CODE_LIFETIME_MINUTES })}</Text>
           <CodeField control={control} name="code" />
           <ResendCodeButton
             email={email}

@@ -5,40 +5,26 @@ import { Button } from '@/components/common/Button';
 import { SectionCard } from '@/components/common/SectionCard';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
-import { useConfirm } from '@/components/common/useConfirm';
 import { Screen } from '@/components/layout/Screen';
 import { useDevice } from '@/device/DeviceContext';
-import { useSyncState } from '@/hooks/useReplica';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { countUnsentChanges } from '@/session/session';
 import { THEME_PREFERENCE } from '@/storage/preferences';
+import { PrivacyLinks } from './PrivacyLinks';
 import { ProfileCard } from './ProfileCard';
-import { PrivacyLinks, ShopLinks } from './SettingsLinks';
+import { ShopLinks } from './ShopLinks';
 import { useAccountRefresh } from './useAccount';
+import { useSignOut } from './useSignOut';
 
 const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
   const { appVersion } = useDevice();
-  const { session } = useRuntime();
-  const unsentCount = useSyncState(countUnsentChanges);
+  const signOut = useSignOut();
   const [themePreference, setThemePreference] = useStoredValue(THEME_PREFERENCE);
   useAccountRefresh();
-
-  async function signOut(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('signOut.title'),
-      message: t('signOut.message', { count: unsentCount }),
-      confirmLabel: t(unsentCount > 0 ? 'signOut.discard' : 'signOut.action'),
-      isDestructive: unsentCount > 0,
-    });
-    if (isConfirmed) await session.signOut();
-  }
 
   return (
     <Screen title={t('title')} hasLargeTitle onBack={navigation.goBack}>

@@ -10,6 +10,7 @@ import { SectionCard } from '@/components/common/SectionCard';
 import { showToast } from '@/components/common/showToast';
 import { Text } from '@/components/common/Text';
 import { DecimalField } from '@/components/forms/DecimalField';
+import { EmailField } from '@/components/forms/EmailField';
 import { SegmentedField } from '@/components/forms/SegmentedField';
 import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
@@ -56,14 +57,12 @@ export function ShopSettingsScreen(): ReactElement {
       <SectionCard title={t('shop.details')} icon={Store}>
         <Text variant="secondary">{t('shop.detailsHint')}</Text>
         <TextField control={control} name="name" label={t('shop.name')} autoCapitalize="words" />
-        <TextField
+        <EmailField
           control={control}
           name="email"
           label={t('shop.email')}
+          autoComplete="email"
           isOptional
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
         />
         <TextField
           control={control}
@@ -71,6 +70,7 @@ export function ShopSettingsScreen(): ReactElement {
           label={t('shop.phone')}
           isOptional
           inputMode="tel"
+          autoComplete="tel"
         />
         <TextField
           control={control}
@@ -78,6 +78,8 @@ export function ShopSettingsScreen(): ReactElement {
           label={t('shop.address')}
           isOptional
           multiline
+          autoCapitalize="words"
+          autoComplete="street-address"
         />
       </SectionCard>
       <SectionCard title={t('shop.region')} icon={Globe}>

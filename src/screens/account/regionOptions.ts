@@ -2,6 +2,7 @@ import timeZones from '@vvo/tzdb/raw-time-zones.json';
 import { data as currencies } from 'currency-codes';
 import { UNIT_SYSTEMS } from '@domain/units';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 interface RegionOption {
   value: string;
@@ -17,14 +18,14 @@ const CURRENCY_OPTIONS = currencies
   .filter(({ code }) => !NON_CURRENCY_CODE_PATTERN.test(code))
   .map(({ code, currency, countries }) => ({
     value: code,
-    label: i18n.t('account:shop.currencyLabel', { code, name: currency }),
+    label: joinDetails([code, currency]),
     keywords: countries.join(' '),
   }));
 
 const TIME_ZONE_OPTIONS = timeZones.map(({ name, alternativeName, countryName, mainCities }) => ({
   value: name,
   label: getTimeZoneCity(name),
-  description: `${alternativeName} · ${countryName}`,
+  description: joinDetails([alternativeName, countryName]),
   keywords: mainCities.join(' '),
 }));
 

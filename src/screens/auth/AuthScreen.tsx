@@ -19,6 +19,8 @@ import { useStyles } from '@/theme/useStyles';
 interface AuthScreenProps {
   title: string;
   subtitle: string;
+  /** Ends the subtitle on a line of its own, where a typing mistake is easy to see. */
+  email?: string;
   onBack?: () => void;
   footer?: ReactNode;
   children: ReactNode;
@@ -31,6 +33,7 @@ const KEYBOARD_CLEARANCE = 120;
 export function AuthScreen({
   title,
   subtitle,
+  email,
   onBack,
   footer,
   children,
@@ -62,7 +65,10 @@ export function AuthScreen({
             <Text role="heading" variant="screenTitle">
               {title}
             </Text>
-            <Text color="muted">{subtitle}</Text>
+            <Stack gap="none">
+              <Text color="muted">{subtitle}</Text>
+              {email ? <Text variant="bodyStrong">{email}</Text> : null}
+            </Stack>
           </Stack>
           <Stack gap="lg">{children}</Stack>
         </Stack>

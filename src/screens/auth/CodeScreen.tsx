@@ -37,7 +37,8 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
   return (
     <AuthScreen
       title={t('code.title')}
-      subtitle={t('code.subtitle', { email, minutes: CODE_LIFETIME_MINUTES })}
+      subtitle={t('code.subtitle', { minutes: CODE_LIFETIME_MINUTES })}
+      email={email}
       onBack={navigation.goBack}
     >
       <CodeInput

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { useBackButton } from '@/components/common/useBackButton';
 import { ShopChoices } from '../account/ShopChoices';
 import { useAccount, useAccountRefresh } from '../account/useAccount';
 import { AuthScreen } from './AuthScreen';
@@ -20,6 +21,7 @@ export function NoShopFlow(): ReactElement {
   const footer = <NoShopFooter email={user.email} />;
   const showChoices = (): void => setIsSettingUp(false);
   useAccountRefresh();
+  useBackButton(showChoices, hasChoices && isSettingUp);
 
   if (hasChoices && !isSettingUp) {
     return (

@@ -4,12 +4,12 @@ import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useAccountDeletion } from '../account/useAccountDeletion';
+import { useSignOut } from '../account/useSignOut';
 
 export function NoShopFooter({ email }: { email: string }): ReactElement {
   const { t } = useTranslation(['auth', 'account']);
-  const { session } = useRuntime();
+  const signOut = useSignOut();
   const { deleteAccount, isDeleting } = useAccountDeletion();
   return (
     <Stack gap="none">
@@ -21,7 +21,7 @@ export function NoShopFooter({ email }: { email: string }): ReactElement {
           variant="ghost"
           size="small"
           label={t('account:signOut.action')}
-          onPress={session.signOut}
+          onPress={signOut}
         />
         <Button
           variant="ghost"

@@ -37,7 +37,8 @@ export function PasswordScreen({ navigation, route }: SignInScreenProps<'Passwor
   return (
     <AuthScreen
       title={t('password.title')}
-      subtitle={t('password.subtitle', { email })}
+      subtitle={t('password.subtitle')}
+      email={email}
       onBack={navigation.goBack}
     >
       <TextField

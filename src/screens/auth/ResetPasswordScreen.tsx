@@ -40,7 +40,8 @@ export function ResetPasswordScreen({
   return (
     <AuthScreen
       title={t('password.resetTitle')}
-      subtitle={t('code.subtitle', { email, minutes: CODE_LIFETIME_MINUTES })}
+      subtitle={t('code.subtitle', { minutes: CODE_LIFETIME_MINUTES })}
+      email={email}
       onBack={navigation.goBack}
     >
       <CodeField control={control} name="code" onComplete={() => setFocus('newPassword')} />

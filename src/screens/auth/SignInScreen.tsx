@@ -12,7 +12,7 @@ import { Button } from '@/components/common/Button';
 import { SectionCard } from '@/components/common/SectionCard';
 import { Stack } from '@/components/common/Stack';
 import { useConfirm } from '@/components/common/useConfirm';
-import { TextField } from '@/components/forms/TextField';
+import { EmailField } from '@/components/forms/EmailField';
 import { emailSchema } from '@/components/forms/textSchemas';
 import { ListRow } from '@/components/list/ListRow';
 import { useSyncState } from '@/hooks/useReplica';
@@ -91,16 +91,13 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
   return (
     <AuthScreen title={t('signIn.title')} subtitle={t('signIn.subtitle')} footer={footer}>
       <SessionNoticeBanner />
-      <TextField
+      <EmailField
         control={control}
         name="email"
         label={t('signIn.email')}
         placeholder={t('signIn.emailPlaceholder')}
         icon={Mail}
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="send"
         onSubmitEditing={() => continueWithCode()}
       />

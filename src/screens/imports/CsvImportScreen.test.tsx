@@ -47,7 +47,7 @@ async function renderImport({ byteCount = 9, previewReply, confirmReply }: Impor
       return confirmReply;
     },
   });
-  return { device, confirmBodies };
+  return { device, file, confirmBodies };
 }
 
 it('says that it needs a connection before a file is chosen', async () => {
@@ -65,6 +65,15 @@ it('refuses a file over 2 MB without uploading it', async () => {
   await press('Choose file');
 
   expect(await screen.findByText(/The file is over 2 MB/)).toBeOnTheScreen();
+});
+
+it('says so when the chosen file cannot be read', async () => {
+  const { file } = await renderImport();
+  file.readBytes = () => Promise.reject(new Error('ENOENT'));
+
+  await press('Choose file');
+
+  expect(await screen.findByText(/^The file could not be opened/)).toBeOnTheScreen();
 });
 
 it('names the line of an unclosed quote', async () => {

@@ -24,6 +24,7 @@ import { Text } from '@/components/common/Text';
 import { Screen } from '@/components/layout/Screen';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 import type { Tone } from '@/theme/tones';
 import { ImportProgress } from './ImportProgress';
 import { useCsvActions } from './useCsvActions';
@@ -90,7 +91,7 @@ export function ImportStart({
       onBack={navigation.goBack}
       footer={footer}
     >
-      {isOffline && <Banner tone="warning" message={t('start.offline')} />}
+      <ConnectionNotice message={t('start.offline')} />
       {refusal && (
         <Banner
           tone="danger"

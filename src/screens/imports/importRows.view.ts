@@ -3,6 +3,7 @@ import type { ImportField, ImportRowStatus } from '@domain/imports';
 import { roundMoney } from '@domain/money';
 import type { Schemas } from '@/backend/types';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { getRowErrorMessage, type RowTextContext } from './importErrors.view';
 
 export type ImportRow = Schemas['ImportRow'];
@@ -89,7 +90,7 @@ export function getRowView(
   ];
   return {
     title: row.label || i18n.t('imports:preview.untitled'),
-    subtitle: subtitleParts.filter(Boolean).join(' · '),
+    subtitle: joinDetails(subtitleParts),
     changes,
     errors: row.errors.map((error) => getRowErrorMessage(error, context)),
     staleNotice,

@@ -8,7 +8,7 @@ import { showToast } from '@/components/common/showToast';
 import type { PickedFile } from '@/device/adapters';
 import { useDevice } from '@/device/DeviceContext';
 import { useServerAction } from '@/hooks/useServerAction';
-import { getCodeMessage, getErrorMessage } from '@/i18n/errorMessages';
+import { getCodeMessage } from '@/i18n/errorMessages';
 import { i18n } from '@/i18n/i18n';
 import { getFileErrorMessage } from './importErrors.view';
 
@@ -48,13 +48,14 @@ export function useCsvImport(kind: ImportKind): CsvImport {
     if (file.byteCount > LIMITS.csvBytes) {
       return refuseFile(file.name, getCodeMessage('csv_too_large'));
     }
+    const body = await file.readBytes();
     setState({ step: 'start' });
     setStage('sending');
     const result = await run(
       async (api) => {
         setStage('checking');
         const request = createRequest('post', `/${kind}/import`, {
-          body: await file.readBytes(),
+          body,
           headers: { 'Content-Type': 'text/csv' },
           timeoutMs: IMPORT_TIMEOUT_MS,
         });
@@ -70,8 +71,9 @@ export function useCsvImport(kind: ImportKind): CsvImport {
     try {
       const result = await files.pickCsvFile();
       if (result.status === 'success') await previewFile(result.value);
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+    } catch {
+      // `previewFile` reports a failed request itself, so the picker or the read has failed.
+      showToast(i18n.t('imports:start.unreadable'), 'error');
     }
   }
 

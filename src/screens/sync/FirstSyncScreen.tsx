@@ -7,20 +7,17 @@ import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useSyncState } from '@/hooks/useReplica';
-import { useRuntime } from '@/hooks/useRuntime';
 import { getCodeMessage } from '@/i18n/errorMessages';
-import { countUnsentChanges } from '@/session/session';
 import { useTheme } from '@/theme/useTheme';
+import { useSignOut } from '../account/useSignOut';
 import { CenteredScreen } from './CenteredScreen';
 
 /** Shown until the first page of the first pull brings the shop's record. */
 export function FirstSyncScreen(): ReactElement {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'account']);
   const { colors } = useTheme();
-  const { session } = useRuntime();
+  const signOut = useSignOut();
   const errorCode = useSyncState((state) => state.errorCode);
-  const hasUnsentWork = useSyncState(countUnsentChanges) > 0;
-  const signOutAction = { label: t('firstSync.signOut'), onPress: () => session.signOut() };
   const refresh = useRefresh();
   return (
     <CenteredScreen>
@@ -29,7 +26,7 @@ export function FirstSyncScreen(): ReactElement {
           title={t('firstSync.failedTitle')}
           message={getCodeMessage(errorCode)}
           onRetry={refresh}
-          secondaryAction={hasUnsentWork ? undefined : signOutAction}
+          secondaryAction={{ label: t('account:signOut.action'), onPress: signOut }}
         />
       ) : (
         <Stack align="center" gap="lg">

@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildProblemReply, buildSyncPage } from '@test/createTestRuntime';
+import { press } from '@test/press';
 import { buildProduct } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { SyncScreen } from './SyncScreen';
@@ -27,7 +28,7 @@ it("gives the reason for a refused write in the user's words", async () => {
 it('queues a refused write again on Try again', async () => {
   const { getMutations } = await renderWithRefusedWrite();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await press('Try again');
 
   expect(getMutations()).toMatchObject([{ state: 'pending' }]);
 });
@@ -35,7 +36,16 @@ it('queues a refused write again on Try again', async () => {
 it('asks before it dismisses a refused write', async () => {
   await renderWithRefusedWrite();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+  await press('Dismiss');
 
   expect(screen.getByText('Dismiss this change?')).toBeOnTheScreen();
+});
+
+it('shows the progress of a download that is under way', async () => {
+  const { runtime } = await renderScreen(SyncScreen);
+
+  act(() => runtime.sync.store.setState({ download: { receivedCount: 40, totalCount: 100 } }));
+
+  expect(screen.getByRole('progressbar', { name: 'Getting your shop ready' })).toBeOnTheScreen();
+  expect(screen.queryByText('Everything is saved')).toBeNull();
 });

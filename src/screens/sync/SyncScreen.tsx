@@ -7,6 +7,7 @@ import { ListRow } from '@/components/list/ListRow';
 import { ListScreen } from '@/components/list/ListScreen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useSyncState } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Mutation } from '@/sync/mutation';
@@ -20,9 +21,7 @@ function PendingMutationRow({ mutation }: { mutation: Mutation }): ReactElement 
       icon={mutation.lane === 'photos' ? Image : Clock}
       tone="info"
       title={mutation.description.title}
-      subtitle={[format.time(mutation.editedAt), mutation.description.content]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([format.time(mutation.editedAt), mutation.description.content])}
     />
   );
 }

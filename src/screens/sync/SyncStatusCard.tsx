@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
@@ -19,11 +21,13 @@ import { useStoredValue } from '@/hooks/useStoredValue';
 import { getCodeMessage } from '@/i18n/errorMessages';
 import { useFormat } from '@/i18n/useFormat';
 import { LAST_SYNCED_AT } from '@/sync/syncStore';
+import { getDownloadPercent } from './syncBanner.view';
 
 const APPEARANCE_BY_STATUS = {
   offline: { icon: WifiOff, tone: 'warning' },
   notSaved: { icon: CloudAlert, tone: 'danger' },
   waiting: { icon: CloudUpload, tone: 'info' },
+  downloading: { icon: CloudDownload, tone: 'info' },
   upToDate: { icon: CloudCheck, tone: 'success' },
 } as const;
 
@@ -33,11 +37,12 @@ interface SyncStatusCardProps {
 }
 
 function getStatus(
-  isOffline: boolean,
   counts: SyncStatusCardProps,
+  { isOffline, isDownloading }: { isOffline: boolean; isDownloading: boolean },
 ): keyof typeof APPEARANCE_BY_STATUS {
   if (isOffline) return 'offline';
   if (counts.rejectedCount > 0) return 'notSaved';
+  if (isDownloading) return 'downloading';
   return counts.pendingCount > 0 ? 'waiting' : 'upToDate';
 }
 
@@ -49,7 +54,9 @@ export function SyncStatusCard(counts: SyncStatusCardProps): ReactElement {
   const [isSyncing, startSyncing] = useTransition();
   const [lastSyncedAt] = useStoredValue(LAST_SYNCED_AT);
   const errorCode = useSyncState((state) => state.errorCode);
-  const status = getStatus(useIsOffline(), counts);
+  const download = useSyncState((state) => state.download);
+  const isOffline = useIsOffline();
+  const status = getStatus(counts, { isOffline, isDownloading: download !== null });
   const serverProblem = errorCode && errorCode !== 'offline' ? getCodeMessage(errorCode) : null;
   const hint = status === 'offline' ? t('status.offlineHint') : serverProblem;
   return (
@@ -67,6 +74,13 @@ export function SyncStatusCard(counts: SyncStatusCardProps): ReactElement {
           </Text>
         </Stack>
       </Row>
+      {download && (
+        <ProgressBar
+          label={t('status.downloading')}
+          progress={getDownloadPercent(download) / 100}
+          tone="info"
+        />
+      )}
       {hint ? <Text>{hint}</Text> : null}
       <Button
         variant="secondary"

@@ -12,6 +12,11 @@ export interface SyncNotice {
   message: string;
 }
 
+/** Stops at 99: records that change during the download arrive twice, and can pass the total. */
+export function getDownloadPercent(download: NonNullable<SyncState['download']>): number {
+  return Math.min(99, Math.floor((100 * download.receivedCount) / download.totalCount));
+}
+
 /** Returns the one thing about sync that the user most needs to know, if there is any. */
 export function getSyncNotice(summary: SyncSummary): SyncNotice | null {
   const { isOffline, pendingCount: count, rejectedCount, download, errorCode } = summary;
@@ -29,8 +34,7 @@ export function getSyncNotice(summary: SyncSummary): SyncNotice | null {
     return { kind: 'delayed', message: i18n.t('sync:banner.delayed', { count }) };
   }
   if (download) {
-    // Records that change during the download arrive twice, so the count can pass the total.
-    const percent = Math.min(99, Math.floor((100 * download.receivedCount) / download.totalCount));
+    const percent = getDownloadPercent(download);
     return { kind: 'downloading', message: i18n.t('sync:banner.downloading', { percent }) };
   }
   return null;

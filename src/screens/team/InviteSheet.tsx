@@ -11,7 +11,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { showToast } from '@/components/common/showToast';
 import { Text } from '@/components/common/Text';
 import { SegmentedField } from '@/components/forms/SegmentedField';
-import { TextField } from '@/components/forms/TextField';
+import { EmailField } from '@/components/forms/EmailField';
 import { emailSchema } from '@/components/forms/textSchemas';
 import { useMembership } from '@/hooks/useMembership';
 import { useServerAction } from '@/hooks/useServerAction';
@@ -55,15 +55,7 @@ export function InviteSheet({ isOpen, onClose }: InviteSheetProps): ReactElement
       action={{ label: t('invite.send'), onPress: sendInvitation, isLoading: isRunning }}
     >
       <ConnectionNotice />
-      <TextField
-        control={control}
-        name="email"
-        label={t('invite.email')}
-        icon={Mail}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="email" label={t('invite.email')} icon={Mail} />
       {canChooseRole ? (
         <SegmentedField
           control={control}

@@ -1,4 +1,5 @@
 import type { ProductUnit } from '@domain/units';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { MutationContext } from '../mutation';
 
 interface RecordFields {
@@ -55,5 +56,5 @@ function listValues(fields: unknown): string[] {
 
 /** Lists what the user typed into `fields`, so that "Not saved" can show it. */
 export function formatContent(fields: object): string {
-  return listValues(fields).filter(Boolean).join(' · ');
+  return joinDetails(listValues(fields));
 }
