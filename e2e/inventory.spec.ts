@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { ApiClient, Schemas } from '../dev/api/apiClient.ts';
+import { clickButton } from './support/controls.ts';
 import { getDeviceState } from './support/deviceState.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createProduct, createScheduledJob } from './support/records.ts';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
@@ -41,8 +38,8 @@ test('acceptance check 4: 128 oz at 64.00 and 1:10 costs 0.5000 and 0.0455 per o
   });
   const page = await openApp(owner);
   await openInventory(page);
-  await pressButton(page, 'Dilution calculator');
-  await pressButton(page, 'Product');
+  await clickButton(page, 'Dilution calculator');
+  await clickButton(page, 'Product');
   await page.getByRole('dialog').getByText('All Purpose Cleaner').click();
 
   await page.getByRole('radio', { name: '1:10', exact: true }).click();
@@ -54,15 +51,15 @@ test('acceptance check 4: 128 oz at 64.00 and 1:10 costs 0.5000 and 0.0455 per o
 test('adds a product whose size is in gallons', async ({ owner, api, openApp }) => {
   const page = await openApp(owner);
   await openInventory(page);
-  await pressButton(page, 'Add product');
+  await clickButton(page, 'Add product');
   await fillField(page, 'Name', 'Tire Dressing');
   await fillField(page, 'Container size', '1');
-  await pressButton(page, 'Unit for Container size, oz');
-  await pressButton(page, 'Gallons');
+  await clickButton(page, 'Unit for Container size, oz');
+  await clickButton(page, 'Gallons');
   await fillField(page, 'Cost per container', '38');
   await fillField(page, 'Quantity on hand', '256');
 
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Tire Dressing' })).toContainText('2 bottles');
   await expectStoredProduct(api).toMatchObject({
@@ -80,12 +77,12 @@ test('receives containers at a new cost, and lists them in the history', async (
   await createProduct(api, { qtyOnHand: '10' });
   const page = await openApp(owner);
   await openProduct(page);
-  await pressButton(page, 'Receive');
-  await pressButton(page, 'Increase Containers received');
+  await clickButton(page, 'Receive');
+  await clickButton(page, 'Increase Containers received');
   await fillField(page, 'Cost per container', '31.99');
   await page.getByText('2 × 1 gal at $31.99').waitFor();
 
-  await pressButton(page, 'Add to stock');
+  await clickButton(page, 'Add to stock');
 
   await expect(page.getByText('+256 oz')).toBeVisible();
   await expectStoredProduct(api).toMatchObject({ qtyOnHand: '266', costPerContainer: '31.99' });
@@ -98,11 +95,11 @@ test('a count made offline clears the recount flag', async ({ owner, api, openAp
   await openProduct(page);
   await page.getByText('Stock is below zero').waitFor();
   await page.context().setOffline(true);
-  await pressButton(page, 'Count');
-  await pressButton(page, 'Increase Full bottles (1 gal)');
+  await clickButton(page, 'Count');
+  await clickButton(page, 'Increase Full bottles (1 gal)');
   await page.getByRole('radio', { name: '1/2' }).click();
 
-  await pressButton(page, 'Save count');
+  await clickButton(page, 'Save count');
 
   await expect(page.getByText('Stock is below zero')).toBeHidden();
   await page.context().setOffline(false);
@@ -122,15 +119,15 @@ test('the reorder list shows a short job, shares the order and receives it', asy
   });
   const page = await openApp(owner);
   await openInventory(page);
-  await pressButton(page, 'Reorder list');
+  await clickButton(page, 'Reorder list');
   await expect(page.getByText('All Purpose Cleaner: 1.5 oz short')).toBeVisible();
 
-  await pressButton(page, 'Share list');
+  await clickButton(page, 'Share list');
   await expect
     .poll(() => getDeviceState(page, 'sharedTexts'))
     .toEqual([expect.stringContaining('1 × 1 gal: All Purpose Cleaner')]);
 
-  await pressButton(page, 'Receive All Purpose Cleaner');
-  await pressButton(page, 'Add to stock');
+  await clickButton(page, 'Receive All Purpose Cleaner');
+  await clickButton(page, 'Add to stock');
   await expect(page.getByText('Nothing to reorder')).toBeVisible();
 });

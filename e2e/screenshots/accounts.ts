@@ -61,6 +61,10 @@ defineScenario(
     await capture('settings-end');
     await clickButton(page, /^Change password/);
     await capture('password-edit');
+    await clickButton(page, /^Forgot it/);
+    await page.getByLabel('6-digit code').waitFor();
+    await clickButton(page, 'Save');
+    await capture('password-edit-errors');
     await clickButton(page, 'Close');
     await clickButton(page, /^Shop settings/);
     await capture('shop-settings');
@@ -102,5 +106,21 @@ defineScenario(
     await clickButton(page, 'Back');
     await clickButton(page, 'Edit your name');
     await capture('name-offline');
+  },
+);
+
+defineScenario(
+  { name: 'former member', role: 'detailer', shop: 'empty' },
+  async ({ page, capture }) => {
+    await openDestination(page, 'Settings');
+    await clickButton(page, /^Your shops/);
+    await clickButton(page, 'Leave shop');
+    await clickDialogButton(page, 'Leave shop');
+    await page.getByText('You no longer have access').waitFor();
+    await capture('access-ended');
+    await clickButton(page, 'Delete account');
+    await clickDialogButton(page, 'Delete account');
+    await page.getByText('Your account was deleted').waitFor();
+    await capture('account-deleted');
   },
 );

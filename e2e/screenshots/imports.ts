@@ -52,3 +52,13 @@ defineScenario({ name: 'clients', role: 'owner', shop: 'empty' }, async ({ page,
   await page.getByText('Importing needs a connection').waitFor();
   await capture('offline');
 });
+
+defineScenario({ name: 'menu', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await page.getByRole('tab', { name: 'Inventory' }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await capture('menu');
+  await page.route('**/api/inventory/export', (route) => route.abort());
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+  await page.getByText('No connection').waitFor();
+  await capture('export-failed');
+});

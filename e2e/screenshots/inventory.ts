@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { clickButton, clickDialogButton } from '../support/controls.ts';
 import { createProduct } from '../support/records.ts';
 import { defineScenario } from '../support/scenario.ts';
 
@@ -13,23 +14,22 @@ async function openProduct(page: Page, name: string) {
   await page.getByRole('heading', { name: 'Stock history' }).waitFor();
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 defineScenario({ name: 'list', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openInventory(page);
   await page.getByText('Car Shampoo').waitFor();
   await capture('list');
+  await page.getByRole('button', { name: 'Car Shampoo' }).click({ delay: 800 });
+  await capture('product-actions');
+  await clickDialogButton(page, 'Close');
   await page.getByRole('radio', { name: 'Low stock' }).click();
   await capture('list-low');
-  await pressButton(page, 'Reorder list');
+  await clickButton(page, 'Reorder list');
   await page.getByText('Estimated total').waitFor();
   await capture('reorder');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await page.getByRole('searchbox').fill('zeppelin');
   await capture('no-results');
-  await pressButton(page, 'Filters');
+  await clickButton(page, 'Filters');
   await capture('categories');
 });
 
@@ -37,14 +37,16 @@ defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, c
   await openInventory(page);
   await page.getByText('No products yet').waitFor();
   await capture('empty');
-  await pressButton(page, 'Reorder list');
+  await clickButton(page, 'Reorder list');
   await capture('reorder-empty');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Dilution calculator');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Dilution calculator');
   await capture('calculator-manual');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Add product');
-  await pressButton(page, 'Save');
+  await page.getByRole('textbox', { name: 'Ratio' }).fill('2000');
+  await capture('calculator-error');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Add product');
+  await clickButton(page, 'Save');
   await capture('editor-errors');
 });
 
@@ -53,22 +55,24 @@ defineScenario({ name: 'detail', role: 'owner', shop: 'demo' }, async ({ page, c
   await capture('detail');
   await page.getByRole('button', { name: 'Delete product' }).scrollIntoViewIfNeeded();
   await capture('detail-end');
-  await pressButton(page, 'Delete product');
+  await clickButton(page, 'Delete product');
   await capture('delete-blocked');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await pressButton(page, 'Edit product');
+  await clickDialogButton(page, 'Close');
+  await clickButton(page, 'Edit product');
   await page.getByRole('textbox', { name: 'Brand' }).waitFor();
   await capture('editor');
+  await page.getByRole('button', { name: 'Delete product' }).scrollIntoViewIfNeeded();
+  await capture('editor-end');
 });
 
 defineScenario({ name: 'receive', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openInventory(page);
   await page.context().setOffline(true);
   await openProduct(page, 'Iron Remover');
-  await pressButton(page, 'Receive');
+  await clickButton(page, 'Receive');
   await page.getByRole('textbox', { name: 'Cost per container' }).fill('66.50');
   await capture('receive');
-  await pressButton(page, 'Add to stock');
+  await clickButton(page, 'Add to stock');
   await page.getByText('Waiting to sync').last().waitFor();
   await capture('detail-pending');
   await page.getByRole('button', { name: 'Delete product' }).scrollIntoViewIfNeeded();
@@ -78,14 +82,14 @@ defineScenario({ name: 'receive', role: 'owner', shop: 'demo' }, async ({ page, 
 defineScenario({ name: 'count', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openProduct(page, 'Glass Cleaner');
   await capture('detail-negative');
-  await pressButton(page, 'Count');
+  await clickButton(page, 'Count');
   await page.getByRole('radio', { name: '3/4' }).click();
   await capture('count');
 });
 
 defineScenario({ name: 'calculator', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openProduct(page, 'Engine Degreaser');
-  await pressButton(page, 'Dilute');
+  await clickButton(page, 'Dilute');
   await page.getByText('Cost of this mix').waitFor();
   await capture('calculator');
   await page.getByRole('radio', { name: 'Add to water' }).click();
@@ -94,6 +98,8 @@ defineScenario({ name: 'calculator', role: 'owner', shop: 'demo' }, async ({ pag
   await page.getByRole('textbox', { name: 'Price charged' }).fill('25');
   await page.getByRole('progressbar', { name: 'Margin' }).scrollIntoViewIfNeeded();
   await capture('calculator-profit');
+  await clickButton(page, /^Product,/);
+  await capture('picker');
 });
 
 defineScenario({ name: 'detailer', role: 'detailer', shop: 'demo' }, async ({ page, capture }) => {
@@ -101,7 +107,7 @@ defineScenario({ name: 'detailer', role: 'detailer', shop: 'demo' }, async ({ pa
   await capture('detailer-list');
   await openProduct(page, 'All Purpose Cleaner');
   await capture('detailer-detail');
-  await pressButton(page, 'Dilution calculator');
+  await clickButton(page, 'Dilution calculator');
   await page.getByRole('textbox', { name: 'Container price' }).waitFor();
   await capture('detailer-calculator');
 });
@@ -126,14 +132,39 @@ defineScenario(
     await page.reload();
     await openProduct(page, name);
     await capture('metric-detail');
-    await pressButton(page, 'See all: Stock history');
+    await clickButton(page, 'See all: Stock history');
     await page.getByText('Opening stock').waitFor();
     await capture('metric-history');
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Dilute');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Dilute');
     await capture('metric-calculator');
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Back');
     await capture('metric-list');
+  },
+);
+
+defineScenario(
+  { name: 'deleted', role: 'owner', shop: 'empty' },
+  async ({ page, api, capture }) => {
+    const product = await createProduct(api);
+    await page.route('**/api/stock-movements*', () => {});
+    await page.reload();
+    await openProduct(page, product.name);
+    await clickButton(page, 'Delete product');
+    await capture('delete');
+    await clickDialogButton(page, 'Cancel');
+    await capture('history-loading');
+    await api.request('DELETE', `/products/${product.id}`);
+    await page.getByText('This product was deleted').waitFor({ timeout: 30_000 });
+    await capture('deleted');
+  },
+);
+
+defineScenario(
+  { name: 'detailer empty', role: 'detailer', shop: 'empty' },
+  async ({ page, capture }) => {
+    await openInventory(page);
+    await capture('detailer-empty');
   },
 );

@@ -1,12 +1,9 @@
+import { clickButton, openDestination } from '../support/controls.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 defineScenario({ name: 'sheet', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Team' }).click();
-  await page
-    .getByRole('button', { name: /Invite/ })
-    .first()
-    .click();
+  await openDestination(page, 'Team');
+  await clickButton(page, 'Invite someone');
   await page.getByRole('dialog').getByRole('textbox').fill('dana@shine-works.example');
   await capture('sheet');
 

@@ -12,6 +12,10 @@ defineScenario(
   async ({ page, capture }) => {
     await openDestination(page, 'Team');
     await capture('team-detailer');
+    await clickButton(page, 'Back');
+    await openDestination(page, 'Activity');
+    await page.getByRole('heading', { name: 'Today' }).waitFor();
+    await capture('activity-detailer');
   },
 );
 
@@ -23,7 +27,9 @@ defineScenario({ name: 'team', role: 'owner', shop: 'demo' }, async ({ page, api
   await capture('team');
   await clickButton(page, /detailer@shine-works/);
   await capture('member-actions');
-  await clickDialogButton(page, 'Close');
+  await clickDialogButton(page, 'Hand over the shop');
+  await capture('hand-over');
+  await clickDialogButton(page, 'Cancel');
   await clickButton(page, 'Invite someone');
   await page.getByLabel('Email', { exact: true }).fill('manager@shine-works.example');
   await clickButton(page, 'Send invitation');
@@ -42,4 +48,11 @@ defineScenario({ name: 'solo', role: 'owner', shop: 'empty' }, async ({ page, ca
   await openDestination(page, 'Activity');
   await page.getByText('Activity could not be loaded').waitFor();
   await capture('activity-offline');
+});
+
+defineScenario({ name: 'loading', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
+  await page.route('**/api/activity*', () => {});
+  await openDestination(page, 'Activity');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await capture('activity-loading');
 });
