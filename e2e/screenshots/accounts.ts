@@ -39,6 +39,11 @@ defineScenario(
     await signInWithCode(page, backend, email);
     await page.getByText('Choose a shop').waitFor();
     await capture('invitation');
+    await clickButton(page, 'Edit your name');
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Jordan Reyes');
+    await clickDialogButton(page, 'Save');
+    await page.getByText('Jordan Reyes').waitFor();
+    await capture('invitation-renamed');
   },
 );
 

@@ -4,6 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Car from 'lucide-react-native/icons/car';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -49,6 +50,8 @@ const APPEARANCES: Record<string, Appearance> = {
   'job.payment_voided': { icon: Banknote, tone: 'danger' },
   'job.photo_added': { icon: Camera, tone: 'accent' },
   'job.commented': { icon: MessageSquare, tone: 'accent' },
+  'shop.inventory_imported': { icon: FileSpreadsheet, tone: 'violet' },
+  'shop.clients_imported': { icon: FileSpreadsheet, tone: 'violet' },
   job: { icon: Car, tone: 'accent' },
   estimate: { icon: FileText, tone: 'info' },
   client: { icon: UserRound, tone: 'pink' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useBackButton } from '@/components/common/useBackButton';
+import { DisplayNameRow } from '../account/DisplayNameRow';
 import { ShopChoices } from '../account/ShopChoices';
 import { useAccount, useAccountRefresh } from '../account/useAccount';
 import { AuthScreen } from './AuthScreen';
@@ -27,6 +28,7 @@ export function NoShopFlow(): ReactElement {
     return (
       <AuthScreen title={t('choose.title')} subtitle={t('choose.subtitle')} footer={footer}>
         <SessionNoticeBanner />
+        {invitation && <DisplayNameRow />}
         <ShopChoices />
         <Button
           variant="secondary"
