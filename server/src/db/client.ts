@@ -11,7 +11,12 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 export function createPool(databaseUrl: string): pg.Pool {
-  return new pg.Pool({ connectionString: databaseUrl, max: 10, connectionTimeoutMillis: 10_000 });
+  return new pg.Pool({
+    connectionString: databaseUrl,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    pipeline: true,
+  });
 }
 
 export function createDatabase(client: pg.Pool | pg.PoolClient): Database {

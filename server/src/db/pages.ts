@@ -1,38 +1,60 @@
-import { and, asc, desc, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, getTableName, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ShopScope } from '../context.ts';
 import { decodeCursor, encodeCursor } from '../http/cursor.ts';
 import type { PageQuery } from '../http/inputSchemas.ts';
-import { selectRows, type RecordTable, type Row, type ShopTable } from './records.ts';
+import { isInShop, type RecordTable, type Row, type ShopTable } from './records.ts';
+import { getStatement } from './statements.ts';
 
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
 
+interface PageOrder {
+  field: string;
+  column: AnyPgColumn;
+  isDescending: boolean;
+}
+
 const positionSchema = z.tuple([z.iso.datetime(), z.guid()]);
 
+/** Matches the rows after the statement's `instant` and `id` parameters. */
+function isAfterPosition(table: ShopTable, { column, isDescending }: PageOrder): SQL {
+  const position = sql`(${sql.placeholder('instant')}, ${sql.placeholder('id')})`;
+  return sql`(${column}, ${table.id}) ${isDescending ? sql`<` : sql`>`} ${position}`;
+}
+
 async function selectPage<Table extends ShopTable>(
-  scope: ShopScope,
-  table: Table,
+  { db, shop }: ShopScope,
+  table: Table & { archivedAt?: AnyPgColumn },
   query: PageQuery,
-  order: { field: string; column: AnyPgColumn; isDescending: boolean },
+  order: PageOrder,
   where: SQL | undefined,
 ): Promise<Page<Row<Table>>> {
-  const position = query.cursor ? decodeCursor(query.cursor, positionSchema) : null;
-  const comparison = order.isDescending ? sql`<` : sql`>`;
+  const [instant, id] = query.cursor ? decodeCursor(query.cursor, positionSchema) : [];
+  const source: ShopTable = table;
   const sortBy = order.isDescending ? desc : asc;
-  const rows = await selectRows(scope, table, {
-    where: and(
-      where,
-      position
-        ? sql`(${order.column}, ${table.id}) ${comparison} (${position[0]}, ${position[1]})`
-        : undefined,
-    ),
-    orderBy: [sortBy(order.column), sortBy(table.id)],
-    limit: query.limit + 1,
-  });
+  const buildQuery = () =>
+    db
+      .select()
+      .from(source)
+      .where(
+        and(
+          isInShop(table),
+          table.archivedAt && isNull(table.archivedAt),
+          id ? isAfterPosition(table, order) : undefined,
+          where,
+        ),
+      )
+      .orderBy(sortBy(order.column), sortBy(table.id))
+      .limit(sql.placeholder('limit'));
+  const key = `select ${id ? 'next' : 'first'} page of ${getTableName(table)} by ${order.field}`;
+  // `where` holds its own values, so a statement with it cannot be reused.
+  const statement = where ? buildQuery() : getStatement(db, key, buildQuery);
+  const parameters = { shopId: shop.id, instant, id, limit: query.limit + 1 };
+  const rows: Row<Table>[] = await statement.execute(parameters);
   const lastItem = rows.length > query.limit ? rows[query.limit - 1] : undefined;
   return {
     items: rows.slice(0, query.limit),
@@ -48,7 +70,7 @@ export function listRecords<Table extends RecordTable>(
   where?: SQL,
 ): Promise<Page<Row<Table>>> {
   const order = { field: 'createdAt', column: table.createdAt, isDescending: false };
-  return selectPage(scope, table, query, order, and(isNull(table.archivedAt), where));
+  return selectPage(scope, table, query, order, where);
 }
 
 /** Lists the entries of an append-only table, newest first. */

@@ -4,6 +4,7 @@ import type { ShopScope, Write } from '../context.ts';
 import { Problem } from '../http/problem.ts';
 import type { RecordColumns, ShopColumns } from './shopTable.ts';
 import { getStatement, toParameters, toPlaceholders } from './statements.ts';
+import { sendStatement } from './transaction.ts';
 
 export type ShopTable = PgTable & ShopColumns;
 export type RecordTable = PgTable & RecordColumns;
@@ -20,7 +21,7 @@ export function isAnyOf(column: AnyPgColumn, ids: readonly string[]): SQL {
 }
 
 /** Matches the statement's `shopId` parameter. */
-function isInShop(table: ShopTable): SQL {
+export function isInShop(table: ShopTable): SQL {
   return eq(table.shopId, sql.placeholder('shopId'));
 }
 
@@ -116,9 +117,10 @@ export async function insertRow<Table extends PgTable>(
   const target: PgTable = table;
   const parameters = toParameters(table, { ...values, shopId: shop.id });
   const key = `insert ${getTableName(table)} ${Object.keys(parameters).sort()}`;
-  await getStatement(db, key, () => db.insert(target).values(toPlaceholders(parameters))).execute(
-    parameters,
+  const statement = getStatement(db, key, () =>
+    db.insert(target).values(toPlaceholders(parameters)),
   );
+  await sendStatement(db, () => statement.execute(parameters));
 }
 
 /** Inserts a record, stamped for sync, and returns its id. */
@@ -171,7 +173,7 @@ export async function updateRecord<Table extends RecordTable>(
   const statement = getStatement(db, key, () =>
     db.update(target).set(toPlaceholders(parameters)).where(isRowInShop(table)),
   );
-  await statement.execute({ ...parameters, shopId: shop.id, id });
+  await sendStatement(db, () => statement.execute({ ...parameters, shopId: shop.id, id }));
 }
 
 /** Gives an id to each child item, such as a step or a line, that came without one. */

@@ -1,52 +1,65 @@
 import { Mutex } from 'async-mutex';
-import { and, eq, sql } from 'drizzle-orm';
 import type { ShopScope, Write } from '../context.ts';
-import { Problem } from '../http/problem.ts';
-import { shops } from '../modules/shops/tables.ts';
-import { insertRow } from './records.ts';
-import { getStatement } from './statements.ts';
-import { idempotencyKeys } from './tables.ts';
-import { runTransaction } from './transaction.ts';
+import { findPreviousResourceId, saveIdempotencyKey } from './idempotency.ts';
+import { lockShop } from './lockShop.ts';
+import { getRow, type Row, type ShopTable } from './records.ts';
+import { runTransaction, sendStatement } from './transaction.ts';
+
+type Apply<Context extends ShopScope> = (write: Write<Context>) => Promise<string>;
 
 const mutexesByShopId = new Map<string, Mutex>();
 
 /** Queues a shop's writers here, so that those waiting for its row lock hold no connection. */
-async function runExclusive<Result>(shopId: string, task: () => Promise<Result>): Promise<Result> {
+async function runShopTransaction<Context extends ShopScope, Result>(
+  context: Context,
+  task: (scope: Context) => Promise<Result>,
+): Promise<Result> {
+  const shopId = context.shop.id;
   const mutex = mutexesByShopId.get(shopId) ?? new Mutex();
   mutexesByShopId.set(shopId, mutex);
   try {
-    return await mutex.runExclusive(task);
+    return await mutex.runExclusive(() =>
+      runTransaction(context, (db) => task({ ...context, db })),
+    );
   } finally {
     if (!mutex.isLocked()) mutexesByShopId.delete(shopId);
   }
 }
 
-async function applyOnce<Context extends ShopScope>(
-  write: Write<Context>,
-  apply: (write: Write<Context>) => Promise<string>,
+/** Locks the shop and runs `apply`, unless its idempotency key was used. `read` runs under the lock. */
+async function applyOnce<Context extends ShopScope, Input>(
+  scope: Context,
+  read: () => Promise<Input>,
+  apply: (write: Write<Context>, input: Input) => Promise<string>,
 ): Promise<string> {
-  const { db, shop, userId, idempotencyKey: key } = write;
-  if (key === null || userId === null) return apply(write);
+  // One round trip. PostgreSQL runs the statements in this order.
+  const [shop, previousResourceId, input] = await Promise.all([
+    lockShop(scope),
+    findPreviousResourceId(scope),
+    read(),
+  ]);
+  if (previousResourceId) return previousResourceId;
 
-  const statement = getStatement(db, 'select idempotency key', () =>
-    db
-      .select()
-      .from(idempotencyKeys)
-      .where(
-        and(
-          eq(idempotencyKeys.shopId, sql.placeholder('shopId')),
-          eq(idempotencyKeys.userId, sql.placeholder('userId')),
-          eq(idempotencyKeys.key, sql.placeholder('key')),
-        ),
-      ),
-  );
-  const [previousWrite] = await statement.execute({ shopId: shop.id, userId, key });
-  if (previousWrite) return previousWrite.resourceId;
-
-  const resourceId = await apply(write);
-  await insertRow(write, idempotencyKeys, { userId, key, resourceId });
+  const resourceId = await apply({ ...scope, shop, changeSeq: shop.changeSeq }, input);
+  await saveIdempotencyKey(scope, resourceId);
   return resourceId;
 }
+
+/** Runs `task` in the shop's transaction, and reads the row whose id it returns along with the commit. */
+async function commitAndGetRow<Context extends ShopScope, Table extends ShopTable>(
+  context: Context,
+  table: Table,
+  task: (scope: Context) => Promise<string>,
+): Promise<Row<Table>> {
+  const { pendingRow } = await runShopTransaction(context, async (scope) => {
+    const pendingRow = getRow(scope, table, await task(scope));
+    await sendStatement(scope.db, () => pendingRow);
+    return { pendingRow };
+  });
+  return pendingRow;
+}
+
+async function readNothing(): Promise<void> {}
 
 /**
  * Runs `apply` in the shop's write transaction and returns the resource id that it returns.
@@ -56,20 +69,36 @@ async function applyOnce<Context extends ShopScope>(
  */
 export function writeShop<Context extends ShopScope>(
   context: Context,
-  apply: (write: Write<Context>) => Promise<string>,
+  apply: Apply<Context>,
 ): Promise<string> {
-  return runExclusive(context.shop.id, () =>
-    runTransaction(context, async (db) => {
-      const statement = getStatement(db, 'increment change sequence', () =>
-        db
-          .update(shops)
-          .set({ changeSeq: sql`${shops.changeSeq} + 1` })
-          .where(eq(shops.id, sql.placeholder('id')))
-          .returning(),
-      );
-      const [shop] = await statement.execute({ id: context.shop.id });
-      if (!shop) throw new Problem(404, 'not_found', `Shop ${context.shop.id} does not exist.`);
-      return applyOnce({ ...context, db, shop, changeSeq: shop.changeSeq }, apply);
-    }),
-  );
+  return runShopTransaction(context, (scope) => applyOnce(scope, readNothing, apply));
+}
+
+/** A `writeShop` that returns the row of `table` whose id `apply` returns. */
+export function createRow<Context extends ShopScope, Table extends ShopTable>(
+  context: Context,
+  table: Table,
+  apply: Apply<Context>,
+): Promise<Row<Table>> {
+  return commitAndGetRow(context, table, (scope) => applyOnce(scope, readNothing, apply));
+}
+
+/** A `writeShop` that gives `edit` the row with `id`, and returns that row as `edit` left it. */
+export function editRow<Context extends ShopScope, Table extends ShopTable>(
+  context: Context,
+  table: Table,
+  id: string,
+  edit: (write: Write<Context>, row: Row<Table>) => Promise<void>,
+): Promise<Row<Table>> {
+  return commitAndGetRow(context, table, async (scope) => {
+    await applyOnce(
+      scope,
+      () => getRow(scope, table, id),
+      async (write, row) => {
+        await edit(write, row);
+        return id;
+      },
+    );
+    return id;
+  });
 }

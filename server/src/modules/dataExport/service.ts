@@ -42,7 +42,7 @@ async function spoolEntries(scope: ShopScope, spoolDirectory: string): Promise<A
       await writeRecordFiles({ ...scope, db }, spoolDirectory);
       return listPhotoEntries({ ...scope, db });
     },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    'snapshot',
   );
   const fileEntries = (await readdir(spoolDirectory)).map((name) => ({
     name,

@@ -3,14 +3,13 @@ import { and, isNull, sql } from 'drizzle-orm';
 import type { ShopContext, Write } from '../../context.ts';
 import { selectLatestEdits } from '../../db/fieldEdits.ts';
 import {
-  getRow,
   insertRecord,
   isAnyOf,
   selectRows,
   updateRecord,
   updateRecords,
 } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { createRow, editRow } from '../../db/writeShop.ts';
 import { getProductIdentityKey } from '../../domain/products.ts';
 import type { ProductUnit } from '../../domain/units.ts';
 import { Problem } from '../../http/problem.ts';
@@ -60,7 +59,7 @@ export async function lockProductUnits(write: Write, productIds: string[]): Prom
 
 export async function createProduct(context: ShopContext, input: NewProduct): Promise<ProductRow> {
   assertDilutionAllowed(input.unit, input.defaultDilutionN);
-  const productId = await writeShop(context, async (write) => {
+  return createRow(context, products, async (write) => {
     const identityKey = getProductIdentityKey(input);
     const id = await insertRecord(write, products, { ...input, identityKey });
     if (!new Big(input.qtyOnHand).eq(0)) {
@@ -69,16 +68,14 @@ export async function createProduct(context: ShopContext, input: NewProduct): Pr
     await recordActivity(write, { type: 'product.created', recordId: id, label: input.name });
     return id;
   });
-  return getRow(context, products, productId);
 }
 
-export async function updateProduct(
+export function updateProduct(
   context: ShopContext,
   id: string,
   patch: ProductPatch,
 ): Promise<ProductRow> {
-  await writeShop(context, async (write) => {
-    const product = await getRow(write, products, id);
+  return editRow(context, products, id, async (write, product) => {
     const { qtyOnHand: countedQty, ...fields } = patch;
     const changes = selectLatestEdits(product.fieldEditedAt, fields, write.editedAt);
     const edited = { ...product, ...changes };
@@ -88,15 +85,12 @@ export async function updateProduct(
     else if (countedQty !== undefined) await countStock(write, product, { countedQty });
     assertDilutionAllowed(edited.unit, edited.defaultDilutionN);
     await recordActivity(write, { type: 'product.updated', recordId: id, label: edited.name });
-    return id;
   });
-  return getRow(context, products, id);
 }
 
 export async function archiveProduct(context: ShopContext, id: string): Promise<void> {
-  await writeShop(context, async (write) => {
-    const product = await getRow(write, products, id);
-    if (product.archivedAt) return id;
+  await editRow(context, products, id, async (write, product) => {
+    if (product.archivedAt) return;
     const usesProduct = sql`${services.recipeLines} @> ${JSON.stringify([{ productId: id }])}`;
     const usingServices = await selectRows(write, services, {
       where: and(isNull(services.archivedAt), usesProduct),
@@ -109,6 +103,5 @@ export async function archiveProduct(context: ShopContext, id: string): Promise<
     }
     await updateRecord(write, products, id, { archivedAt: write.editedAt });
     await recordActivity(write, { type: 'product.deleted', recordId: id, label: product.name });
-    return id;
   });
 }

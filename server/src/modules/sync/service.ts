@@ -100,8 +100,9 @@ export async function pullChanges(context: ShopContext, query: SyncQuery): Promi
     };
   }
   // One snapshot for all tables: a write is either wholly before the new cursor or after it.
-  return runTransaction(context, (db) => readPage({ ...context, db }, position, query.limit), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
+  return runTransaction(
+    context,
+    (db) => readPage({ ...context, db }, position, query.limit),
+    'snapshot',
+  );
 }
