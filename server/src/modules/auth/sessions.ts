@@ -1,7 +1,7 @@
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import type { Dependencies } from '../../context.ts';
-import type { Database } from '../../db/client.ts';
+import { getStatement } from '../../db/statements.ts';
 import { MILLISECONDS_PER_DAY } from '../../domain/dates.ts';
 import type { Role } from '../../domain/permissions.ts';
 import { shops, type ShopRow } from '../shops/tables.ts';
@@ -30,34 +30,33 @@ export async function createSession({ db, getNow }: Dependencies, userId: string
   return token;
 }
 
-function prepareSessionQuery(db: Database) {
-  const isActiveMembership = and(
-    eq(memberships.id, sessions.userId),
-    eq(memberships.status, 'active'),
-    isNull(memberships.archivedAt),
-  );
-  return db
-    .select({ session: sessions, shop: shops, role: memberships.role })
-    .from(sessions)
-    .leftJoin(memberships, isActiveMembership)
-    .leftJoin(shops, eq(shops.id, memberships.shopId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
-}
-
-// Every request runs this query, so it is built once per database.
-const sessionQueries = new WeakMap<Database, ReturnType<typeof prepareSessionQuery>>();
+const isActiveMembership = and(
+  eq(memberships.id, sessions.userId),
+  eq(memberships.status, 'active'),
+  isNull(memberships.archivedAt),
+);
 
 /** Returns the session of `token`, or null when it is unknown or has been idle too long. */
 export async function findSession(
   { db, getNow }: Dependencies,
   token: string,
 ): Promise<Session | null> {
-  const query = sessionQueries.get(db) ?? prepareSessionQuery(db);
-  sessionQueries.set(db, query);
+  const statement = getStatement(db, 'select session', () =>
+    db
+      .select({
+        userId: sessions.userId,
+        lastUsedAt: sessions.lastUsedAt,
+        role: memberships.role,
+        shop: shops,
+      })
+      .from(sessions)
+      .leftJoin(memberships, isActiveMembership)
+      .leftJoin(shops, eq(shops.id, memberships.shopId))
+      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+  );
   const tokenHash = hashToken(token);
-  const rows = await query.execute({ tokenHash });
-  const session = rows[0]?.session;
+  const rows = await statement.execute({ tokenHash });
+  const [session] = rows;
   if (!session) return null;
 
   const now = getNow();
