@@ -1,8 +1,9 @@
-import compression from 'compression';
 import cors from 'cors';
-import express, { Router, type Express, type RequestHandler } from 'express';
+import express, { Router, type RequestHandler } from 'express';
 import helmet from 'helmet';
+import type { Server } from 'node:http';
 import type { Dependencies } from './context.ts';
+import { createHttpServer } from './http/createHttpServer.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
 import { Problem } from './http/problem.ts';
 import { routes } from './routes.ts';
@@ -29,22 +30,29 @@ function createRequestLogger({ logger, getNow, createId }: Dependencies): Reques
   };
 }
 
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/')[1];
+}
+
 /** Groups the routes by their first path segment, so that a request is matched against few. */
-function createRouters(dependencies: Dependencies): Map<string, Router> {
-  const routersByPrefix = new Map<string, Router>();
+function createRouteDispatcher(dependencies: Dependencies): RequestHandler {
+  const routersBySegment = new Map<string | undefined, Router>();
   for (const route of routes) {
-    const prefix = `/${route.path.split('/')[1]}`;
-    const router = routersByPrefix.get(prefix) ?? Router();
-    routersByPrefix.set(prefix, router);
-    router[route.method](route.path.slice(prefix.length) || '/', (request, response) => {
+    const router = routersBySegment.get(getFirstSegment(route.path)) ?? Router();
+    routersBySegment.set(getFirstSegment(route.path), router);
+    router[route.method](route.path, (request, response) => {
       response.locals.routePath = route.path;
       return route.handle({ ...dependencies, ipAddress: request.ip ?? '' }, request, response);
     });
   }
-  return routersByPrefix;
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }
 
-export function createApp(dependencies: Dependencies): Express {
+export function createApiServer(dependencies: Dependencies): Server {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
@@ -52,13 +60,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   // Any origin may call: requests carry a bearer token and no cookie.
   app.use(cors({ exposedHeaders: ['X-Server-Time', 'Retry-After'], maxAge: 7200 }));
-  app.use(compression({ threshold: '32kb' }));
-
-  for (const [prefix, router] of createRouters(dependencies)) app.use(prefix, router);
-
+  app.use(createRouteDispatcher(dependencies));
   app.use((request) => {
     throw new Problem(404, 'route_not_found', `No route matches this ${request.method} request.`);
   });
   app.use(createErrorHandler(dependencies.logger));
-  return app;
+  return createHttpServer(app);
 }

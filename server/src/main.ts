@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createApp } from './app.ts';
+import { createApiServer } from './app.ts';
 import { parseConfig } from './config.ts';
 import { createDependencies } from './dependencies.ts';
 import { loadEnvFile } from './loadEnvFile.ts';
@@ -12,7 +12,7 @@ loadEnvFile();
 const config = parseConfig(process.env);
 const dependencies = createDependencies(config);
 const taskRunner = await startTaskRunner(dependencies);
-const server = createApp(dependencies).listen(config.PORT, config.HOST);
+const server = createApiServer(dependencies).listen(config.PORT, config.HOST);
 await once(server, 'listening');
 dependencies.logger.info({ address: server.address() }, 'listening');
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
 import { afterAll, beforeEach, inject } from 'vitest';
-import { createApp } from '../src/app.ts';
+import { createApiServer } from '../src/app.ts';
 import { parseConfig } from '../src/config.ts';
 import { createDependencies } from '../src/dependencies.ts';
 import { createTestDatabase } from './databases.ts';
@@ -44,7 +44,7 @@ export const dependencies = {
   getNow: () => new Date(nowMs),
 };
 
-const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
+const httpServer = createApiServer(dependencies).listen(0, '127.0.0.1');
 await once(httpServer, 'listening');
 
 /** Returns an HTTP client that sends `token`, or no token. */

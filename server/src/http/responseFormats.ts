@@ -1,7 +1,9 @@
+import compression from 'compression';
 import type { Response } from 'express';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
+import { runMiddleware } from './bodyFormats.ts';
 import { omitFinancialFields } from './financialFields.ts';
 
 export interface FileResult {
@@ -18,12 +20,27 @@ export interface ResponseFormat<Result> {
   send(response: Response, result: Result, canReadMoney: boolean): void | Promise<void>;
 }
 
+const MIN_COMPRESSED_LENGTH = 32 * 1024;
+const compressResponse = compression();
+
+/** Compresses what `response` sends from now on, if the client and the content type allow it. */
+export function enableCompression(response: Response): Promise<void> {
+  return runMiddleware(compressResponse, response.req, response);
+}
+
+async function sendBody(response: Response, body: string | Buffer): Promise<void> {
+  // The middleware has a threshold of its own, but slows even the responses that it skips.
+  if (body.length >= MIN_COMPRESSED_LENGTH) await enableCompression(response);
+  response.send(body);
+}
+
 export function createJsonFormat<Result>(schema: z.ZodType<Result>): ResponseFormat<Result> {
   const schemaWithoutMoney = omitFinancialFields(schema);
   return {
     content: { contentType: 'application/json', schema },
     send(response, result, canReadMoney) {
-      response.json(z.parse(canReadMoney ? schema : schemaWithoutMoney, result));
+      const body = z.parse(canReadMoney ? schema : schemaWithoutMoney, result);
+      return sendBody(response.type('json'), JSON.stringify(body));
     },
   };
 }
@@ -37,7 +54,7 @@ export function createFileFormat(contentType: string): ResponseFormat<FileResult
       if (fileName) response.attachment(fileName);
       response.type(contentType).set(headers);
       if (content instanceof Readable) await pipeline(content, response);
-      else response.send(content);
+      else await sendBody(response, content);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { splitIntoBatches } from '../../batches.ts';
-import type { ResponseFormat } from '../../http/responseFormats.ts';
+import { enableCompression, type ResponseFormat } from '../../http/responseFormats.ts';
 import { importPreviewSchema, type ImportPreview } from './schemas.ts';
 
 async function* generatePreviewJson({ rows, ...fields }: ImportPreview): AsyncGenerator<string> {
@@ -16,5 +16,8 @@ async function* generatePreviewJson({ rows, ...fields }: ImportPreview): AsyncGe
 /** Streams a preview: serializing 5,000 rows at once would block other shops' requests. */
 export const previewFormat: ResponseFormat<ImportPreview> = {
   content: { contentType: 'application/json', schema: importPreviewSchema },
-  send: (response, preview) => pipeline(generatePreviewJson(preview), response.type('json')),
+  async send(response, preview) {
+    await enableCompression(response);
+    await pipeline(generatePreviewJson(preview), response.type('json'));
+  },
 };
