@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Product } from '@/backend/types';
 import { useSearch } from '@/components/list/useSearch';
 import { useActiveRecords } from '@/hooks/useReplica';
@@ -35,9 +35,8 @@ export function useInventoryList(): InventoryList {
     if (params?.filter) setCriteria({ ...NO_CRITERIA, filter: params.filter });
   }
 
-  const query = useDeferredValue(criteria.query);
   const index = useMemo(() => createProductIndex(products), [products]);
-  const matches = useSearch(index, query);
+  const matches = useSearch(index, criteria.query);
   return {
     products,
     lowCount: useMemo(() => products.filter(isProductLow).length, [products]),
