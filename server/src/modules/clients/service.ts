@@ -2,7 +2,7 @@ import { eq, isNull, sql } from 'drizzle-orm';
 import type { ShopContext, Write } from '../../context.ts';
 import { selectLatestEdits } from '../../db/fieldEdits.ts';
 import { getRow, insertRecord, updateRecord, updateRecords } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { createRow, editRow } from '../../db/writeShop.ts';
 import type { ActivityType } from '../../domain/activity.ts';
 import { recordActivity } from '../activity/service.ts';
 import { jobs } from '../jobs/tables.ts';
@@ -25,41 +25,35 @@ export async function recordClientActivity(
   });
 }
 
-export async function createClient(context: ShopContext, input: NewClient): Promise<ClientRow> {
-  const clientId = await writeShop(context, async (write) => {
+export function createClient(context: ShopContext, input: NewClient): Promise<ClientRow> {
+  return createRow(context, clients, async (write) => {
     const id = await insertRecord(write, clients, input);
     await recordClientActivity(write, 'client.created', { id, clientId: id });
     return id;
   });
-  return getRow(context, clients, clientId);
 }
 
-export async function updateClient(
+export function updateClient(
   context: ShopContext,
   id: string,
   patch: ClientPatch,
 ): Promise<ClientRow> {
-  await writeShop(context, async (write) => {
-    const client = await getRow(write, clients, id);
+  return editRow(context, clients, id, async (write, client) => {
     const changes = selectLatestEdits(client.fieldEditedAt, patch, write.editedAt);
     await updateRecord(write, clients, id, changes);
     // Jobs carry the client's contact, so they change with it.
     await updateRecords(write, jobs, eq(jobs.clientId, id));
     await recordClientActivity(write, 'client.updated', { id, clientId: id });
-    return id;
   });
-  return getRow(context, clients, id);
 }
 
 export async function archiveClient(context: ShopContext, id: string): Promise<void> {
-  await writeShop(context, async (write) => {
-    const client = await getRow(write, clients, id);
-    if (client.archivedAt) return id;
+  await editRow(context, clients, id, async (write, client) => {
+    if (client.archivedAt) return;
     const archived = { archivedAt: write.editedAt };
     await updateRecord(write, clients, id, archived);
     const isActiveVehicle = sql`${eq(vehicles.clientId, id)} and ${isNull(vehicles.archivedAt)}`;
     await updateRecords(write, vehicles, isActiveVehicle, archived);
     await recordClientActivity(write, 'client.deleted', { id, clientId: id });
-    return id;
   });
 }

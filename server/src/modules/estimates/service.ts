@@ -2,7 +2,7 @@ import { eq, max } from 'drizzle-orm';
 import type { ShopContext, ShopScope, Write } from '../../context.ts';
 import { listRecords, type Page } from '../../db/pages.ts';
 import { getRow, insertRecord, updateRecord } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { editRow, writeShop } from '../../db/writeShop.ts';
 import { getLocalDate } from '../../domain/dates.ts';
 import {
   getDefaultValidUntil,
@@ -92,11 +92,9 @@ export async function createEstimate(
 }
 
 export async function archiveEstimate(context: ShopContext, id: string): Promise<void> {
-  await writeShop(context, async (write) => {
-    const estimate = await getRow(write, estimates, id);
-    if (estimate.archivedAt) return id;
+  await editRow(context, estimates, id, async (write, estimate) => {
+    if (estimate.archivedAt) return;
     await updateRecord(write, estimates, id, { archivedAt: write.editedAt });
     await recordClientActivity(write, 'estimate.deleted', estimate);
-    return id;
   });
 }

@@ -2,7 +2,7 @@ import { and, eq, max } from 'drizzle-orm';
 import type { ShopContext, Write } from '../../context.ts';
 import { isLatestEdit } from '../../db/fieldEdits.ts';
 import { getRow, insertRow, updateRecord } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { createRow, editRow, writeShop } from '../../db/writeShop.ts';
 import { addDaysToDate, getLocalDate } from '../../domain/dates.ts';
 import {
   applyJobCharges,
@@ -46,12 +46,12 @@ function toParty({ name, email, phone, address }: InvoiceParty): InvoiceParty {
   return { name, email, phone, address };
 }
 
-export async function issueInvoice(
+export function issueInvoice(
   context: ShopContext,
   jobId: string,
   input: NewInvoice,
 ): Promise<InvoiceRow> {
-  const invoiceId = await writeShop(context, async (write) => {
+  return createRow(context, invoices, async (write) => {
     const { shop } = write;
     const job = await loadUninvoicedJob(write, jobId);
     const id = input.id ?? write.createId();
@@ -85,7 +85,6 @@ export async function issueInvoice(
     await recordClientActivity(write, 'job.invoiced', job);
     return id;
   });
-  return getRow(context, invoices, invoiceId);
 }
 
 /** Sets one of the two fields that change after issue, and stamps the invoice's job for sync. */
@@ -101,16 +100,13 @@ export async function markInvoice(
   await updateRecord(write, jobs, invoice.jobId);
 }
 
-export async function voidInvoice(context: ShopContext, id: string): Promise<InvoiceRow> {
-  await writeShop(context, async (write) => {
-    const invoice = await getRow(write, invoices, id);
-    if (invoice.voidedAt) return id;
+export function voidInvoice(context: ShopContext, id: string): Promise<InvoiceRow> {
+  return editRow(context, invoices, id, async (write, invoice) => {
+    if (invoice.voidedAt) return;
     await markInvoice(write, invoice, { voidedAt: write.editedAt });
     const job = await getRow(write, jobs, invoice.jobId);
     await recordClientActivity(write, 'job.invoice_voided', job);
-    return id;
   });
-  return getRow(context, invoices, id);
 }
 
 export async function correctJobCharges(

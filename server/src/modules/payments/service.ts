@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { ShopContext } from '../../context.ts';
 import { getRow, insertRow, updateRecord } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { createRow, editRow } from '../../db/writeShop.ts';
 import { roundMoney } from '../../domain/money.ts';
 import { Problem } from '../../http/problem.ts';
 import { recordClientActivity } from '../clients/service.ts';
@@ -21,12 +21,12 @@ function assertWholeMinorUnits(amount: string, currency: string): void {
  * Accepts a payment whatever the job's status or balance: the money has changed hands, perhaps
  * while the phone was offline.
  */
-export async function recordPayment(
+export function recordPayment(
   context: ShopContext,
   jobId: string,
   input: NewPayment,
 ): Promise<PaymentRow> {
-  const paymentId = await writeShop(context, async (write) => {
+  return createRow(context, payments, async (write) => {
     const job = await getRow(write, jobs, jobId);
     assertWholeMinorUnits(input.amount, write.shop.currency);
     const id = input.id ?? write.createId();
@@ -39,13 +39,11 @@ export async function recordPayment(
     await recordClientActivity(write, 'job.payment_recorded', job);
     return id;
   });
-  return getRow(context, payments, paymentId);
 }
 
-export async function voidPayment(context: ShopContext, id: string): Promise<PaymentRow> {
-  await writeShop(context, async (write) => {
-    const payment = await getRow(write, payments, id);
-    if (payment.voidedAt) return id;
+export function voidPayment(context: ShopContext, id: string): Promise<PaymentRow> {
+  return editRow(context, payments, id, async (write, payment) => {
+    if (payment.voidedAt) return;
     await write.db
       .update(payments)
       .set({ voidedAt: write.editedAt })
@@ -53,7 +51,5 @@ export async function voidPayment(context: ShopContext, id: string): Promise<Pay
     await updateRecord(write, jobs, payment.jobId);
     const job = await getRow(write, jobs, payment.jobId);
     await recordClientActivity(write, 'job.payment_voided', job);
-    return id;
   });
-  return getRow(context, payments, id);
 }

@@ -1,7 +1,7 @@
 import type { ShopContext, Write } from '../../context.ts';
 import { selectLatestEdits } from '../../db/fieldEdits.ts';
 import { getRow, getRowMap, insertRecord, updateRecord, withIds } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { createRow, editRow } from '../../db/writeShop.ts';
 import type { RecipeLine } from '../../domain/services.ts';
 import { recordActivity } from '../activity/service.ts';
 import { assertDilutionAllowed, lockProductUnits } from '../products/service.ts';
@@ -27,8 +27,8 @@ async function getActiveSopId(write: Write, sopId: string): Promise<string | nul
   return sop.archivedAt ? null : sopId;
 }
 
-export async function createService(context: ShopContext, input: NewService): Promise<ServiceRow> {
-  const serviceId = await writeShop(context, async (write) => {
+export function createService(context: ShopContext, input: NewService): Promise<ServiceRow> {
+  return createRow(context, services, async (write) => {
     const recipeLines = withIds(write, input.recipeLines);
     await linkRecipeProducts(write, recipeLines);
     const sopId = input.sopId && (await getActiveSopId(write, input.sopId));
@@ -36,16 +36,14 @@ export async function createService(context: ShopContext, input: NewService): Pr
     await recordActivity(write, { type: 'service.created', recordId: id, label: input.name });
     return id;
   });
-  return getRow(context, services, serviceId);
 }
 
-export async function updateService(
+export function updateService(
   context: ShopContext,
   id: string,
   patch: ServicePatch,
 ): Promise<ServiceRow> {
-  await writeShop(context, async (write) => {
-    const service = await getRow(write, services, id);
+  return editRow(context, services, id, async (write, service) => {
     const fields = {
       ...patch,
       sopId: patch.sopId && (await getActiveSopId(write, patch.sopId)),
@@ -56,17 +54,13 @@ export async function updateService(
     await updateRecord(write, services, id, changes);
     const label = changes.name ?? service.name;
     await recordActivity(write, { type: 'service.updated', recordId: id, label });
-    return id;
   });
-  return getRow(context, services, id);
 }
 
 export async function archiveService(context: ShopContext, id: string): Promise<void> {
-  await writeShop(context, async (write) => {
-    const service = await getRow(write, services, id);
-    if (service.archivedAt) return id;
+  await editRow(context, services, id, async (write, service) => {
+    if (service.archivedAt) return;
     await updateRecord(write, services, id, { archivedAt: write.editedAt });
     await recordActivity(write, { type: 'service.deleted', recordId: id, label: service.name });
-    return id;
   });
 }

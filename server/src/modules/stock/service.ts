@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { ShopContext } from '../../context.ts';
 import { selectLatestEdits } from '../../db/fieldEdits.ts';
 import { getRow, updateRecord } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { createRow } from '../../db/writeShop.ts';
 import type { ActivityType } from '../../domain/activity.ts';
 import { recordActivity } from '../activity/service.ts';
 import { assertExpectedUnit } from '../products/service.ts';
@@ -16,11 +16,11 @@ function getActivityType(input: NewStockMovement): ActivityType {
   return input.countedQty === undefined ? 'product.adjusted' : 'product.counted';
 }
 
-export async function createStockMovement(
+export function createStockMovement(
   context: ShopContext,
   input: NewStockMovement,
 ): Promise<StockMovementRow> {
-  const movementId = await writeShop(context, async (write) => {
+  return createRow(context, stockMovements, async (write) => {
     const { id = write.createId(), productId, reason } = input;
     const product = await getRow(write, products, productId);
     assertExpectedUnit(product, input.unit);
@@ -39,5 +39,4 @@ export async function createStockMovement(
     await recordActivity(write, { type, recordId: productId, label: product.name });
     return id;
   });
-  return getRow(context, stockMovements, movementId);
 }

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { ShopContext, ShopScope } from '../../context.ts';
 import { selectLatestEdits } from '../../db/fieldEdits.ts';
 import { getRow, insertRecord, updateRecord, updateRecords } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { createRow, editRow } from '../../db/writeShop.ts';
 import { getLocalDate } from '../../domain/dates.ts';
 import { getMaxVehicleYear } from '../../domain/vehicles.ts';
 import { Problem } from '../../http/problem.ts';
@@ -35,8 +35,7 @@ export async function getClientVehicle(
 
 export async function createVehicle(context: ShopContext, input: NewVehicle): Promise<VehicleRow> {
   assertValidYear(context, input.year);
-  const id = await writeShop(context, (write) => insertRecord(write, vehicles, input));
-  return getRow(context, vehicles, id);
+  return createRow(context, vehicles, (write) => insertRecord(write, vehicles, input));
 }
 
 export async function updateVehicle(
@@ -45,21 +44,16 @@ export async function updateVehicle(
   patch: VehiclePatch,
 ): Promise<VehicleRow> {
   assertValidYear(context, patch.year);
-  await writeShop(context, async (write) => {
-    const vehicle = await getRow(write, vehicles, id);
+  return editRow(context, vehicles, id, async (write, vehicle) => {
     const changes = selectLatestEdits(vehicle.fieldEditedAt, patch, write.editedAt);
     await updateRecord(write, vehicles, id, changes);
     // Jobs carry the vehicle's description, so they change with it.
     await updateRecords(write, jobs, eq(jobs.vehicleId, id));
-    return id;
   });
-  return getRow(context, vehicles, id);
 }
 
 export async function archiveVehicle(context: ShopContext, id: string): Promise<void> {
-  await writeShop(context, async (write) => {
-    const { archivedAt } = await getRow(write, vehicles, id);
+  await editRow(context, vehicles, id, async (write, { archivedAt }) => {
     await updateRecord(write, vehicles, id, { archivedAt: archivedAt ?? write.editedAt });
-    return id;
   });
 }
