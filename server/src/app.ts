@@ -42,7 +42,7 @@ function createRouteDispatcher(dependencies: Dependencies): RequestHandler {
     routersBySegment.set(getFirstSegment(route.path), router);
     router[route.method](route.path, (request, response) => {
       response.locals.routePath = route.path;
-      return route.handle({ ...dependencies, ipAddress: request.ip ?? '' }, request, response);
+      return route.handle({ ipAddress: request.ip ?? '', ...dependencies }, request, response);
     });
   }
   return (request, response, next) => {

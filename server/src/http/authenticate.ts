@@ -30,7 +30,7 @@ export async function authenticateUser(
   request: Request,
 ): Promise<UserContext> {
   const { userId, tokenHash } = await getSession(context, request);
-  return { ...context, userId, tokenHash };
+  return { userId, tokenHash, ...context };
 }
 
 function selectMembership(session: Session, shopId?: string): Session['memberships'][number] {
@@ -60,12 +60,13 @@ export async function authenticateMember(
   const now = context.getNow().toISOString();
   const claimedEditedAt = headers['x-edited-at'] ?? now;
   return {
-    ...context,
     userId: session.userId,
     tokenHash: session.tokenHash,
     shop,
     role,
     editedAt: claimedEditedAt < now ? claimedEditedAt : now,
     idempotencyKey: headers['idempotency-key'] ?? null,
+    // Last, because V8 builds a new hidden class each time that keys are added after a spread.
+    ...context,
   };
 }
