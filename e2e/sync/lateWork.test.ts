@@ -104,7 +104,7 @@ it('keeps an edit made after the clock was set back and the app restarted', asyn
   await setUsage('5');
   await phone.sync();
   phone.network.getFault = () => 'lostRequest';
-  phone.clockSkewMs = 0;
+  phone.clock.skewMs = 0;
   await phone.killDuringSync(1);
 
   await setUsage('9');

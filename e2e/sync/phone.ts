@@ -13,7 +13,7 @@ export interface Phone {
   member: Member;
   device: FakeDevice;
   network: Network;
-  clockSkewMs: number;
+  clock: { skewMs: number };
   runtime: Runtime;
   getReplica(): Replica;
   getMutations(): Mutation[];
@@ -37,7 +37,8 @@ export async function createPhone(member: Member, apiUrl: string, clockSkewMs = 
     dropsIdempotencyKeys: false,
   };
   const httpAdapter = createFaultyAdapter(network);
-  const getPhoneTimeMs = (): number => Date.now() + phone.clockSkewMs;
+  const clock = { skewMs: clockSkewMs };
+  const getPhoneTimeMs = (): number => Date.now() + clock.skewMs;
   const startApp = (): Promise<Runtime> =>
     createRuntime({ device, apiUrl, httpAdapter, getPhoneTimeMs });
 
@@ -45,7 +46,7 @@ export async function createPhone(member: Member, apiUrl: string, clockSkewMs = 
     member,
     device,
     network,
-    clockSkewMs,
+    clock,
     runtime: await startApp(),
     getReplica: () => phone.runtime.sync.store.getState().replica,
     getMutations: () => phone.runtime.sync.store.getState().mutations,

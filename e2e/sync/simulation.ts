@@ -111,7 +111,7 @@ export async function runSimulation(
     if (eventDraw < 0.45) await backgroundSyncs.get(phone);
     if (eventDraw < 0.4) backgroundSyncs.set(phone, phone.sync());
     else if (eventDraw < 0.45) await phone.killDuringSync(random.getInteger(1, 15));
-    else if (eventDraw < 0.47) phone.clockSkewMs = random.getInteger(-HOUR_MS, HOUR_MS);
+    else if (eventDraw < 0.47) phone.clock.skewMs = random.getInteger(-HOUR_MS, HOUR_MS);
   }
 
   await Promise.all(backgroundSyncs.values());
