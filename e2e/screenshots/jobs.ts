@@ -95,7 +95,7 @@ defineScenario({ name: 'completed', role: 'owner', shop: 'demo' }, async ({ page
   await capture('completed');
   await scrollToHeading(page, 'Products used');
   await capture('completed-usage');
-  await clickButton(page, 'Correct');
+  await clickButton(page, 'Correct the products used');
   await page.getByRole('textbox', { name: 'Car Shampoo' }).fill('-1');
   await clickButton(page, 'Save');
   await capture('correction');

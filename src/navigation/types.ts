@@ -19,7 +19,7 @@ import type { TeamParams } from '@/screens/team/params';
 
 export type TabParams = {
   HomeTab: undefined;
-  JobsTab: undefined;
+  JobsTab: { view: 'today' | 'upcoming' } | undefined;
   ClientsTab: undefined;
   SopsTab: undefined;
   InventoryTab: { filter: 'low' } | undefined;

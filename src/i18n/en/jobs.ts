@@ -81,6 +81,7 @@ export const jobs = {
     failed: 'Your location could not be found. Type the address instead.',
   },
   detail: {
+    title: '{{name}} +{{otherCount}}',
     missingTitle: 'This job is not on your phone',
     missingMessage: 'It may have been assigned to someone else.',
     call: 'Call {{name}}',
@@ -121,6 +122,7 @@ export const jobs = {
     equivalent: '{{amount}} of product at {{ratio}}',
     add: 'Add product',
     correct: 'Correct',
+    correctLabel: 'Correct the products used',
     correctionHint: 'Enter the concentrate that was used. Stock moves by the difference.',
     corrected: 'Stock corrected',
     empty: 'No products recorded for this job.',

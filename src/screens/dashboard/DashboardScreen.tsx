@@ -54,7 +54,8 @@ export function DashboardScreen(): ReactElement {
     () => getOpenEstimates(estimates, today),
     [estimates, today],
   );
-  const openJobs = (): void => navigate('Tabs', { screen: 'JobsTab' });
+  const openJobs = (view: 'today' | 'upcoming'): void =>
+    navigate('Tabs', { screen: 'JobsTab', params: { view } });
 
   return (
     <Screen
@@ -79,7 +80,7 @@ export function DashboardScreen(): ReactElement {
       <DashboardSection
         title={t('today.title')}
         rows={renderJobs(agenda.todayJobs, TODAY_ROW_COUNT)}
-        onSeeAll={openJobs}
+        onSeeAll={() => openJobs('today')}
         isLoading={isLoading}
         emptyState={{
           icon: CalendarCheck,
@@ -98,7 +99,7 @@ export function DashboardScreen(): ReactElement {
       <DashboardSection
         title={t('upcoming.title')}
         rows={renderJobs(agenda.upcomingJobs, SECTION_ROW_COUNT)}
-        onSeeAll={openJobs}
+        onSeeAll={() => openJobs('upcoming')}
         isLoading={isLoading}
         emptyState={{ icon: CalendarDays, title: t('upcoming.empty') }}
       />

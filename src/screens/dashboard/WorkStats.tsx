@@ -32,7 +32,7 @@ function JobsTodayStat({ agenda, isLoading }: WorkStatsProps): ReactElement {
       label={t('stats.jobsToday')}
       value={String(todayJobs.length)}
       caption={getCaption()}
-      onPress={() => navigation.navigate('Tabs', { screen: 'JobsTab' })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'JobsTab', params: { view: 'today' } })}
     />
   );
 }

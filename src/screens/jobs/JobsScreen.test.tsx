@@ -44,6 +44,15 @@ describe('the jobs list', () => {
     expect(getRowTitles()).toEqual(['Make Tomorrow']);
   });
 
+  it("opens on today's jobs, started or not, when the dashboard asks", async () => {
+    const startedJob = buildModelJob('Started', { status: 'in_progress', scheduledAt: NOW });
+    const records = { jobs: [...upcomingJobs, startedJob] };
+
+    await renderScreen(JobsScreen, { records, params: { view: 'today' } });
+
+    expect(getRowTitles()).toEqual(['Make Missed', 'Make Morning', 'Make Started']);
+  });
+
   it('lists started jobs under In progress', async () => {
     await renderJobs([...upcomingJobs, buildModelJob('Started', { status: 'in_progress' })]);
 

@@ -2,7 +2,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { JobStatus } from '@domain/jobs';
 import type { Job } from '@/backend/types';
 import type { EmptyStateProps } from '@/components/common/EmptyState';
 import { ListScreen } from '@/components/list/ListScreen';
@@ -14,6 +13,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { JobActionSheet } from './JobActionSheet';
 import { JobRow } from './JobRow';
 import { JobListFilters } from './list/JobListFilters';
+import { useJobCriteria } from './list/useJobCriteria';
 import { useJobList } from './list/useJobList';
 import { useJobSearch } from './list/useJobSearch';
 
@@ -24,11 +24,9 @@ export function JobsScreen(): ReactElement {
   const refresh = useRefresh();
   const today = useToday();
   const canManage = usePermission('job:manage');
-  const [status, setStatus] = useState<JobStatus>('scheduled');
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const date = status === 'scheduled' ? selectedDate : null;
+  const [criteria, changeCriteria] = useJobCriteria();
+  const { query, status, date } = criteria;
   const list = useJobList(status, date);
-  const [query, setQuery] = useState('');
   const search = useJobSearch(query);
   const [menuJob, setMenuJob] = useState<Job | null>(null);
 
@@ -58,17 +56,13 @@ export function JobsScreen(): ReactElement {
         date: format.date(today, 'weekdayAndDate'),
         count: list.getJobCount(today),
       })}
-      search={{ value: query, onChangeText: setQuery, placeholder: t('list.search') }}
+      search={{
+        value: query,
+        onChangeText: (text) => changeCriteria({ query: text }),
+        placeholder: t('list.search'),
+      }}
       listHeader={
-        !search && (
-          <JobListFilters
-            list={list}
-            status={status}
-            onStatusChange={setStatus}
-            date={date}
-            onDateChange={setSelectedDate}
-          />
-        )
+        !search && <JobListFilters list={list} criteria={criteria} onChange={changeCriteria} />
       }
       items={search?.jobs ?? list.entries}
       getKey={(job) => job.id}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '@/components/common/Sheet';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useFormat } from '@/i18n/useFormat';
 import { createDefaultSchedule, type Schedule } from './schedule/schedule.model';
 import { ScheduleFields } from './schedule/ScheduleFields';
 
@@ -12,7 +13,7 @@ interface ScheduleSheetProps {
   confirmLabel: string;
   /** The job's length, for its end time and the overlap warning. */
   durationMin: number;
-  /** The job being rescheduled. Without it the sheet starts unassigned, at the next quarter hour. */
+  /** The job being rescheduled. Without it the sheet starts from `createDefaultSchedule`. */
   job?: Schedule & { id: string };
   /** Runs after the sheet has closed itself. */
   onConfirm: (schedule: Schedule) => void;
@@ -26,10 +27,11 @@ function OpenScheduleSheet({
   ...sheetProps
 }: ScheduleSheetProps): ReactElement {
   const { clock } = useRuntime();
+  const format = useFormat();
   const [schedule, setSchedule] = useState<Schedule>(() =>
     job
       ? { scheduledAt: job.scheduledAt, assigneeId: job.assigneeId }
-      : createDefaultSchedule(clock.getNow()),
+      : createDefaultSchedule(clock.getNow(), format),
   );
 
   function confirmSchedule(): void {

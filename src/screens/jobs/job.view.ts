@@ -24,6 +24,21 @@ export function getServicesSummary({ lines }: Pick<Job, 'lines'>): string {
   return lines.map((line) => line.description).join(', ') || i18n.t('jobs:noServices');
 }
 
+/** Names the first service and counts the others, to fit a screen's header. */
+export function getJobTitle({ lines }: Pick<Job, 'lines'>): string {
+  const [firstLine, ...otherLines] = lines;
+  if (!firstLine || otherLines.length === 0) return getServicesSummary({ lines });
+  return i18n.t('jobs:detail.title', {
+    name: firstLine.description,
+    otherCount: otherLines.length,
+  });
+}
+
+/** Returns when a closed job was closed, and when an open one is scheduled. */
+export function getJobDisplayTime(job: Job): string {
+  return job.completedAt ?? job.cancelledAt ?? job.scheduledAt;
+}
+
 export function getMemberName(member: Member | undefined): string {
   return member?.displayName || member?.email || i18n.t('jobs:formerMember');
 }

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { EstimateLine } from '@domain/estimates';
 import {
   createJobPlan,
@@ -99,7 +100,7 @@ export const jobMutations = {
         title: i18n.t('sync:mutations.setUsage', getJobName(jobId, context)),
         content: formatContent({
           name: product?.name,
-          amount: `${concentrateUsed} ${product?.unit}`,
+          amount: `${new Big(concentrateUsed).round(2)} ${product?.unit}`,
         }),
       };
     },

@@ -15,7 +15,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { JobBillingSection } from '@/screens/billing/JobBillingSection';
 import { JobInspectionSection } from '@/screens/inspections/JobInspectionSection';
 import { JobPhotosSection } from '@/screens/photos/JobPhotosSection';
-import { getServicesSummary } from '../job.view';
+import { getJobDisplayTime, getJobTitle } from '../job.view';
 import { ChecklistSection } from './checklist/ChecklistSection';
 import { CommentsSection } from './CommentsSection';
 import { SECTIONS_BY_STATUS, type JobSectionName } from './jobDetail.view';
@@ -36,6 +36,7 @@ export function JobDetail({ job }: { job: Job }): ReactElement {
   const { feedback } = useDevice();
   const canManage = usePermission('job:manage');
   const [draftStore] = useState(() => createStore(() => ''));
+  const displayTime = getJobDisplayTime(job);
   const isInProgress = job.status === 'in_progress';
 
   useEffect(
@@ -72,8 +73,8 @@ export function JobDetail({ job }: { job: Job }): ReactElement {
     <Screen
       // A new status reorders the sections, so the screen starts again from its top.
       key={job.status}
-      title={getServicesSummary(job)}
-      subtitle={joinDetails([format.relativeDay(job.scheduledAt), format.time(job.scheduledAt)])}
+      title={getJobTitle(job)}
+      subtitle={joinDetails([format.relativeDay(displayTime), format.time(displayTime)])}
       onBack={navigation.goBack}
       headerActions={canManage && <JobMenu job={job} />}
       onRefresh={refresh}

@@ -5,10 +5,12 @@ import type { Formatter } from '@/i18n/formatter';
 import { findInitialVehicle, workSchema } from '@/screens/services/work.model';
 import type { Replica } from '@/sync/replica';
 import type { JobParams } from '../params';
-import { createDefaultSchedule, type Schedule } from '../schedule/schedule.model';
+import {
+  createDefaultSchedule,
+  createScheduleOnDate,
+  type Schedule,
+} from '../schedule/schedule.model';
 import { addressSchema, notesSchema } from './jobFields.model';
-
-const OPENING_TIME = '09:00';
 
 export const newJobSchema = workSchema.extend({
   schedule: z.custom<Schedule>(),
@@ -47,13 +49,8 @@ function createLines(
   });
 }
 
-function createSchedule(date: string | undefined, { format, now }: FormSources): Schedule {
-  if (!date || date === format.toLocalDate(now)) return createDefaultSchedule(now);
-  return { scheduledAt: format.toInstant(date, OPENING_TIME), assigneeId: null };
-}
-
 export function createNewJobForm(params: JobParams['JobCreate'], sources: FormSources): NewJobForm {
-  const { replica } = sources;
+  const { replica, now, format } = sources;
   const sourceJob = replica.jobs.get(params.sourceJobId ?? '');
   const origin = sourceJob ?? params;
   const vehicle = findInitialVehicle(origin, replica.vehicles);
@@ -67,7 +64,9 @@ export function createNewJobForm(params: JobParams['JobCreate'], sources: FormSo
     vehicleId: vehicle?.id ?? null,
     sizeId,
     lines: createLines(requestedLines ?? [], sizeId, sources),
-    schedule: createSchedule(params.date, sources),
+    schedule: params.date
+      ? createScheduleOnDate(params.date, now, format)
+      : createDefaultSchedule(now, format),
     address: (client && (sourceJob ?? client).address) ?? '',
     notes: '',
   };

@@ -3,27 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { isJobOpen, type JobStatus } from '@domain/jobs';
 import { ChipRow } from '@/components/common/ChipRow';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { useToday } from '@/hooks/useToday';
+import type { JobCriteria } from './useJobCriteria';
 import type { JobList } from './useJobList';
 import { WeekStrip } from './WeekStrip';
 
 interface JobListFiltersProps {
   list: JobList;
-  status: JobStatus;
-  onStatusChange: (status: JobStatus) => void;
-  date: string | null;
-  onDateChange: (date: string | null) => void;
+  criteria: JobCriteria;
+  onChange: (changes: Partial<JobCriteria>) => void;
 }
 
-export function JobListFilters({
-  list,
-  status,
-  onStatusChange,
-  date,
-  onDateChange,
-}: JobListFiltersProps): ReactElement {
+export function JobListFilters({ list, criteria, onChange }: JobListFiltersProps): ReactElement {
   const { t } = useTranslation(['jobs', 'common']);
-  const today = useToday();
+  const { status } = criteria;
+  const changeStatus = (nextStatus: JobStatus): void => onChange({ status: nextStatus });
   const isHistory = !isJobOpen({ status });
   return (
     <>
@@ -35,15 +28,10 @@ export function JobListFilters({
           { value: 'completed', label: t('common:status.completed') },
         ]}
         value={isHistory ? 'completed' : status}
-        onChange={onStatusChange}
+        onChange={changeStatus}
       />
       {status === 'scheduled' && (
-        <WeekStrip
-          today={today}
-          getJobCount={list.getJobCount}
-          selectedDate={date}
-          onSelect={onDateChange}
-        />
+        <WeekStrip criteria={criteria} onChange={onChange} getJobCount={list.getJobCount} />
       )}
       {isHistory && (
         <ChipRow<JobStatus>
@@ -53,7 +41,7 @@ export function JobListFilters({
             { value: 'cancelled', label: t('common:status.cancelled') },
           ]}
           value={status}
-          onChange={onStatusChange}
+          onChange={changeStatus}
         />
       )}
     </>

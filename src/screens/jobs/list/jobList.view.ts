@@ -3,16 +3,12 @@ import type { Job } from '@/backend/types';
 import type { ListSection } from '@/components/list/ListScreen';
 import type { Formatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
+import { getJobDisplayTime } from '../job.view';
 import { isJobOverdue } from '../schedule/schedule.model';
 
 export type JobListEntry = Job | ListSection;
 
 const DAYS_PER_WEEK = 7;
-
-/** Returns when a closed job was closed, and when an open one is scheduled. */
-function getJobDisplayTime(job: Job): string {
-  return job.completedAt ?? job.cancelledAt ?? job.scheduledAt;
-}
 
 function createSection(sectionTitle: string, jobs: readonly Job[]): JobListEntry[] {
   if (jobs.length === 0) return [];
@@ -20,11 +16,16 @@ function createSection(sectionTitle: string, jobs: readonly Job[]): JobListEntry
   return [{ sectionTitle, sectionDetail }, ...jobs];
 }
 
-/** Keeps the order of `jobs`. */
-export function groupJobsByDate(jobs: readonly Job[], format: Formatter): Map<string, Job[]> {
+/** Keeps the order of `jobs`. An overdue or started job counts as today's, as on the dashboard. */
+export function groupJobsByDate(
+  jobs: readonly Job[],
+  today: string,
+  format: Formatter,
+): Map<string, Job[]> {
   const jobsByDate = new Map<string, Job[]>();
   for (const job of jobs) {
-    const date = format.toLocalDate(job.scheduledAt);
+    const scheduledDate = format.toLocalDate(job.scheduledAt);
+    const date = job.status === 'in_progress' || scheduledDate < today ? today : scheduledDate;
     jobsByDate.set(date, [...(jobsByDate.get(date) ?? []), job]);
   }
   return jobsByDate;
@@ -48,7 +49,7 @@ export function createAgendaEntries(
   const otherJobs = jobs.filter((job) => !isOverdue(job));
   return [
     ...createSection(i18n.t('jobs:overdue'), jobs.filter(isOverdue)),
-    ...[...groupJobsByDate(otherJobs, format)].flatMap(([date, dayJobs]) =>
+    ...[...groupJobsByDate(otherJobs, today, format)].flatMap(([date, dayJobs]) =>
       createDayEntries(date, dayJobs, format),
     ),
   ];

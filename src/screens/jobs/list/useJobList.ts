@@ -36,7 +36,10 @@ export function useJobList(status: JobStatus, date: string | null): JobList {
     status: status === 'cancelled' ? 'cancelled' : 'completed',
   });
   const openJobs = useMemo(() => jobs.filter(isJobOpen).sort(compareScheduledAt), [jobs]);
-  const openJobsByDate = useMemo(() => groupJobsByDate(openJobs, format), [openJobs, format]);
+  const openJobsByDate = useMemo(
+    () => groupJobsByDate(openJobs, today, format),
+    [openJobs, today, format],
+  );
   const scheduledJobs = openJobs.filter((job) => job.status === 'scheduled');
   const startedJobs = openJobs.filter((job) => job.status === 'in_progress');
   const isHistory = !isJobOpen({ status });
@@ -53,8 +56,9 @@ export function useJobList(status: JobStatus, date: string | null): JobList {
     startedCount: startedJobs.length,
     getJobCount: (day) => openJobsByDate.get(day)?.length ?? 0,
     isUnderDayHeading: (job) =>
-      date !== null ||
-      (status === 'scheduled' && !isJobOverdue(job, today, format.settings.timeZone)),
+      status === 'scheduled' &&
+      job.status === 'scheduled' &&
+      !isJobOverdue(job, today, format.settings.timeZone),
     isLoading: isLoading || (isHistory && history.isLoading),
     hasMore: isHistory && history.hasMore,
     loadMore: isHistory ? history.loadMore : undefined,

@@ -1,4 +1,5 @@
 import { buildJob } from '@test/records';
+import { createFormatter } from '@/i18n/formatter';
 import { createDefaultSchedule, findOverlappingJobs, isJobOverdue } from './schedule.model';
 
 describe('findOverlappingJobs', () => {
@@ -48,9 +49,18 @@ describe('isJobOverdue', () => {
 });
 
 describe('createDefaultSchedule', () => {
-  it('starts at the next quarter hour', () => {
-    const { scheduledAt } = createDefaultSchedule(new Date('2026-06-02T14:46:10Z'));
+  const format = createFormatter({
+    currency: 'USD',
+    unitSystem: 'oz',
+    timeZone: 'UTC',
+    locale: 'en-US',
+  });
 
-    expect(scheduledAt).toBe('2026-06-02T15:00:00.000Z');
+  it.each([
+    ['the next quarter hour by day', '2026-06-02T14:01:00Z', '2026-06-02T14:15:00.000Z'],
+    ['the next morning in the evening', '2026-06-02T23:50:00Z', '2026-06-03T09:00:00.000Z'],
+    ['that morning before dawn', '2026-06-02T04:00:00Z', '2026-06-02T09:00:00.000Z'],
+  ])('proposes %s', (_, now, expectedTime) => {
+    expect(createDefaultSchedule(new Date(now), format).scheduledAt).toBe(expectedTime);
   });
 });

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { getLocalDate } from '@domain/dates';
+import { addDaysToDate, getLocalDate } from '@domain/dates';
 import { calculateJobDurationMin, isJobOpen } from '@domain/jobs';
 import type { Job } from '@/backend/types';
 import type { Formatter } from '@/i18n/formatter';
@@ -11,12 +11,27 @@ export type Schedule = Pick<Job, 'scheduledAt' | 'assigneeId'>;
 export type Booking = Schedule & { durationMin: number; jobId?: string };
 
 const SLOT_MS = 15 * millisecondsInMinute;
+const OPENING_TIME = '09:00';
+/** Between these times a new job is most likely a walk-in. */
+const EARLIEST_TIME = '07:00';
+const LATEST_TIME = '19:00';
 const FALLBACK_DURATION_MIN = 60;
 
-/** Returns an unassigned schedule at the next quarter hour. */
-export function createDefaultSchedule(now: Date): Schedule {
-  const scheduledAt = new Date(Math.ceil(now.getTime() / SLOT_MS) * SLOT_MS).toISOString();
+function getNextSlot(now: Date): string {
+  return new Date(Math.ceil(now.getTime() / SLOT_MS) * SLOT_MS).toISOString();
+}
+
+/** Returns an unassigned schedule on the shop's `date`: at opening time, or today's next slot. */
+export function createScheduleOnDate(date: string, now: Date, format: Formatter): Schedule {
+  const isUnderway = date === format.toLocalDate(now) && format.toLocalTime(now) >= EARLIEST_TIME;
+  const scheduledAt = isUnderway ? getNextSlot(now) : format.toInstant(date, OPENING_TIME);
   return { scheduledAt, assigneeId: null };
+}
+
+/** Returns an unassigned schedule for today, or for tomorrow once the working day is over. */
+export function createDefaultSchedule(now: Date, format: Formatter): Schedule {
+  const dayOffset = format.toLocalTime(now) < LATEST_TIME ? 0 : 1;
+  return createScheduleOnDate(addDaysToDate(format.toLocalDate(now), dayOffset), now, format);
 }
 
 /** A `durationMin` of 0, as with custom lines only, still occupies an hour. */

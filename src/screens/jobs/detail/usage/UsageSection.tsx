@@ -76,6 +76,7 @@ export function UsageSection({ job }: { job: Job }): ReactElement {
   const canCorrect = usePermission('job:manage') && job.status === 'completed';
   const correctAction = {
     label: t('usage.correct'),
+    accessibilityLabel: t('usage.correctLabel'),
     onPress: () => navigation.navigate('JobUsage', { jobId: job.id }),
   };
   return (

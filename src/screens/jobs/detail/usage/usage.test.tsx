@@ -117,7 +117,7 @@ describe('usage', () => {
     const fixture = buildStartedJobRecords(COMPLETION);
     const { navigations } = await renderScreen(JobDetailScreen, { ...fixture, role: 'manager' });
 
-    await press('Correct');
+    await press('Correct the products used');
 
     expect(navigations).toMatchObject([{ name: 'JobUsage', params: { jobId: fixture.job.id } }]);
   });
@@ -128,6 +128,6 @@ describe('usage', () => {
       role: 'detailer',
     });
 
-    expect(screen.queryByRole('button', { name: 'Correct' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Correct the products used' })).toBeNull();
   });
 });
