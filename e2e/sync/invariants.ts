@@ -4,7 +4,14 @@ import { isJobOpen } from '@domain/jobs';
 import type { Job, Product, Schemas, SyncPage } from '@/backend/types';
 import type { Mutation } from '@/sync/mutation';
 import { getClosedAt } from '@/sync/recordStorage';
-import { COLLECTIONS, EMPTY_REPLICA, mergeChanges, type Replica } from '@/sync/replica';
+import {
+  COLLECTIONS,
+  type Collection,
+  type RecordOf,
+  EMPTY_REPLICA,
+  mergeChanges,
+  type Replica,
+} from '@/sync/replica';
 import type { ApiClient } from '../../dev/api/apiClient.ts';
 import type { Phone } from './phone.ts';
 
@@ -119,6 +126,12 @@ export async function assertStockEqualsLedger(api: ApiClient): Promise<void> {
   }
 }
 
+function isLoadedOnDemand(collection: Collection, record: RecordOf<Collection>): boolean {
+  const isDeletedEstimate =
+    collection === 'estimates' && 'archivedAt' in record && record.archivedAt !== null;
+  return isDeletedEstimate || getClosedAt(record) !== null;
+}
+
 /** SQLite holds exactly what a new phone would pull, and the screens' replica agrees with it. */
 export async function assertReplicaEqualsServer(phone: Phone): Promise<void> {
   const server = await pullServerReplica(phone.member.api);
@@ -134,7 +147,7 @@ export async function assertReplicaEqualsServer(phone: Phone): Promise<void> {
 
     const shown = phone.getReplica()[collection];
     const expected = [...server[collection]].filter(
-      ([id, record]) => shown.has(id) || !getClosedAt(record),
+      ([id, record]) => shown.has(id) || !isLoadedOnDemand(collection, record),
     );
     assert.deepEqual(shown, new Map(expected));
   }
