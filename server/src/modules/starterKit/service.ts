@@ -1,9 +1,11 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, inArray, or, sql } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { hash } from 'node:crypto';
 import type { ShopContext, Write } from '../../context.ts';
 import {
   getRow,
   insertRecord,
+  isAnyOf,
   selectRows,
   type NewRecord,
   type RecordTable,
@@ -22,6 +24,7 @@ import { KIT_SOPS } from './kitSops.ts';
 
 interface KitSection<Table extends RecordTable, Item> {
   table: Table;
+  nameColumn: AnyPgColumn;
   items: Item[];
   getName: (itemOrRow: Item | Row<Table>) => string;
   buildRecord: (item: Item) => NewRecord<Table>;
@@ -38,9 +41,13 @@ function deriveKitId(write: Write, table: RecordTable, name: string): string {
 /** Inserts the items that the shop lacks. Returns the shop's record for every item. */
 async function addMissingItems<Table extends RecordTable, Item>(
   write: Write,
-  { table, items, getName, buildRecord }: KitSection<Table, Item>,
+  { table, nameColumn, items, getName, buildRecord }: KitSection<Table, Item>,
 ): Promise<{ rowsByItem: Map<Item, Row<Table>>; addedRows: Row<Table>[] }> {
-  const rows = await selectRows(write, table);
+  const kitIds = items.map((item) => deriveKitId(write, table, getName(item)));
+  const kitNames = items.map((item) => getName(item).toLowerCase());
+  const rows = await selectRows(write, table, {
+    where: or(isAnyOf(table.id, kitIds), inArray(sql`lower(${nameColumn} collate "C")`, kitNames)),
+  });
   const activeRows = rows.filter((row) => row.archivedAt === null);
   const rowsByItem = new Map<Item, Row<Table>>();
   const addedRows: Row<Table>[] = [];
@@ -66,12 +73,14 @@ export async function addStarterKit(context: ShopContext): Promise<void> {
   await writeShop(context, async (write) => {
     const kitProducts = await addMissingItems(write, {
       table: products,
+      nameColumn: products.name,
       items: Object.values(KIT_PRODUCTS),
       getName: (product) => product.name,
       buildRecord: (item) => buildProduct(write.shop, item),
     });
     const kitSops = await addMissingItems(write, {
       table: sops,
+      nameColumn: sops.title,
       items: Object.values(KIT_SOPS),
       getName: (sop) => sop.title,
       buildRecord: (item) => buildSop(write, item),
@@ -79,6 +88,7 @@ export async function addStarterKit(context: ShopContext): Promise<void> {
     const links = { products: kitProducts.rowsByItem, sops: kitSops.rowsByItem };
     const kitServices = await addMissingItems(write, {
       table: services,
+      nameColumn: services.name,
       items: KIT_SERVICES,
       getName: (service) => service.name,
       buildRecord: (item) => buildService(write, item, links),

@@ -12,14 +12,14 @@ import { vehicles } from '../../vehicles/tables.ts';
 import { bulkInsertRecords, bulkUpdateRecords, createEditTimes } from '../bulkRecords.ts';
 import type { ClientDraft, Draft } from './drafts.ts';
 
-function getEditedRecords<Stored extends { fieldEditedAt: FieldEditTimes }, Values>(
+function getEditedRecords<Stored, Values extends object>(
   write: Write,
   drafts: Draft<Stored, Values>[],
-): Stored[] {
+): (Stored & { fieldEditedAt: FieldEditTimes })[] {
   const editedAt = write.getNow().toISOString();
   return drafts.flatMap(({ stored, changedValues }) =>
     stored && Object.keys(changedValues).length > 0
-      ? { ...stored, ...changedValues, fieldEditedAt: createEditTimes(changedValues, editedAt) }
+      ? { fieldEditedAt: createEditTimes(changedValues, editedAt), ...stored, ...changedValues }
       : [],
   );
 }

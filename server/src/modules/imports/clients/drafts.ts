@@ -1,11 +1,14 @@
-import { isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { ShopScope } from '../../../context.ts';
-import { selectRows } from '../../../db/records.ts';
-import { clients, type ClientRow } from '../../clients/tables.ts';
-import { vehicles, type VehicleRow } from '../../vehicles/tables.ts';
+import { isAnyOf } from '../../../db/records.ts';
+import { clients } from '../../clients/tables.ts';
+import { vehicles } from '../../vehicles/tables.ts';
 import { toMatchKey } from '../matchKey.ts';
 import { addToMultimap } from '../multimap.ts';
 import type { ClientValues, VehicleValues } from './columns.ts';
+
+type StoredClient = ClientValues & { id: string };
+type StoredVehicle = VehicleValues & { id: string; clientId: string };
 
 /** A record of the shop, or one that the file adds, with the changes of the rows read so far. */
 export interface Draft<Stored, Values> {
@@ -18,12 +21,12 @@ export interface Draft<Stored, Values> {
   fileId?: string;
 }
 
-export interface VehicleDraft extends Draft<VehicleRow, VehicleValues> {
+export interface VehicleDraft extends Draft<StoredVehicle, VehicleValues> {
   /** Computed once, because each row of a fleet is compared with all of its vehicles. */
   keys: { plateKey: string; modelKey: string };
 }
 
-export interface ClientDraft extends Draft<ClientRow, ClientValues> {
+export interface ClientDraft extends Draft<StoredClient, ClientValues> {
   vehicles: VehicleDraft[];
 }
 
@@ -38,18 +41,40 @@ export function getVehicleKeys(values: Partial<VehicleValues>): VehicleDraft['ke
   };
 }
 
-/** Returns the shop's active clients with their active vehicles, oldest first. */
+// All of a shop's clients are in memory at once, so no other columns are selected.
+async function selectActiveClients({ db, shop }: ShopScope): Promise<StoredClient[]> {
+  const { id, name, email, phone, address, preferences } = clients;
+  return db
+    .select({ id, name, email, phone, address, preferences })
+    .from(clients)
+    .where(and(eq(clients.shopId, shop.id), isNull(clients.archivedAt)))
+    .orderBy(clients.createdAt, id);
+}
+
+async function selectActiveVehicles(
+  { db, shop }: ShopScope,
+  clientIds: string[],
+): Promise<StoredVehicle[]> {
+  const { id, clientId, year, make, model, color, plate, sizeId, notes } = vehicles;
+  return db
+    .select({ id, clientId, year, make, model, color, plate, sizeId, notes })
+    .from(vehicles)
+    .where(
+      and(eq(vehicles.shopId, shop.id), isAnyOf(clientId, clientIds), isNull(vehicles.archivedAt)),
+    )
+    .orderBy(vehicles.createdAt, id);
+}
+
+/** Returns the shop's active clients that are `isIncluded`, with their active vehicles, oldest first. */
 export async function loadClientDrafts(
   scope: ShopScope,
-): Promise<(ClientDraft & { stored: ClientRow })[]> {
-  const clientRows = await selectRows(scope, clients, {
-    where: isNull(clients.archivedAt),
-    orderBy: [clients.createdAt, clients.id],
-  });
-  const vehicleRows = await selectRows(scope, vehicles, {
-    where: isNull(vehicles.archivedAt),
-    orderBy: [vehicles.createdAt, vehicles.id],
-  });
+  isIncluded: (client: StoredClient) => boolean = () => true,
+): Promise<(ClientDraft & { stored: StoredClient })[]> {
+  const clientRows = (await selectActiveClients(scope)).filter(isIncluded);
+  const vehicleRows = await selectActiveVehicles(
+    scope,
+    clientRows.map(({ id }) => id),
+  );
   const vehiclesByClientId = new Map<string, VehicleDraft[]>();
   for (const stored of vehicleRows) {
     addToMultimap(vehiclesByClientId, stored.clientId, {

@@ -19,12 +19,12 @@ export async function exportClients(scope: ShopScope): Promise<string> {
   const drafts = await loadClientDrafts(scope);
   drafts.sort((first, second) => collator.compare(first.stored.name, second.stored.name));
   const rows = drafts.flatMap(({ id: clientId, stored: client, vehicles }): ExportedRow[] => {
-    if (vehicles.length === 0) return [{ ...client, clientId }];
+    if (vehicles.length === 0) return [{ clientId, ...client }];
     return vehicles.map(({ id: vehicleId, stored: vehicle }) => ({
+      vehicleId,
       ...client,
       ...vehicle,
       sizeId: sizeNamesById.get(vehicle?.sizeId ?? ''),
-      vehicleId,
     }));
   });
   return writeCsv(columns, rows);

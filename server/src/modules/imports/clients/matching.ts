@@ -1,3 +1,4 @@
+import { drainInBatches } from '../../../batches.ts';
 import { toMatchKey } from '../matchKey.ts';
 import { addToMultimap } from '../multimap.ts';
 import type { ClientValues, VehicleValues } from './columns.ts';
@@ -20,6 +21,24 @@ function isContradiction<Value>(first: Value | undefined, second: Value | undefi
   return Boolean(first && second && first !== second);
 }
 
+/** Whether a row of the file can match the stored `client`, by any key that the index has. */
+export function createCandidateFilter(
+  inputs: RecordInput<ClientValues>[],
+): (client: ClientValues & { id: string }) => boolean {
+  const collectKeys = (
+    getKey: (input: RecordInput<ClientValues>) => string | null | undefined,
+  ): Set<unknown> => new Set(inputs.map(getKey).filter(Boolean));
+  const ids = collectKeys(({ id }) => id);
+  const nameKeys = collectKeys(({ values }) => toMatchKey(values.name));
+  const emails = collectKeys(({ values }) => values.email);
+  const phoneKeys = collectKeys(({ values }) => normalizePhone(values.phone));
+  return ({ id, name, email, phone }) =>
+    ids.has(id) ||
+    nameKeys.has(toMatchKey(name)) ||
+    emails.has(email) ||
+    phoneKeys.has(normalizePhone(phone));
+}
+
 /** Returns the lookup keys of a client, from the most to the least specific. */
 function getContactKeys({ name, email, phone }: Partial<ClientValues>): string[] {
   const nameKey = toMatchKey(name);
@@ -33,8 +52,9 @@ function getContactKeys({ name, email, phone }: Partial<ClientValues>): string[]
 /**
  * Matches by id, else by name with the email or the phone, else by a name whose contact does not
  * contradict the row. Only a row without a name matches by contact alone: families share one.
+ * Empties `drafts`.
  */
-export function createClientIndex(drafts: ClientDraft[]): ClientIndex {
+export async function createClientIndex(drafts: ClientDraft[]): Promise<ClientIndex> {
   const draftsById = new Map<string, ClientDraft>();
   const draftsByKey = new Map<string, ClientDraft[]>();
   const phoneKeysByDraft = new Map<ClientDraft, string>();
@@ -73,7 +93,7 @@ export function createClientIndex(drafts: ClientDraft[]): ClientIndex {
     );
   }
 
-  drafts.forEach(addDraft);
+  await drainInBatches(drafts, addDraft);
   return { addDraft, findMatches };
 }
 

@@ -14,7 +14,12 @@ import {
   type ClientDraft,
   type VehicleDraft,
 } from './drafts.ts';
-import { createClientIndex, findVehicle, type ClientIndex } from './matching.ts';
+import {
+  createCandidateFilter,
+  createClientIndex,
+  findVehicle,
+  type ClientIndex,
+} from './matching.ts';
 import type { ClientFileRow, RecordInput } from './readRows.ts';
 
 export interface PlannedRow {
@@ -144,7 +149,8 @@ function planInvalidRow(row: ClientFileRow, errors: RowError[]): PlannedRow {
 
 /** Plans the rows in order, so that a row can add a vehicle to the client of an earlier row. */
 export async function planRows(scope: ShopScope, rows: ClientFileRow[]): Promise<PlannedRow[]> {
-  const index = createClientIndex(await loadClientDrafts(scope));
+  const isCandidate = createCandidateFilter(rows.map((row) => row.client));
+  const index = await createClientIndex(await loadClientDrafts(scope, isCandidate));
   return drainInBatches(rows, (row) => {
     const match = matchRow(row, index);
     if (match.errors.length > 0) return planInvalidRow(row, match.errors);
