@@ -411,8 +411,11 @@ CREATE INDEX "estimate_links_shop_id_estimate_id_index" ON "estimate_links" USIN
 CREATE INDEX "estimates_shop_id_change_seq_id_index" ON "estimates" USING btree ("shop_id","change_seq","id");--> statement-breakpoint
 CREATE INDEX "estimates_shop_id_created_at_id_index" ON "estimates" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "estimate_number_taken" ON "estimates" USING btree ("shop_id","number");--> statement-breakpoint
+CREATE INDEX "estimates_shop_id_client_id_index" ON "estimates" USING btree ("shop_id","client_id");--> statement-breakpoint
+CREATE INDEX "estimates_shop_id_sent_at_index" ON "estimates" USING btree ("shop_id","sent_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "job_already_inspected" ON "inspections" USING btree ("shop_id","job_id");--> statement-breakpoint
 CREATE INDEX "invoices_shop_id_job_id_index" ON "invoices" USING btree ("shop_id","job_id");--> statement-breakpoint
+CREATE INDEX "invoices_shop_id_issue_date_index" ON "invoices" USING btree ("shop_id","issue_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoice_number_taken" ON "invoices" USING btree ("shop_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "job_invoiced" ON "invoices" USING btree ("shop_id","job_id") WHERE "invoices"."voided_at" is null;--> statement-breakpoint
 CREATE INDEX "jobs_shop_id_change_seq_id_index" ON "jobs" USING btree ("shop_id","change_seq","id");--> statement-breakpoint
@@ -420,6 +423,7 @@ CREATE INDEX "jobs_shop_id_created_at_id_index" ON "jobs" USING btree ("shop_id"
 CREATE UNIQUE INDEX "estimate_already_accepted" ON "jobs" USING btree ("shop_id","estimate_id");--> statement-breakpoint
 CREATE INDEX "jobs_shop_id_client_id_index" ON "jobs" USING btree ("shop_id","client_id");--> statement-breakpoint
 CREATE INDEX "jobs_shop_id_vehicle_id_index" ON "jobs" USING btree ("shop_id","vehicle_id");--> statement-breakpoint
+CREATE INDEX "jobs_shop_id_assignee_id_status_index" ON "jobs" USING btree ("shop_id","assignee_id","status");--> statement-breakpoint
 CREATE INDEX "jobs_shop_id_completed_at_index" ON "jobs" USING btree ("shop_id","completed_at");--> statement-breakpoint
 CREATE INDEX "payments_shop_id_job_id_index" ON "payments" USING btree ("shop_id","job_id");--> statement-breakpoint
 CREATE INDEX "payments_shop_id_paid_at_index" ON "payments" USING btree ("shop_id","paid_at");--> statement-breakpoint

@@ -23,7 +23,7 @@ export interface ClientReply {
   at: string;
 }
 
-interface EstimateState {
+export interface EstimateState {
   status: EstimateStatus;
   validUntil: string;
   clientReply?: ClientReply | null;

@@ -60,10 +60,10 @@ function addProfits(first: Profit, second: Profit): Profit {
 
 function addTotals(first: ReportTotals, second: ReportTotals): ReportTotals {
   return {
-    ...addProfits(first, second),
     tax: first.tax.plus(second.tax),
     laborMin: first.laborMin + second.laborMin,
     jobCount: first.jobCount + second.jobCount,
+    ...addProfits(first, second),
   };
 }
 
@@ -88,7 +88,7 @@ export class JobReportBuilder {
     const bucket = this.buckets.find(({ range }) => isInRange(job.completedAt, range));
     if (!bucket) return;
     const jobProfit = calculateJobProfit(job, this.currency);
-    bucket.totals = addTotals(bucket.totals, { ...jobProfit, jobCount: 1 });
+    bucket.totals = addTotals(bucket.totals, { jobCount: 1, ...jobProfit });
     for (const lineProfit of allocateProfitToLines(job, jobProfit, this.currency)) {
       this.addLine(lineProfit.line, lineProfit);
     }
@@ -107,9 +107,9 @@ export class JobReportBuilder {
   private addLine({ serviceItemId, qty }: JobLine, lineProfit: Profit): void {
     const previous = this.services.get(serviceItemId);
     this.services.set(serviceItemId, {
-      ...addProfits(previous ?? NO_PROFIT, lineProfit),
       serviceItemId,
       qty: (previous?.qty ?? 0) + qty,
+      ...addProfits(previous ?? NO_PROFIT, lineProfit),
     });
   }
 

@@ -44,7 +44,7 @@ export function allocateProfitToLines(
   jobProfit: Profit,
   currency: string,
 ): (Profit & { line: JobLine })[] {
-  if (job.lines.length <= 1) return job.lines.map((line) => ({ ...jobProfit, line }));
+  if (job.lines.length <= 1) return job.lines.map((line) => ({ line, ...jobProfit }));
 
   const allocateBy = (amount: Big, getWeight: (line: JobLine) => Big): Big[] =>
     allocateAmount(amount, job.lines.map(getWeight), currency);

@@ -91,5 +91,5 @@ export function calculateJobProfit(
     durationMin: laborMin,
     laborRate: job.laborRate ?? null,
   };
-  return { ...calculateProfit(input, currency), tax, laborMin };
+  return { tax, laborMin, ...calculateProfit(input, currency) };
 }

@@ -2,6 +2,9 @@ import Big from 'big.js';
 import { sumDecimals } from './decimal.ts';
 import { roundMoney } from './money.ts';
 
+/** Multiplying by it is exact, and many times faster than dividing by 100. */
+const ONE_PERCENT = new Big('0.01');
+
 /** An estimate, a job or an invoice. The amounts are absent from a detailer's replica. */
 export interface PricedDocument {
   lines: readonly { qty: number; unitPrice?: string }[];
@@ -29,6 +32,6 @@ export function calculateTotals(document: PricedDocument, currency: string): Tot
   const requestedDiscount = roundMoney(document.discount ?? '0', currency);
   const discount = requestedDiscount.gt(subtotal) ? subtotal : requestedDiscount;
   const netTotal = subtotal.minus(discount);
-  const tax = roundMoney(netTotal.times(document.taxRate ?? '0').div(new Big(100)), currency);
+  const tax = roundMoney(netTotal.times(document.taxRate ?? '0').times(ONE_PERCENT), currency);
   return { subtotal, discount, netTotal, tax, total: netTotal.plus(tax) };
 }

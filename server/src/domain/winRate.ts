@@ -1,5 +1,7 @@
 import Big from 'big.js';
-import { getEstimateStatus, type EstimateStatus } from './estimates.ts';
+import { getEstimateStatus, type EstimateState, type EstimateStatus } from './estimates.ts';
+
+export type SentEstimate = EstimateState & { archivedAt?: string | null };
 
 export interface WinRate {
   acceptedCount: number;
@@ -14,10 +16,7 @@ export interface WinRate {
  * `today` is the date in the shop's time zone. Neither a draft nor an estimate that was deleted
  * before its reply counts.
  */
-export function calculateWinRate(
-  estimates: readonly { status: EstimateStatus; validUntil: string; archivedAt?: string | null }[],
-  today: string,
-): WinRate {
+export function calculateWinRate(estimates: readonly SentEstimate[], today: string): WinRate {
   const statuses = estimates
     .filter(({ status, archivedAt }) => !(archivedAt && status === 'sent'))
     .map((estimate) => getEstimateStatus(estimate, today));

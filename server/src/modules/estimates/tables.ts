@@ -1,4 +1,4 @@
-import { date, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../../db/columns.ts';
 import { defineRecordKeys, defineShopReference, recordColumns } from '../../db/shopTable.ts';
 import { ESTIMATE_STATUSES, type ClientReply, type EstimateLine } from '../../domain/estimates.ts';
@@ -30,6 +30,8 @@ export const estimates = pgTable(
     defineShopReference(table, table.clientId, clients),
     defineShopReference(table, table.vehicleId, vehicles),
     uniqueIndex('estimate_number_taken').on(table.shopId, table.number),
+    index().on(table.shopId, table.clientId),
+    index().on(table.shopId, table.sentAt),
   ],
 );
 

@@ -34,6 +34,7 @@ export const invoices = pgTable(
     defineShopKey(table),
     defineShopReference(table, table.jobId, jobs),
     index().on(table.shopId, table.jobId),
+    index().on(table.shopId, table.issueDate),
     uniqueIndex('invoice_number_taken').on(table.shopId, table.number),
     uniqueIndex('job_invoiced').on(table.shopId, table.jobId).where(isNull(table.voidedAt)),
   ],

@@ -57,6 +57,7 @@ export const jobs = pgTable(
     uniqueIndex('estimate_already_accepted').on(table.shopId, table.estimateId),
     index().on(table.shopId, table.clientId),
     index().on(table.shopId, table.vehicleId),
+    index().on(table.shopId, table.assigneeId, table.status),
     index().on(table.shopId, table.completedAt),
   ],
 );

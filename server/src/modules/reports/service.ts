@@ -1,7 +1,6 @@
-import { isNull } from 'drizzle-orm';
 import { drainInBatches } from '../../batches.ts';
 import type { ShopScope } from '../../context.ts';
-import { getRowMap, selectRows } from '../../db/records.ts';
+import { getRowMap } from '../../db/records.ts';
 import { getLocalDate } from '../../domain/dates.ts';
 import { JobReportBuilder, type JobReport, type ReportTotals } from '../../domain/jobReport.ts';
 import { toMoneyString } from '../../domain/money.ts';
@@ -9,9 +8,13 @@ import type { Period } from '../../domain/periods.ts';
 import type { Profit } from '../../domain/profit.ts';
 import { calculateStockValue } from '../../domain/stockValue.ts';
 import { calculateWinRate } from '../../domain/winRate.ts';
-import { products } from '../products/tables.ts';
 import { services } from '../services/tables.ts';
-import { selectCompletedJobs, selectSentEstimates } from './queries.ts';
+import {
+  selectCostedJobs,
+  selectProductLabels,
+  selectSentEstimates,
+  selectStockedProducts,
+} from './queries.ts';
 import type { Report } from './schemas.ts';
 
 function presentProfit(profit: Profit, currency: string): Record<keyof Profit, string> {
@@ -41,12 +44,14 @@ async function presentServices(scope: ShopScope, report: JobReport): Promise<Rep
 
 async function presentProducts(scope: ShopScope, report: JobReport): Promise<Report['products']> {
   const productIds = report.products.map((row) => row.productId);
-  const productsById = await getRowMap(scope, products, productIds);
+  const labels = await selectProductLabels(scope, productIds);
+  const productsById = new Map(labels.map((product) => [product.id, product]));
   return report.products.map((row) => {
     const product = productsById.get(row.productId);
-    if (!product) throw new Error(`getRowMap returned no product ${row.productId}.`);
+    if (!product) throw new Error(`The shop has no product ${row.productId}.`);
     return {
-      ...row,
+      productId: row.productId,
+      jobCount: row.jobCount,
       name: product.name,
       unit: product.unit,
       concentrateUsed: row.concentrateUsed.toFixed(),
@@ -64,9 +69,8 @@ async function getWinRate(scope: ShopScope, period: Period): Promise<Report['win
 export async function getReport(scope: ShopScope, period: Period): Promise<Report> {
   const { currency } = scope.shop;
   const builder = new JobReportBuilder(period, scope.shop);
-  await drainInBatches(await selectCompletedJobs(scope, period), (job) => builder.addJob(job));
+  await drainInBatches(await selectCostedJobs(scope, period), (job) => builder.addJob(job));
   const report = builder.buildReport();
-  const activeProducts = await selectRows(scope, products, { where: isNull(products.archivedAt) });
   return {
     currency,
     totals: presentTotals(report.totals, currency),
@@ -77,6 +81,6 @@ export async function getReport(scope: ShopScope, period: Period): Promise<Repor
     services: await presentServices(scope, report),
     products: await presentProducts(scope, report),
     winRate: await getWinRate(scope, period),
-    stockValue: toMoneyString(calculateStockValue(activeProducts), currency),
+    stockValue: toMoneyString(calculateStockValue(await selectStockedProducts(scope)), currency),
   };
 }
