@@ -19,6 +19,7 @@ export interface DemoShop {
   owner: Member;
   manager: Member;
   detailer: Member;
+  databaseUrl: string;
 }
 
 /** Returns the instant at `hour` in the shop's time zone, `dayOffset` days from today. */
@@ -32,9 +33,12 @@ export function getShopTime(
   return new Date(set(day, time).getTime());
 }
 
-/** Returns the owner's client with writes dated before the shop's first job. */
+/** The shop was set up before its first job. */
+export const setupDayOffset = -100;
+
+/** Returns the owner's client with writes dated on the day of the set-up. */
 export function getSetupApi(demo: Pick<DemoShop, 'owner'>): ApiClient {
-  return demo.owner.api.withEditedAt(getShopTime(demo, -100, 9));
+  return demo.owner.api.withEditedAt(getShopTime(demo, setupDayOffset, 9));
 }
 
 /** Returns the record whose `field` is `value`, and throws if there is none. */

@@ -29,6 +29,7 @@ async function createTeam(backend: Backend, timeZone: string): Promise<DemoShop>
     owner,
     manager: await joinShop(managerAccount, inviter, 'manager'),
     detailer: await joinShop(detailerAccount, inviter, 'detailer'),
+    databaseUrl: backend.databaseUrl,
   };
 }
 

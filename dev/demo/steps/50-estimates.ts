@@ -13,9 +13,12 @@ interface DemoEstimate {
 
 const acceptedJobDelayDays = 9;
 
-// Oldest first, so that the numbers rise with the date. The first has expired.
+// Oldest first, so that the numbers rise with the date. The Odyssey's has expired.
 // prettier-ignore
 const estimates: DemoEstimate[] = [
+  { dayOffset: -74, vehicleModel: 'F-150', serviceNames: ['Full Detail', 'Engine Bay Cleaning'], status: 'accepted' },
+  { dayOffset: -61, vehicleModel: 'Highlander', serviceNames: ['Full Detail'], status: 'accepted' },
+  { dayOffset: -47, vehicleModel: 'M340i', serviceNames: ['Correction and Ceramic Coating'], status: 'accepted' },
   { dayOffset: -41, vehicleModel: 'Odyssey', serviceNames: ['Interior Detail', 'Odor Treatment'], status: 'sent' },
   { dayOffset: -18, vehicleModel: 'Accord', serviceNames: ['Correction and Ceramic Coating'], status: 'declined' },
   { dayOffset: -7, vehicleModel: 'RX 350', serviceNames: ['Correction and Ceramic Coating'], status: 'accepted', fields: { discount: '50', notes: 'Includes the first yearly inspection.' } },

@@ -25,10 +25,10 @@ const completedRows: [dayOffset: number, hour: number, vehicleModel: string, ...
   [-65, 9, 'F-150', full, 'Engine Bay Cleaning'],
   [-60, 11, 'Accord', interior],
   [-56, 10, 'Macan', wash],
-  [-52, 13, 'Highlander', full],
+  [-52, 9, 'Highlander', full],
   [-47, 9, 'CX-5', wash, 'Headlight Restoration'],
   [-43, 15, 'Model Y', wash],
-  [-38, 8, 'M340i', coating],
+  [-38, 9, 'M340i', coating],
   [-34, 10, 'Camry', wash],
   [-29, 9, 'Odyssey', full],
   [-26, 13, 'Macan', wash],
@@ -64,6 +64,8 @@ export default async function loadJobs(demo: DemoShop): Promise<void> {
   const { owner, manager, detailer } = demo;
   const buildOrder = await loadOrderBuilder(demo);
   const clients = await owner.api.list<Schemas['Client']>('/clients');
+  // The accepted estimates have booked some of the completed rows already.
+  const quotedJobs = await owner.api.list<Job>('/jobs');
 
   function bookJob(
     scheduledAt: Date,
@@ -85,7 +87,10 @@ export default async function loadJobs(demo: DemoShop): Promise<void> {
     completedRows.map(async ([dayOffset, hour, vehicleModel, ...serviceNames], index) => {
       const assignee = index % 3 === 1 ? manager : detailer;
       const order = buildOrder(vehicleModel, serviceNames);
-      const job = await bookJob(getShopTime(demo, dayOffset, hour), assignee, order);
+      const scheduledAt = getShopTime(demo, dayOffset, hour);
+      const job =
+        quotedJobs.find((quotedJob) => quotedJob.scheduledAt === scheduledAt.toISOString()) ??
+        (await bookJob(scheduledAt, assignee, order));
       const completedAt = addMinutes(await workOnJob(assignee, job), 5 + (index % 4) * 6);
       await assignee.api.withEditedAt(completedAt).post(`/jobs/${job.id}/complete`);
     }),

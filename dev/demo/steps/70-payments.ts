@@ -2,17 +2,12 @@ import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { calculateJobBalance } from '../../../server/src/domain/payments.ts';
 import type { Schemas } from '../../api/apiClient.ts';
-import { getShopTime, type DemoShop } from '../demoShop.ts';
+import { type DemoShop } from '../demoShop.ts';
 
 type Job = Schemas['Job'];
 type Payment = Schemas['NewPayment'];
 
 const methods: Payment['method'][] = ['card', 'card', 'cash', 'card', 'transfer'];
-
-const invoiceTerms: Schemas['NewInvoice'] = {
-  paymentTermDays: 14,
-  notes: 'Pay by card at the shop, or by transfer with the invoice number. Thank you!',
-};
 
 /** What has been paid on each vehicle's latest job, where that is less than all of it. */
 const openAmountsByModel: Record<string, string> = {
@@ -26,7 +21,7 @@ const openAmountsByModel: Record<string, string> = {
 const depositThreshold = '900';
 const depositAmount = '250';
 
-export default async function loadBilling(demo: DemoShop): Promise<void> {
+export default async function loadPayments(demo: DemoShop): Promise<void> {
   const { api, shop } = demo.owner;
   const jobs = await api.list<Job>('/jobs');
   jobs.sort((a, b) => a.scheduledAt.localeCompare(b.scheduledAt));
@@ -57,18 +52,4 @@ export default async function loadBilling(demo: DemoShop): Promise<void> {
   }
 
   await Promise.all(jobs.map(collectPayments));
-
-  // The server dates an invoice by its own clock, so only recent jobs get one. The newest has none.
-  const recentJobs = completedJobs.filter(
-    (job) => new Date(job.scheduledAt) >= getShopTime(demo, -20, 0),
-  );
-  for (const job of recentJobs.slice(0, -1)) {
-    const path = `/jobs/${job.id}/invoices`;
-    const completionApi = api.withEditedAt(addMinutes(job.completedAt ?? job.scheduledAt, 5));
-    const { id } = await completionApi.post<Schemas['Invoice']>(path, invoiceTerms);
-    if (job.vehicle.model === 'Tahoe') {
-      await api.post(`/invoices/${id}/void`);
-      await api.post(path, invoiceTerms);
-    }
-  }
 }
