@@ -84,8 +84,8 @@ export const reports = {
     dueToday: 'Due today',
     dueIn_one: 'In {{count}} day',
     dueIn_other: 'In {{count}} days',
-    overdue_one: '{{count}} day over',
-    overdue_other: '{{count}} days over',
+    overdue_one: '{{count}} day late',
+    overdue_other: '{{count}} days late',
     lastDone: 'Last: {{date}}',
     book: 'Book',
     bookLabel: 'Book {{vehicle}} for {{name}}',
@@ -98,7 +98,8 @@ export const reports = {
     empty: {
       due: 'Nobody is due right now',
       upcoming: 'Nobody is due in the next two weeks',
-      lapsed: 'Nobody is more than three months over',
+      lapsed: 'Nobody has lapsed',
+      lapsedMessage: 'A vehicle moves here once it is 90 days past due.',
       message: 'A vehicle that is already booked for the service is left out.',
     },
     noInterval: {

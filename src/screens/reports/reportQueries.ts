@@ -3,14 +3,17 @@ import { JobReportBuilder, type JobReport } from '@domain/jobReport';
 import { getInstantRange, isInRange, type Period } from '@domain/periods';
 import type { Estimate } from '@/backend/types';
 import { IN_JSON_ARRAY } from '@/screens/shared/sqlFragments';
-import { sumAmountCounts } from '../billing/history/billingQueries';
-import { queryCompletedJobs, summarizePendingJobs } from '../billing/history/completedJobIndex';
+import { sumAmountCounts } from '@/screens/billing/history/billingQueries';
+import {
+  queryCompletedJobs,
+  summarizePendingJobs,
+} from '@/screens/billing/history/completedJobIndex';
 import {
   getPendingIdsJson,
   JOB_PAGE_SIZE,
   selectStoredJobs,
   type JobHistory,
-} from '../billing/history/storedJobs';
+} from '@/screens/billing/history/storedJobs';
 
 const STORED_JOBS_IN_PERIOD = `completed_jobs WHERE completed_date BETWEEN ? AND ? AND job_id NOT ${IN_JSON_ARRAY}`;
 

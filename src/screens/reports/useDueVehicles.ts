@@ -2,14 +2,10 @@ import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useReplica, useSyncState } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
-import type { JobHistory } from '../billing/history/storedJobs';
-import { useJobHistoryQuery } from '../billing/history/useJobHistoryQuery';
-import {
-  getBookedKeys,
-  getDueVehicles,
-  listLastServices,
-  type DueVehicle,
-} from './due/dueVehicles.model';
+import type { JobHistory } from '@/screens/billing/history/storedJobs';
+import { useJobHistoryQuery } from '@/screens/billing/history/useJobHistoryQuery';
+import { getBookedKeys, getDueVehicles, type DueVehicle } from './due/dueVehicles.model';
+import { listLastServices } from './due/lastServices';
 
 /** Returns the vehicles that are due, upcoming or lapsed, in that order; undefined while loading. */
 export function useDueVehicles(): DueVehicle[] | undefined {

@@ -5,8 +5,8 @@ import type { Period } from '@domain/periods';
 import { calculateWinRate, type WinRate } from '@domain/winRate';
 import { useReplica } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
-import type { JobHistory } from '../billing/history/storedJobs';
-import { useJobHistoryQuery } from '../billing/history/useJobHistoryQuery';
+import type { JobHistory } from '@/screens/billing/history/storedJobs';
+import { useJobHistoryQuery } from '@/screens/billing/history/useJobHistoryQuery';
 import { getComparisonPeriod, type ReportPeriod } from './reportPeriod.model';
 import { buildJobReport, getReportKey, getRevenue, listSentEstimates } from './reportQueries';
 

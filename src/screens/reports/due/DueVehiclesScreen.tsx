@@ -34,7 +34,7 @@ export function DueVehiclesScreen(): ReactElement {
         icon: CircleCheck,
         tone: 'success',
         title: t(`due.empty.${status}`),
-        message: t('due.empty.message'),
+        message: t(status === 'lapsed' ? 'due.empty.lapsedMessage' : 'due.empty.message'),
       }
     : {
         icon: BellRing,

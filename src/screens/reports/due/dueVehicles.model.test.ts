@@ -2,7 +2,8 @@ import { buildCompletedJob, createJobHistory } from '@test/billingRecords';
 import { buildClient, buildJob, buildService, buildVehicle } from '@test/records';
 import type { Service } from '@/backend/types';
 import { EMPTY_REPLICA, mergeChanges, type RecordChanges } from '@/sync/replica';
-import { getBookedKeys, getDueVehicles, listLastServices } from './dueVehicles.model';
+import { getBookedKeys, getDueVehicles } from './dueVehicles.model';
+import { listLastServices } from './lastServices';
 
 const client = buildClient();
 const vehicle = buildVehicle({ clientId: client.id });
