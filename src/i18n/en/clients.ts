@@ -71,6 +71,7 @@ export const clients = {
     deleteTitle: 'Delete the {{name}}?',
     deleteMessage: 'It leaves this client’s vehicles. Its jobs stay in their history.',
     deleted: 'Vehicle deleted',
+    deletedNotice: 'This vehicle was deleted. Its history stays here.',
     missing: 'This vehicle is not on this phone',
   },
   history: {
@@ -78,6 +79,7 @@ export const clients = {
     lifetimeValue: 'Lifetime value',
     beforeTax: 'Before tax',
     visits: 'Visits',
+    noVisit: 'None yet',
     lastVisit: 'Last: {{date}}',
     emptyTitle: 'No completed jobs yet',
     emptyMessage: 'Each finished job shows here with its photos.',

@@ -2,6 +2,8 @@ export const estimates = {
   new: 'New estimate',
   title: 'Estimate #{{number}}',
   unnumberedTitle: 'Estimate',
+  fileName: 'Estimate-{{number}}.pdf',
+  unnumberedFileName: 'Estimate.pdf',
   notSynced: 'Waiting to sync',
   services: 'Services',
   notes: 'Notes',
@@ -23,7 +25,7 @@ export const estimates = {
     expiredOn: 'Expired {{date}}',
   },
   missing: {
-    title: 'This estimate is gone',
+    title: 'This estimate no longer exists',
     message: 'It was deleted, or it could not be saved.',
   },
   margin: {
@@ -98,6 +100,8 @@ export const estimates = {
     notesHint: 'The client sees these.',
     sentWarning:
       'Saving a change returns this estimate to draft. The client’s link and reply no longer count.',
+    closedWarning:
+      'This estimate was just closed or deleted on another phone. Saving makes a new draft.',
     datePast: 'Choose today or a later date.',
     invalid: 'Check the highlighted fields.',
   },

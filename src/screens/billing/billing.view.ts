@@ -2,6 +2,7 @@ import type Big from 'big.js';
 import { findActiveInvoice } from '@domain/invoices';
 import { calculateJobBalance, type PaymentStatus } from '@domain/payments';
 import { getVehicleTitle } from '@domain/vehicles';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { BilledJob } from './history/storedJobs';
 
 export type BillingStatus = PaymentStatus | 'overdue';
@@ -20,5 +21,5 @@ export function getBillingState(
 
 /** Returns a line such as "Maria Lopez · 2021 Toyota Tacoma". */
 export function describeJob(job: Pick<BilledJob, 'client' | 'vehicle'>): string {
-  return `${job.client.name} · ${getVehicleTitle(job.vehicle)}`;
+  return joinDetails([job.client.name, getVehicleTitle(job.vehicle)]);
 }

@@ -1,5 +1,5 @@
 export type BillingParams = {
-  Unpaid: undefined;
+  Unpaid: { query: string } | undefined;
   PaymentCreate: { jobId: string };
   ChargesEdit: { jobId: string };
   InvoiceCreate: { jobId: string };

@@ -13,16 +13,17 @@ import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation'
 import { getChangedFields } from '@/sync/changedFields';
 import type { ClientFields } from '@/sync/mutations/clients';
 import { ClientContactFields } from './ClientContactFields';
+import { parseClientQuery } from './clientForm.model';
 import { useClientForm } from './useClientForm';
 
 export function ClientEditScreen(): ReactElement {
   const { t } = useTranslation('clients');
-  const { clientId } = useRouteParams<'ClientEdit'>();
+  const { clientId, query = '' } = useRouteParams<'ClientEdit'>();
   const navigation = useAppNavigation();
   const { createId } = useDevice();
   const mutate = useMutate();
   const [original] = useState(useRecord('clients', clientId));
-  const { control, handleSubmit, formState } = useClientForm(original);
+  const { control, handleSubmit, formState } = useClientForm(original ?? parseClientQuery(query));
   const { isDirty, isSubmitting } = formState;
   const markSaved = useDiscardGuard(isDirty);
 

@@ -31,7 +31,8 @@ export function ClientsScreen(): ReactElement {
   const matches = useSearch(index, deferredQuery);
   const addAction = {
     label: t('client.add'),
-    onPress: () => navigation.navigate('ClientEdit', {}),
+    onPress: () =>
+      navigation.navigate('ClientEdit', matches.length === 0 ? { query: query.trim() } : {}),
   };
 
   return (

@@ -28,9 +28,10 @@ export function DeleteRecordButton({ kind, id, name }: DeleteRecordButtonProps):
       isDestructive: true,
     });
     const mutationType = kind === 'client' ? 'deleteClient' : 'deleteVehicle';
-    if (!isConfirmed || !(await mutate(mutationType, { id }))) return;
-    showToast(t(`${kind}.deleted`));
+    if (!isConfirmed) return;
+    // Leaving first keeps the screen from showing its deleted state while it slides out.
     navigation.goBack();
+    if (await mutate(mutationType, { id })) showToast(t(`${kind}.deleted`));
   }
 
   return (

@@ -13,7 +13,7 @@ export function NewWorkButtons(params: NewWorkButtonsProps): ReactElement {
   const { t } = useTranslation('clients');
   const navigation = useAppNavigation();
   return (
-    <Row align="stretch">
+    <Row gap="sm" align="stretch">
       <Button
         flex={1}
         variant="secondary"

@@ -7,6 +7,7 @@ import type { Estimate } from '@/backend/types';
 import { Text } from '@/components/common/Text';
 import { ListRow } from '@/components/list/ListRow';
 import { useRecord } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { EstimateStatusPill } from './EstimateStatusPill';
@@ -32,9 +33,9 @@ export function EstimateRow({ estimate, variant, isClientHidden }: EstimateRowPr
   const identity = isClientHidden
     ? {
         title: vehicleTitle,
-        subtitle: `${number} · ${format.date(estimate.createdAt)}`,
+        subtitle: joinDetails([number, format.date(estimate.createdAt)]),
       }
-    : { avatarName: clientName, title: clientName, subtitle: `${number} · ${vehicleTitle}` };
+    : { avatarName: clientName, title: clientName, subtitle: joinDetails([number, vehicleTitle]) };
 
   return (
     <ListRow

@@ -46,3 +46,16 @@ export function parseDiscount(
     ? { error: i18n.t('estimates:discount.overSubtotal', { subtotal: format.money(subtotal) }) }
     : { amount: amount.toFixed() };
 }
+
+/** Calls `parseDiscount` in a form schema's transform, and reports an error on `discount`. */
+export function transformDiscount(
+  input: DiscountInput,
+  subtotal: Decimal,
+  format: Formatter,
+  context: z.RefinementCtx,
+): string {
+  const { amount, error } = parseDiscount(input, subtotal, format);
+  if (amount !== undefined) return amount;
+  context.addIssue({ code: 'custom', path: ['discount'], message: error });
+  return z.NEVER;
+}

@@ -1,20 +1,13 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { calculateLineTotal, type PricedDocument } from '@domain/totals';
-import { Divider } from '@/components/common/Divider';
-import { Row } from '@/components/common/Row';
 import { SectionCard } from '@/components/common/SectionCard';
 import type { SectionHeaderProps } from '@/components/common/SectionHeader';
-import { Stack } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
-import { TotalsRows } from '../TotalsRows';
+import { PricedLines, type PricedLinesProps } from '../PricedLines';
 import { useCurrencyFormat } from './useCurrencyFormat';
 
 interface ChargesCardProps {
-  document: Omit<PricedDocument, 'lines'> & {
-    lines: readonly { description: string; qty: number; unitPrice?: string }[];
-  };
+  document: PricedLinesProps['document'];
   currency: string;
   action?: SectionHeaderProps['action'];
 }
@@ -24,22 +17,7 @@ export function ChargesCard({ document, currency, action }: ChargesCardProps): R
   const format = useCurrencyFormat(currency);
   return (
     <SectionCard title={t('invoice.charges')} icon={ReceiptText} action={action}>
-      <Stack gap="sm">
-        {document.lines.map((line, index) => (
-          <Row key={index} align="baseline" gap="lg">
-            <Text color="heading" style={{ flex: 1 }}>
-              {line.qty === 1
-                ? line.description
-                : t('totals.lineWithQty', { qty: line.qty, description: line.description })}
-            </Text>
-            <Text color="heading" isTabular>
-              {format.money(calculateLineTotal(line, currency))}
-            </Text>
-          </Row>
-        ))}
-      </Stack>
-      <Divider />
-      <TotalsRows document={document} format={format} />
+      <PricedLines document={document} format={format} />
     </SectionCard>
   );
 }

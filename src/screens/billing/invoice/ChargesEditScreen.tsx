@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { applyJobCharges, type JobCharges } from '@domain/invoices';
 import { calculateTotals } from '@domain/totals';
 import type { Job } from '@/backend/types';
 import { DetailRow } from '@/components/common/DetailRow';
-import { Row } from '@/components/common/Row';
 import { SectionCard } from '@/components/common/SectionCard';
 import { showToast } from '@/components/common/showToast';
 import { DecimalField } from '@/components/forms/DecimalField';
@@ -17,9 +16,10 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMutate } from '@/hooks/useMutate';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { DiscountField } from '@/screens/estimates/DiscountField';
 import { describeJob } from '../billing.view';
 import { JobRoute } from '../JobRoute';
-import { createChargesSchema, toChargesForm } from './charges.model';
+import { calculateSubtotal, createChargesSchema, toChargesForm } from './charges.model';
 
 function ChargesForm({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation(['billing', 'common']);
@@ -27,12 +27,13 @@ function ChargesForm({ job }: { job: Job }): ReactElement {
   const navigation = useAppNavigation();
   const mutate = useMutate();
   const { currency } = format.settings;
-  const schema = createChargesSchema(job, currency);
+  const schema = createChargesSchema(job, format);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: toChargesForm(job, currency),
   });
   const markSaved = useDiscardGuard(formState.isDirty);
+  const subtotal = calculateSubtotal(job, useWatch({ control, name: 'linePrices' }), currency);
   const validCharges = schema.safeParse(useWatch({ control })).data;
   const totals =
     validCharges && calculateTotals(applyJobCharges(job.lines, validCharges), currency);
@@ -73,29 +74,32 @@ function ChargesForm({ job }: { job: Job }): ReactElement {
           />
         ))}
       </SectionCard>
-      <SectionCard title={t('charges.adjustments')} icon={Percent}>
-        <Row align="flex-start">
-          <DecimalField
-            control={control}
-            name="discount"
-            label={t('totals.discount')}
-            prefix={format.currencySymbol}
-            flex={1}
-          />
-          <DecimalField
-            control={control}
-            name="taxRate"
-            label={t('charges.taxRate')}
-            suffix="%"
-            flex={1}
-          />
-        </Row>
+      <SectionCard title={t('charges.adjustments')} icon={Tag}>
+        <Controller
+          control={control}
+          name="discount"
+          render={({ field }) => (
+            <DiscountField
+              ref={field.ref}
+              value={field.value}
+              onChange={field.onChange}
+              subtotal={subtotal}
+            />
+          )}
+        />
+        <DecimalField
+          control={control}
+          name="taxRate"
+          label={t('charges.taxRate')}
+          placeholder="0"
+          suffix="%"
+          isOptional
+        />
       </SectionCard>
     </FormScreen>
   );
 }
 
 export function ChargesEditScreen(): ReactElement {
-  const { t } = useTranslation('billing');
-  return <JobRoute title={t('job.correctCharges')} content={ChargesForm} />;
+  return <JobRoute content={ChargesForm} />;
 }

@@ -128,6 +128,5 @@ function InvoiceForm({ job }: { job: Job }): ReactElement {
 }
 
 export function InvoiceCreateScreen(): ReactElement {
-  const { t } = useTranslation('billing');
-  return <JobRoute title={t('invoice.issue')} content={InvoiceForm} />;
+  return <JobRoute content={InvoiceForm} />;
 }

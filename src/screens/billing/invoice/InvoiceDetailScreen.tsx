@@ -18,7 +18,6 @@ import { useMutate } from '@/hooks/useMutate';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
-import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 import type { InvoiceEntry } from '../history/billingQueries';
 import { JobRoute } from '../JobRoute';
 import { ChargesCard } from './ChargesCard';
@@ -92,12 +91,11 @@ function InvoiceDetail({ job }: { job: Job }): ReactElement {
         <IconButton
           icon={CarFront}
           label={t('invoice.openJob')}
-          onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+          onPress={() => navigation.navigate('JobDetail', { jobId: job.id }, { pop: true })}
         />
       }
       footer={<InvoiceFooter invoice={invoice} job={job} />}
     >
-      <ConnectionNotice message={t('invoice.needsConnection')} />
       <InvoiceSummaryCard invoice={invoice} job={job} />
       <ChargesCard document={invoice} currency={invoice.currency} />
       <InvoiceDetailsCard invoice={invoice} />
@@ -107,6 +105,5 @@ function InvoiceDetail({ job }: { job: Job }): ReactElement {
 }
 
 export function InvoiceDetailScreen(): ReactElement {
-  const { t } = useTranslation('billing');
-  return <JobRoute title={t('invoice.title')} content={InvoiceDetail} />;
+  return <JobRoute content={InvoiceDetail} />;
 }

@@ -10,6 +10,7 @@ import { showToast } from '@/components/common/showToast';
 import { TextField } from '@/components/forms/TextField';
 import { emailSchema } from '@/components/forms/textSchemas';
 import { useServerAction } from '@/hooks/useServerAction';
+import { EMAIL_TIMEOUT_MS } from '@/screens/shared/emailTimeout';
 import type { InvoiceEntry } from '../history/billingQueries';
 
 const recipientSchema = z.object({ email: emailSchema });
@@ -31,6 +32,7 @@ export function InvoiceEmailSheet({ invoice, job, onClose }: InvoiceEmailSheetPr
     const request = createRequest('post', '/invoices/{id}/send', {
       params: { id: invoice.id },
       body,
+      timeoutMs: EMAIL_TIMEOUT_MS,
     });
     const result = await serverAction.run(
       (api) => api.send(request),

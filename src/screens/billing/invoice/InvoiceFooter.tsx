@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 import { useFileDownload } from '@/screens/shared/useFileDownload';
 import type { InvoiceEntry } from '../history/billingQueries';
 import { InvoiceEmailSheet } from './InvoiceEmailSheet';
@@ -47,7 +48,8 @@ export function InvoiceFooter({ invoice, job }: InvoiceEntry): ReactElement {
 
   return (
     <>
-      <Row>
+      <ConnectionNotice message={t('invoice.needsConnection')} />
+      <Row gap="sm">
         <Button
           flex={1}
           variant="secondary"

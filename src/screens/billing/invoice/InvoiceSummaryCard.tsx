@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { BillingStatusPill } from '../BillingStatusPill';
 import type { InvoiceEntry } from '../history/billingQueries';
@@ -22,6 +23,10 @@ export function InvoiceSummaryCard({ invoice, job }: InvoiceEntry): ReactElement
   const { total } = calculateTotals(invoice, invoice.currency);
   const isVoid = invoice.voidedAt !== null;
   const isPayable = !isVoid && balance.gt(0);
+  const details = [
+    t('invoice.dueOn', { date: format.date(invoice.dueDate) }),
+    balance.lt(total) && t('invoice.paidSoFar', { paid: format.money(total.minus(balance)) }),
+  ];
 
   return (
     <Card>
@@ -40,14 +45,7 @@ export function InvoiceSummaryCard({ invoice, job }: InvoiceEntry): ReactElement
           {format.money(isPayable ? balance : total)}
         </Text>
         {isVoid && <Text variant="secondary">{t('invoice.voidNotice')}</Text>}
-        {isPayable && balance.lt(total) && (
-          <Text variant="secondary">
-            {t('invoice.paidSoFar', {
-              paid: format.money(total.minus(balance)),
-              total: format.money(total),
-            })}
-          </Text>
-        )}
+        {isPayable && <Text variant="secondary">{joinDetails(details)}</Text>}
       </Stack>
       {isPayable && (
         <Button

@@ -14,6 +14,7 @@ import { useConfirm } from '@/components/common/useConfirm';
 import { ListRow } from '@/components/list/ListRow';
 import { useMutate } from '@/hooks/useMutate';
 import { useIsPending } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 
 const METHOD_ICONS = { cash: Banknote, card: CreditCard, transfer: Landmark, other: Coins };
@@ -35,7 +36,7 @@ export function PaymentRow({ job, payment }: PaymentRowProps): ReactElement {
   const isDeposit = job.startedAt === null || payment.paidAt < job.startedAt;
   const method = t(`methods.${payment.method}`);
   const title = isDeposit ? t('job.deposit', { method }) : method;
-  const subtitle = [format.date(payment.paidAt), payment.reference].filter(Boolean).join(' · ');
+  const subtitle = joinDetails([format.date(payment.paidAt), payment.reference]);
   const amount = format.money(payment.amount);
 
   async function voidPayment(): Promise<void> {
@@ -67,7 +68,7 @@ export function PaymentRow({ job, payment }: PaymentRowProps): ReactElement {
       <ActionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title={`${title} · ${amount}`}
+        title={joinDetails([title, amount])}
         subtitle={subtitle}
         actions={[
           {

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { ListScreen } from '@/components/list/ListScreen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useFormat } from '@/i18n/useFormat';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
 import { InvoiceRow } from '../invoice/InvoiceRow';
 import { useUnpaidSummary } from '../useUnpaidSummary';
 import { UnpaidJobRow } from './UnpaidJobRow';
@@ -17,9 +17,10 @@ export function BillingScreen(): ReactElement {
   const { t } = useTranslation('billing');
   const format = useFormat();
   const navigation = useAppNavigation();
+  const params = useRouteParams<'Unpaid'>();
   const refresh = useRefresh();
   const [view, setView] = useState<BillingView>('unpaid');
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(params?.query ?? '');
   const summary = useUnpaidSummary();
   const { entries, isLoading, loadMore } = useBillingEntries(view, query);
 

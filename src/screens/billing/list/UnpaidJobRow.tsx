@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { findActiveInvoice } from '@domain/invoices';
 import { getVehicleTitle } from '@domain/vehicles';
 import { ListRow } from '@/components/list/ListRow';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { BillingStatusPill } from '../BillingStatusPill';
@@ -23,10 +24,10 @@ export function UnpaidJobRow({ job, variant = 'card' }: UnpaidJobRowProps): Reac
   const { balance, status } = useBillingState(job);
   const invoice = findActiveInvoice(job.invoices);
   const vehicleTitle = getVehicleTitle(job.vehicle);
-  const details = [
+  const details = joinDetails([
     job.completedAt && format.date(job.completedAt, 'monthAndDay'),
     invoice ? t('invoice.numbered', { number: invoice.number }) : t('list.notInvoiced'),
-  ].join(' · ');
+  ]);
   const pill = <BillingStatusPill status={status} />;
   const content =
     variant === 'card'

@@ -146,6 +146,5 @@ function PaymentForm({ job }: { job: Job }): ReactElement {
 }
 
 export function PaymentCreateScreen(): ReactElement {
-  const { t } = useTranslation('billing');
-  return <JobRoute title={t('job.recordPayment')} content={PaymentForm} />;
+  return <JobRoute content={PaymentForm} />;
 }

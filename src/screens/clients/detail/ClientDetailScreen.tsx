@@ -61,7 +61,7 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
       ) : null}
       {isActive && <VehiclesSection clientId={clientId} vehicles={vehicles} />}
       <UpcomingJobsSection clientId={clientId} />
-      <ClientBalanceSection clientId={clientId} />
+      <ClientBalanceSection client={client} />
       <EstimatesSection clientId={clientId} />
       <HistorySection clientId={clientId} visits={visits} />
       <ContactSection client={client} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVehicleTitle } from '@domain/vehicles';
 import type { Vehicle } from '@/backend/types';
+import { Banner } from '@/components/common/Banner';
 import { DetailRow } from '@/components/common/DetailRow';
 import { IconButton } from '@/components/common/IconButton';
 import { SectionCard } from '@/components/common/SectionCard';
@@ -10,6 +11,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { Stack } from '@/components/common/Stack';
 import { useMembership } from '@/hooks/useMembership';
 import { useIsLoading, useRecord } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useAppNavigation, useRouteParams } from '@/navigation/useAppNavigation';
 import { MissingRecordScreen } from '@/screens/shared/MissingRecordScreen';
 import { useTheme } from '@/theme/useTheme';
@@ -47,7 +49,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactElement {
   return (
     <VisitList
       title={vehicle.model}
-      subtitle={[yearAndMake, client?.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([yearAndMake, client?.name])}
       visits={visits}
       hasVehicleTitles={false}
       headerActions={
@@ -61,6 +63,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactElement {
       }
       listHeader={
         <Stack gap="lg">
+          {!isActive && <Banner tone="neutral" message={t('vehicle.deletedNotice')} />}
           <VisitStats visits={visits} />
           <VehicleFacts vehicle={vehicle} />
           <SectionHeader title={t('history.title')} />

@@ -4,6 +4,7 @@ import { getVehicleTitle } from '@domain/vehicles';
 import { ListRow } from '@/components/list/ListRow';
 import { ListSkeleton } from '@/components/list/ListSkeleton';
 import { useHistoryRecord } from '@/hooks/useHistory';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { VisitPhotos } from './VisitPhotos';
@@ -27,7 +28,7 @@ export function VisitRow({ visit, hasVehicleTitle, variant }: VisitRowProps): Re
     <ListRow
       variant={variant}
       title={job.lines.map((line) => line.description).join(', ')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       figure={format.money(calculateTotals(job, format.settings.currency).total)}
       footer={<VisitPhotos photos={job.photos} />}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}

@@ -30,7 +30,9 @@ export function VisitStats({ visits }: { visits: readonly Visit[] | undefined })
         tone="info"
         value={visits ? format.decimal(String(visits.length)) : noValue}
         caption={
-          lastVisitAt ? t('history.lastVisit', { date: format.date(lastVisitAt) }) : undefined
+          lastVisitAt
+            ? t('history.lastVisit', { date: format.date(lastVisitAt) })
+            : visits && t('history.noVisit')
         }
       />
     </Row>

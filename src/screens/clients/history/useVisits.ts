@@ -2,7 +2,8 @@ import { useCallback, useMemo } from 'react';
 import { useActiveRecords } from '@/hooks/useReplica';
 import { useStorageQuery } from '@/hooks/useStorageQuery';
 import type { Storage } from '@/storage/storage';
-import { mergeVisits, selectVisits, type Visit } from './visits.model';
+import { selectVisits } from './selectVisits';
+import { mergeVisits, type Visit } from './visits.model';
 
 /** Returns the client's completed jobs, newest first, or undefined while they load. */
 export function useVisits(clientId: string): Visit[] | undefined {

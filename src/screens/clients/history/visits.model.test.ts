@@ -1,6 +1,7 @@
 import { createTestRuntime } from '@test/createTestRuntime';
 import { buildJob } from '@test/records';
-import { calculateLifetimeValue, mergeVisits, selectVisits } from './visits.model';
+import { selectVisits } from './selectVisits';
+import { calculateLifetimeValue, mergeVisits } from './visits.model';
 
 const clientId = 'client-1';
 const completed = {

@@ -2,23 +2,9 @@ import type Big from 'big.js';
 import { sumDecimals } from '@domain/decimal';
 import { calculateTotals, type PricedDocument } from '@domain/totals';
 import type { Job } from '@/backend/types';
-import type { Storage } from '@/storage/storage';
 
 /** The small part of a completed job that ordering and totals need. */
 export type Visit = PricedDocument & Pick<Job, 'id' | 'vehicleId' | 'completedAt'>;
-
-/** Reads the client's completed jobs from SQLite without their checklists, usage and photos. */
-export async function selectVisits(storage: Storage, clientId: string): Promise<Visit[]> {
-  const rows = await storage.query<{ json: string }>(
-    `SELECT json_object(
-       'id', id, 'vehicleId', data -> '$.vehicleId', 'completedAt', closed_at,
-       'lines', data -> '$.lines', 'discount', data -> '$.discount'
-     ) AS json
-     FROM records WHERE collection = 'jobs' AND client_id = ? AND status = 'completed'`,
-    [clientId],
-  );
-  return rows.map(({ json }) => JSON.parse(json));
-}
 
 /** Adds the completed `loadedJobs`, whose completion may not have synced. Returns newest first. */
 export function mergeVisits(storedVisits: readonly Visit[], loadedJobs: readonly Job[]): Visit[] {

@@ -1,11 +1,10 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Estimate } from '@/backend/types';
 import { Banner } from '@/components/common/Banner';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRecord } from '@/hooks/useReplica';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ConnectionNotice } from '@/screens/shared/ConnectionNotice';
 
 interface DeliveryBannerProps {
   estimate: Estimate;
@@ -16,7 +15,6 @@ interface DeliveryBannerProps {
 export function DeliveryBanner({ estimate, sendError }: DeliveryBannerProps): ReactElement | null {
   const { t } = useTranslation('estimates');
   const navigation = useAppNavigation();
-  const isOffline = useIsOffline();
   const client = useRecord('clients', estimate.clientId);
   const isDraft = estimate.status === 'draft';
 
@@ -30,5 +28,5 @@ export function DeliveryBanner({ estimate, sendError }: DeliveryBannerProps): Re
     const action = { label: t('send.addEmail'), onPress: editClient };
     return <Banner message={t('send.noEmail')} action={action} />;
   }
-  return isOffline ? <Banner icon={WifiOff} message={t('send.offline')} /> : null;
+  return <ConnectionNotice message={t('send.offline')} />;
 }

@@ -1,4 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,9 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useRecord } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
+import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { PricedLines } from '@/screens/billing/PricedLines';
 import { JobRow } from '../../jobs/JobRow';
 import { ScheduleSheet } from '../../jobs/ScheduleSheet';
 import { ShortageBanner } from '../ShortageBanner';
@@ -22,7 +25,6 @@ import { ActionFooter, ActionTiles, type ActionHandlers } from './ActionControls
 import { DeliveryBanner } from './DeliveryBanner';
 import { getEstimateActions } from './estimateDetail.view';
 import { HeadlineCard } from './HeadlineCard';
-import { LinesCard } from './LinesCard';
 import { MarginCard } from './MarginCard';
 import { ReplyCard } from './ReplyCard';
 import { useEstimateDelivery } from './useEstimateDelivery';
@@ -31,6 +33,7 @@ import { useEstimateTransitions } from './useEstimateTransitions';
 export function EstimateDetail({ estimate }: { estimate: Estimate }): ReactElement {
   const { id, number, jobId, clientReply, notes } = estimate;
   const { t } = useTranslation('estimates');
+  const format = useFormat();
   const navigation = useAppNavigation();
   const refresh = useRefresh();
   const today = useToday();
@@ -78,7 +81,9 @@ export function EstimateDetail({ estimate }: { estimate: Estimate }): ReactEleme
       {clientReply && <ReplyCard reply={clientReply} />}
       <ActionTiles actions={actions} handlers={handlers} />
       {isOpen && <ShortageBanner shortages={costs.shortages} />}
-      <LinesCard estimate={estimate} />
+      <SectionCard title={t('services')} icon={Sparkles}>
+        <PricedLines document={estimate} format={format} />
+      </SectionCard>
       {/* The costs follow today's recipes. Once accepted, the job has the actual ones. */}
       {isOpen && <MarginCard estimate={estimate} productCost={costs.productCost} />}
       {notes ? (

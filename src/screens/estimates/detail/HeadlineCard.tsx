@@ -14,6 +14,7 @@ import { ListRow } from '@/components/list/ListRow';
 import { useMembership } from '@/hooks/useMembership';
 import { useIsPending, useRecord } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { EstimateStatusPill } from '../EstimateStatusPill';
@@ -49,7 +50,7 @@ export function HeadlineCard({ estimate }: { estimate: Estimate }): ReactElement
             <EstimateStatusPill estimate={estimate} />
           </Row>
         </Row>
-        <Text variant="secondary">{dates.filter(Boolean).join(' · ')}</Text>
+        <Text variant="secondary">{joinDetails(dates)}</Text>
       </Stack>
       <Divider />
       {client && vehicle && (
@@ -57,13 +58,9 @@ export function HeadlineCard({ estimate }: { estimate: Estimate }): ReactElement
           variant="plain"
           avatarName={client.name}
           title={client.name}
-          subtitle={[getVehicleTitle(vehicle), sizeName].filter(Boolean).join(' · ')}
-          hasChevron={!client.archivedAt}
-          onPress={
-            client.archivedAt
-              ? undefined
-              : () => navigation.navigate('ClientDetail', { clientId: client.id })
-          }
+          subtitle={joinDetails([getVehicleTitle(vehicle), sizeName])}
+          hasChevron
+          onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
         />
       )}
     </Card>

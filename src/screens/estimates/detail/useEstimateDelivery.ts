@@ -4,11 +4,9 @@ import { createRequest } from '@/backend/request';
 import type { Estimate } from '@/backend/types';
 import { showToast } from '@/components/common/showToast';
 import { useConfirm } from '@/components/common/useConfirm';
-import { useDevice } from '@/device/DeviceContext';
 import { useServerAction } from '@/hooks/useServerAction';
-
-/** Longer than the server's SMTP timeouts together, so that its answer arrives. */
-const SEND_TIMEOUT_MS = 45_000;
+import { EMAIL_TIMEOUT_MS } from '@/screens/shared/emailTimeout';
+import { useFileDownload } from '@/screens/shared/useFileDownload';
 
 export interface EstimateDelivery {
   sendEmail(email: string): Promise<void>;
@@ -20,12 +18,11 @@ export interface EstimateDelivery {
 }
 
 /** The two actions on an estimate that need a connection. */
-export function useEstimateDelivery({ id, status }: Estimate): EstimateDelivery {
+export function useEstimateDelivery({ id, number, status }: Estimate): EstimateDelivery {
   const { t } = useTranslation('estimates');
-  const { files } = useDevice();
   const confirm = useConfirm();
   const sending = useServerAction();
-  const sharing = useServerAction();
+  const download = useFileDownload();
   const [failure, setFailure] = useState<{ message: string; status: string } | null>(null);
 
   async function sendEmail(email: string): Promise<void> {
@@ -38,33 +35,26 @@ export function useEstimateDelivery({ id, status }: Estimate): EstimateDelivery 
     setFailure(null);
     const request = createRequest('post', '/estimates/{id}/send', {
       params: { id },
-      timeoutMs: SEND_TIMEOUT_MS,
+      timeoutMs: EMAIL_TIMEOUT_MS,
     });
     const result = await sending.run(
       (api) => api.send(request),
       (message) => setFailure({ message, status }),
     );
-    if (result.isOk) showToast(t('send.done', { email }), 'success');
+    if (result.isOk) showToast(t('send.done', { email }));
   }
 
-  async function sharePdf(): Promise<void> {
-    await sharing.run(async (api) => {
-      // An estimate written offline has a number only now that the queue is drained.
-      const { number } = await api.send(
-        createRequest('get', '/estimates/{id}', { params: { id } }),
-      );
-      const file = { name: `Estimate-${number}.pdf`, mimeType: 'application/pdf' };
-      const request = createRequest('get', '/estimates/{id}/pdf', { params: { id } });
-      const { url, headers } = api.getDownload(request);
-      await files.shareDownload(file, url, headers);
-    });
+  function sharePdf(): Promise<void> {
+    const name = number === null ? t('unnumberedFileName') : t('fileName', { number });
+    const request = createRequest('get', '/estimates/{id}/pdf', { params: { id } });
+    return download.shareFile(request, { name, mimeType: 'application/pdf' });
   }
 
   return {
     sendEmail,
     sharePdf,
     isSending: sending.isRunning,
-    isSharing: sharing.isRunning,
+    isSharing: download.isRunning,
     sendError: failure?.status === status ? failure.message : null,
   };
 }

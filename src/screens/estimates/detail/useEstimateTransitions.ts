@@ -23,12 +23,12 @@ export function useEstimateTransitions({ id, jobId }: Estimate): EstimateTransit
 
   return {
     async markGiven() {
-      if (await mutate('markEstimateSent', { id })) showToast(t('given.done'), 'success');
+      if (await mutate('markEstimateSent', { id })) showToast(t('given.done'));
     },
 
     async accept(schedule) {
       const isSaved = await mutate('acceptEstimate', { id, ...schedule });
-      if (isSaved) showToast(t('accept.done'), 'success');
+      if (isSaved) showToast(t('accept.done'));
     },
 
     async decline() {
@@ -42,7 +42,7 @@ export function useEstimateTransitions({ id, jobId }: Estimate): EstimateTransit
     },
 
     async renew() {
-      if (await mutate('renewEstimate', { id })) showToast(t('renew.done'), 'success');
+      if (await mutate('renewEstimate', { id })) showToast(t('renew.done'));
     },
 
     async deleteEstimate() {
@@ -52,10 +52,10 @@ export function useEstimateTransitions({ id, jobId }: Estimate): EstimateTransit
         confirmLabel: t('common:actions.delete'),
         isDestructive: true,
       });
-      if (isConfirmed && (await mutate('deleteEstimate', { id }))) {
-        navigation.goBack();
-        showToast(t('delete.done'), 'success');
-      }
+      if (!isConfirmed) return;
+      // Leaving first keeps the screen from showing its deleted state while it slides out.
+      navigation.goBack();
+      if (await mutate('deleteEstimate', { id })) showToast(t('delete.done'));
     },
   };
 }

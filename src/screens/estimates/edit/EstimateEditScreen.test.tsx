@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Estimate } from '@/backend/types';
 import {
   buildClient,
@@ -104,6 +104,21 @@ describe('EstimateEditScreen', () => {
 
     await waitFor(() => expect(isClosed()).toBe(true));
     expect(getMutations()).toEqual([]);
+  });
+
+  it('saves a new draft when another phone has closed the estimate', async () => {
+    const { getMutations, runtime } = await renderEditor({ id: 'estimate', status: 'sent' });
+    await userEvent.type(screen.getByLabelText('Discount'), '10');
+    await act(() => runtime.sync.mutate('declineEstimate', { id: 'estimate' }));
+
+    await pressSave();
+
+    await waitFor(() =>
+      expect(getMutations()[1]).toMatchObject({
+        type: 'createEstimate',
+        payload: { discount: '10' },
+      }),
+    );
   });
 
   it('names what a new estimate lacks', async () => {

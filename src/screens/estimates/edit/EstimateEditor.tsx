@@ -4,6 +4,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isEstimateClosed } from '@domain/estimates';
 import { calculateTotals } from '@domain/totals';
 import type { Estimate } from '@/backend/types';
 import { Banner } from '@/components/common/Banner';
@@ -42,7 +43,8 @@ export function EstimateEditor({ estimate, defaultValues }: EstimateEditorProps)
     defaultValues,
   });
   const { control, handleSubmit, formState } = form;
-  const saveEstimate = useSaveEstimate(estimate, formState.isDirty);
+  const isClosed = estimate && (estimate.archivedAt !== null || isEstimateClosed(estimate));
+  const saveEstimate = useSaveEstimate(isClosed ? undefined : estimate, formState.isDirty);
 
   const [lines, discount, taxRate, sizeId] = useWatch({
     control,
@@ -60,7 +62,8 @@ export function EstimateEditor({ estimate, defaultValues }: EstimateEditorProps)
       isSaving={formState.isSubmitting}
       footer={<MarginFooter total={total} netTotal={netTotal} productCost={productCost} />}
     >
-      {estimate?.status === 'sent' && <Banner message={t('form.sentWarning')} />}
+      {isClosed && <Banner tone="warning" message={t('form.closedWarning')} />}
+      {!isClosed && estimate?.status === 'sent' && <Banner message={t('form.sentWarning')} />}
       <FormProvider {...form}>
         <WorkFields />
       </FormProvider>

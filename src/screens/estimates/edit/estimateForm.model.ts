@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { getDefaultValidUntil } from '@domain/estimates';
 import { calculateTotals, type PricedDocument } from '@domain/totals';
 import type { Estimate } from '@/backend/types';
-import { createDecimalSchema } from '@/components/forms/numberSchemas';
-import { allowBlank, createOptionalTextSchema } from '@/components/forms/textSchemas';
+import { createOptionalTextSchema } from '@/components/forms/textSchemas';
 import type { Formatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
 import { findInitialVehicle, workSchema, type WorkForm } from '@/screens/services/work.model';
@@ -14,8 +13,10 @@ import {
   discountInputSchema,
   parseDiscount,
   toDiscountInput,
+  transformDiscount,
   type DiscountInput,
 } from '../discount.model';
+import { taxRateSchema, toTaxRateText } from '../taxRate.model';
 
 export interface EstimateForm extends WorkForm {
   discount: DiscountInput;
@@ -31,15 +32,6 @@ export interface FormSources {
   today: string;
 }
 
-/** A blank tax rate means no tax. */
-const taxRateSchema = allowBlank(createDecimalSchema({ max: 100 })).transform(
-  (rate) => rate ?? '0',
-);
-
-function toTaxRateText(taxRate: string): string {
-  return taxRate === '0' ? '' : taxRate;
-}
-
 export function createEstimateSchema(
   format: Formatter,
   today: string,
@@ -53,10 +45,7 @@ export function createEstimateSchema(
     })
     .transform(({ sizeId: _sizeId, ...fields }, context) => {
       const { subtotal } = calculateTotals({ lines: fields.lines }, format.settings.currency);
-      const { amount, error } = parseDiscount(fields.discount, subtotal, format);
-      if (amount !== undefined) return { ...fields, discount: amount };
-      context.addIssue({ code: 'custom', path: ['discount'], message: error });
-      return z.NEVER;
+      return { ...fields, discount: transformDiscount(fields.discount, subtotal, format, context) };
     });
 }
 

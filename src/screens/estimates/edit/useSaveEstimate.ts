@@ -7,7 +7,10 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { EstimateFields } from '@/sync/mutations/estimates';
 import { getEstimateChanges } from './estimateForm.model';
 
-/** Returns the editor's save action, and asks before a dirty form closes without it. */
+/**
+ * Returns the editor's save action, which creates a draft when there is no `estimate` to update.
+ * It also asks before a dirty form closes.
+ */
 export function useSaveEstimate(
   estimate: Estimate | undefined,
   isDirty: boolean,
@@ -33,7 +36,7 @@ export function useSaveEstimate(
   }
 
   return (fields) =>
-    original
+    estimate && original
       ? updateEstimate(original.id, getEstimateChanges(original, fields))
       : createEstimate(fields);
 }
