@@ -1,4 +1,5 @@
 import type { Schemas } from '../dev/api/apiClient.ts';
+import { clickButton } from './support/controls.ts';
 import { getDeviceState } from './support/deviceState.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createClientWithVehicle, createScheduledJob } from './support/records.ts';
@@ -13,16 +14,16 @@ test('saves a client and vehicle that were added offline, with the name unchange
   await page.getByRole('tab', { name: 'Clients' }).click();
   await page.context().setOffline(true);
 
-  await page.getByRole('button', { name: 'Add client' }).click();
+  await clickButton(page, 'Add client');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await expect(page.getByRole('heading', { name })).toBeVisible();
-  await page.getByRole('button', { name: 'Add vehicle' }).click();
+  await clickButton(page, 'Add vehicle');
   await page.getByRole('textbox', { name: 'Make' }).fill('Ford');
   await page.getByRole('textbox', { name: 'Model' }).fill('F-150');
   await page.getByRole('button', { name: 'Size' }).click();
   await page.getByRole('button', { name: 'Truck' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await page.getByRole('button', { name: /^Ford F-150/ }).waitFor();
   await page.context().setOffline(false);
 
@@ -44,8 +45,8 @@ test('finds a client by a differently formatted phone number and calls them', as
 
   await page.getByRole('searchbox').fill('+1 512.555.0142');
   await expect(page.getByRole('button', { name: /Marcus Bell/ })).toBeHidden();
-  await page.getByRole('button', { name: /Dana Reyes/ }).click();
-  await page.getByRole('button', { name: 'Call' }).click();
+  await clickButton(page, /Dana Reyes/);
+  await clickButton(page, 'Call');
 
   await expect.poll(() => getDeviceState(page, 'openedLinks')).toEqual(['tel:5125550142']);
 });
@@ -57,8 +58,8 @@ test("shows a completed job in its vehicle's history", async ({ owner, api, open
   const page = await openApp(owner);
 
   await page.getByRole('tab', { name: 'Clients' }).click();
-  await page.getByRole('button', { name: /Casey Client/ }).click();
-  await page.getByRole('button', { name: '2021 Toyota Tacoma', exact: true }).click();
+  await clickButton(page, /Casey Client/);
+  await clickButton(page, '2021 Toyota Tacoma');
 
   await expect(page.getByRole('button', { name: 'Edit vehicle' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Full Detail.*\$150\.00/ })).toBeVisible();

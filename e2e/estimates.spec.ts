@@ -15,7 +15,7 @@ async function startEstimate(page: Page, clientName: string) {
 
 async function sendEstimate(page: Page) {
   await clickButton(page, 'Send by email');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await clickButton(page, 'Send');
   await page.getByRole('button', { name: 'Mark accepted' }).waitFor();
 }
 
@@ -136,7 +136,7 @@ test('the app, the email, the PDF and the page agree on the name and the totals'
   await app.getByRole('textbox', { name: 'Description' }).fill('Pet hair');
   await app.getByRole('textbox', { name: 'Quantity' }).fill('3');
   await app.getByRole('textbox', { name: 'Unit price' }).fill('33.33');
-  await app.getByRole('button', { name: 'Add', exact: true }).click();
+  await clickButton(app, 'Add');
   await app.getByRole('textbox', { name: 'Discount' }).fill('99.99');
   await expect(app.getByRole('group', { name: 'Margin, —' })).toBeVisible();
   await clickButton(app, 'Save');

@@ -1,9 +1,10 @@
-import { clickButton, openDestination } from '../support/controls.ts';
+import { clickButton, clickDialogButton, openDestination } from '../support/controls.ts';
+import { createScheduledJob } from '../support/records.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 defineScenario({ name: 'job', role: 'owner', shop: 'demo' }, async ({ page, capture }) => {
   await openDestination(page, 'Billing');
-  await page.getByRole('button', { name: /David Chen/ }).click();
+  await clickButton(page, /David Chen/);
   for (const name of ['Payment', 'Profit']) {
     const heading = page.getByRole('heading', { name, exact: true });
     await heading.evaluate((element) => element.scrollIntoView());
@@ -43,6 +44,11 @@ defineScenario(
     await clickButton(page, 'Record anyway');
     await page.getByText('Waiting to sync').scrollIntoViewIfNeeded();
     await capture('payment-pending');
+    await clickButton(page, /Waiting to sync/);
+    await capture('payment-actions');
+    await clickButton(page, /^Void payment/);
+    await clickDialogButton(page, 'Void payment');
+    await capture('payment-void');
     await clickButton(page, /^Invoice #/);
     await capture('invoice-offline');
   },
@@ -53,22 +59,24 @@ defineScenario({ name: 'invoices', role: 'owner', shop: 'demo' }, async ({ page,
   await capture('unpaid');
   await page.getByRole('radio', { name: 'Invoices' }).click();
   await capture('invoices');
-  await page.getByRole('button', { name: /Invoice #.*David Chen/ }).click();
+  await clickButton(page, /Invoice #.*David Chen/);
   await capture('invoice');
-  await page.getByRole('button', { name: 'Email' }).click();
+  await clickButton(page, 'Email');
   await capture('invoice-email');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Record payment' }).click();
+  await clickDialogButton(page, 'Close');
+  await clickButton(page, 'Record payment');
   await capture('payment');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Void invoice' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Void invoice' }).click();
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Void invoice');
+  await clickDialogButton(page, 'Void invoice');
   await page.getByText('This invoice is void').scrollIntoViewIfNeeded();
   await capture('invoice-void');
-  await page.getByRole('button', { name: 'Reissue invoice' }).click();
+  await clickButton(page, 'Reissue invoice');
   await capture('invoice-issue');
-  await page.getByRole('button', { name: 'Correct charges' }).click();
+  await clickButton(page, 'Correct charges');
   await capture('charges');
+  await page.getByRole('textbox', { name: 'Discount' }).fill('500');
+  await capture('charges-error');
 });
 
 defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
@@ -77,3 +85,37 @@ defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, c
   await page.getByRole('radio', { name: 'Invoices' }).click();
   await capture('invoices-empty');
 });
+
+defineScenario(
+  { name: 'large amounts', role: 'owner', shop: 'empty' },
+  async ({ page, capture, api, backend }) => {
+    const { job, client } = await createScheduledJob(api);
+    const name = 'Maximiliana Wolkenstein-Rodenegg Fleet Services and Leasing';
+    await api.patch(`/clients/${client.id}`, { name });
+    await api.post(`/jobs/${job.id}/start`);
+    await api.post(`/jobs/${job.id}/complete`);
+    const linePrices = job.lines.map(({ id }) => ({ lineId: id, unitPrice: '987654.32' }));
+    await api.put(`/jobs/${job.id}/charges`, { linePrices, discount: '1000', taxRate: '8.25' });
+    await page.reload();
+    await openDestination(page, 'Billing');
+    await page.getByText(/owed on 1 job/).waitFor();
+    await capture('unpaid-long');
+    await clickButton(page, /Maximiliana/);
+    await page.getByRole('button', { name: 'Issue invoice' }).scrollIntoViewIfNeeded();
+    await capture('job-not-invoiced');
+    await clickButton(page, 'Issue invoice');
+    await page.context().setOffline(true);
+    await capture('invoice-issue-offline');
+    await page.context().setOffline(false);
+    await clickButton(page, 'Issue invoice');
+    await page.getByText('Balance due').waitFor();
+    await capture('invoice-long');
+
+    backend.inbox.setRefusing(true);
+    await clickButton(page, 'Email');
+    await clickButton(page, 'Send invoice');
+    await page.getByText('The email could not be sent').waitFor();
+    backend.inbox.setRefusing(false);
+    await capture('invoice-email-failed');
+  },
+);

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../dev/api/apiClient.ts';
 import { getRecord } from '../../dev/demo/demoShop.ts';
 import { clickButton, openDestination } from '../support/controls.ts';
-import { createClientWithVehicle, createService } from '../support/records.ts';
+import { createClientWithVehicle, createDraftEstimate, createService } from '../support/records.ts';
 import { defineScenario } from '../support/scenario.ts';
 
 defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
@@ -79,8 +79,9 @@ defineScenario(
     await capture('list-long');
     await clickButton(page, /Maximiliana/);
     await clickButton(page, 'Send by email');
-    await page.getByRole('button', { name: 'Send', exact: true }).click();
+    await clickButton(page, 'Send');
     await page.getByText('Not sent.').waitFor();
+    backend.inbox.setRefusing(false);
     await capture('detail-send-failed');
   },
 );
@@ -106,5 +107,25 @@ defineScenario(
     await capture('list-pending');
     await page.getByRole('searchbox').fill('zzz');
     await capture('no-results');
+  },
+);
+
+defineScenario(
+  { name: 'no email, then deleted', role: 'owner', shop: 'empty' },
+  async ({ page, capture, api }) => {
+    const { estimate, client } = await createDraftEstimate(api);
+    await api.patch(`/clients/${client.id}`, { email: null });
+    await page.reload();
+    await openDestination(page, 'Estimates');
+    await clickButton(page, /Casey Client/);
+    await page.getByText('This client has no email address').waitFor();
+    await capture('detail-no-email');
+    await clickButton(page, 'Edit');
+
+    await api.delete(`/estimates/${estimate.id}`);
+    await page.getByText('closed or deleted on another phone').waitFor({ timeout: 30_000 });
+    await capture('editor-deleted');
+    await clickButton(page, 'Close');
+    await capture('detail-deleted');
   },
 );

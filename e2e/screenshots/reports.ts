@@ -6,12 +6,12 @@ defineScenario({ name: 'reports', role: 'owner', shop: 'demo' }, async ({ page, 
   await page.getByText('Stock value').waitFor();
   await capture('month');
   await page.getByRole('radio', { name: 'Week' }).click();
-  await page.getByRole('button', { name: 'Previous period' }).click();
+  await clickButton(page, 'Previous period');
   await capture('week');
   await page.getByRole('slider', { name: 'Revenue chart' }).click();
   await capture('week-selected');
   await page.getByRole('radio', { name: 'Year' }).click();
-  await page.getByRole('button', { name: 'Previous period' }).click();
+  await clickButton(page, 'Previous period');
   await capture('year');
   await page.getByRole('radio', { name: 'Custom' }).click();
   await capture('custom');
@@ -19,7 +19,7 @@ defineScenario({ name: 'reports', role: 'owner', shop: 'demo' }, async ({ page, 
   await capture('services');
   await page.getByText('Most-used products').evaluate((element) => element.scrollIntoView());
   await capture('products');
-  await page.getByRole('button', { name: 'Export' }).click();
+  await clickButton(page, 'Export');
   await capture('export');
 });
 
@@ -34,7 +34,7 @@ defineScenario({ name: 'due', role: 'owner', shop: 'demo' }, async ({ page, capt
 defineScenario({ name: 'empty', role: 'owner', shop: 'empty' }, async ({ page, capture }) => {
   await openDestination(page, 'Reports');
   await capture('empty');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await clickButton(page, 'Back');
   await openDestination(page, 'Due for service');
   await capture('due-empty');
   await clickButton(page, 'Back');
