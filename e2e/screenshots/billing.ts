@@ -59,7 +59,7 @@ defineScenario({ name: 'invoices', role: 'owner', shop: 'demo' }, async ({ page,
   await capture('unpaid');
   await page.getByRole('radio', { name: 'Invoices' }).click();
   await capture('invoices');
-  await clickButton(page, /Invoice #.*David Chen/);
+  await clickButton(page, /David Chen/);
   await capture('invoice');
   await clickButton(page, 'Email');
   await capture('invoice-email');

@@ -76,7 +76,6 @@ export const billing = {
     emailedOn: 'Emailed {{date}}',
     dueOn: 'Due {{date}}',
     voidedOn: 'Voided {{date}}',
-    overdue: 'Overdue',
     balanceDue: 'Balance due',
     paidSoFar: '{{paid}} paid so far',
     invoiceTotal: 'Invoice total',
@@ -141,6 +140,7 @@ export const billing = {
     noInvoices: 'No invoices yet',
     noInvoicesMessage: 'Open a completed job to issue its invoice.',
     openJobs: 'Go to Jobs',
+    recordPaymentLabel: 'Record payment, {{amount}} owed',
     notInvoiced: 'Not invoiced',
   },
   mutations: {

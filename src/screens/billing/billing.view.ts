@@ -5,7 +5,7 @@ import { getVehicleTitle } from '@domain/vehicles';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { BilledJob } from './history/storedJobs';
 
-export type BillingStatus = PaymentStatus | 'overdue';
+type BillingStatus = PaymentStatus | 'overdue';
 
 /** A job is overdue while it has a balance after the due date of its invoice. */
 export function getBillingState(

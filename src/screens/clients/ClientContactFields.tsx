@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/forms/EmailField';
 import { TextField } from '@/components/forms/TextField';
 import type { ClientFields } from '@/sync/mutations/clients';
 import type { ClientFormValues } from './clientForm.model';
@@ -33,16 +34,12 @@ export function ClientContactFields({ control }: ClientContactFieldsProps): Reac
         autoComplete="off"
         isOptional
       />
-      <TextField
+      <EmailField
         control={control}
         name="email"
         label={t('client.email')}
         hint={t('client.emailHint')}
         icon={Mail}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
         isOptional
       />
     </>

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { createRequest } from '@/backend/request';
 import { Sheet } from '@/components/common/Sheet';
 import { showToast } from '@/components/common/showToast';
-import { TextField } from '@/components/forms/TextField';
+import { EmailField } from '@/components/forms/EmailField';
 import { emailSchema } from '@/components/forms/textSchemas';
 import { useServerAction } from '@/hooks/useServerAction';
 import { EMAIL_TIMEOUT_MS } from '@/screens/shared/emailTimeout';
@@ -56,14 +56,7 @@ export function InvoiceEmailSheet({ invoice, job, onClose }: InvoiceEmailSheetPr
         onPress: handleSubmit(sendInvoice),
       }}
     >
-      <TextField
-        control={control}
-        name="email"
-        label={t('invoice.emailAddress')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="email" label={t('invoice.emailAddress')} />
     </Sheet>
   );
 }

@@ -2,11 +2,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateTotals } from '@domain/totals';
+import { StatusPill } from '@/components/common/StatusPill';
 import { ListRow } from '@/components/list/ListRow';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { BillingStatusPill } from '../BillingStatusPill';
 import type { InvoiceEntry } from '../history/billingQueries';
-import { StatusFooter } from '../StatusFooter';
 import { useBillingState } from '../useBillingState';
 import { useCurrencyFormat } from './useCurrencyFormat';
 
@@ -28,22 +28,21 @@ export function InvoiceRow({ invoice, job, variant = 'card' }: InvoiceRowProps):
     return t('invoice.issuedOn', { date: format.date(issueDate) });
   }
 
-  const pill = <BillingStatusPill status={voidedAt ? 'void' : status} />;
-  const content =
+  const identity =
     variant === 'card'
       ? {
-          subtitle: invoice.billTo.name,
-          footer: <StatusFooter text={describeLastEvent()} pill={pill} />,
+          title: invoice.billTo.name,
+          subtitle: joinDetails([`#${invoice.number}`, describeLastEvent()]),
         }
-      : { subtitle: describeLastEvent(), pill };
+      : { title: t('invoice.numbered', { number: invoice.number }), subtitle: describeLastEvent() };
 
   return (
     <ListRow
-      {...content}
+      {...identity}
       variant={variant}
       icon={FileText}
       tone={voidedAt ? 'neutral' : 'info'}
-      title={t('invoice.numbered', { number: invoice.number })}
+      pill={<StatusPill status={voidedAt ? 'void' : status} />}
       figure={format.money(calculateTotals(invoice, invoice.currency).total)}
       onPress={() => navigation.navigate('InvoiceDetail', { jobId: job.id, invoiceId: invoice.id })}
     />

@@ -6,10 +6,10 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
+import { StatusPill } from '@/components/common/StatusPill';
 import { Text } from '@/components/common/Text';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { BillingStatusPill } from '../BillingStatusPill';
 import type { InvoiceEntry } from '../history/billingQueries';
 import { useBillingState } from '../useBillingState';
 import { useCurrencyFormat } from './useCurrencyFormat';
@@ -35,7 +35,7 @@ export function InvoiceSummaryCard({ invoice, job }: InvoiceEntry): ReactElement
           <Text variant="secondaryStrong" color="muted">
             {t(isPayable ? 'invoice.balanceDue' : 'invoice.invoiceTotal')}
           </Text>
-          <BillingStatusPill status={isVoid ? 'void' : status} />
+          <StatusPill status={isVoid ? 'void' : status} />
         </Row>
         <Text
           variant="display"

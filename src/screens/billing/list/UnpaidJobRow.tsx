@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findActiveInvoice } from '@domain/invoices';
 import { getVehicleTitle } from '@domain/vehicles';
+import { Button } from '@/components/common/Button';
+import { StatusPill } from '@/components/common/StatusPill';
+import { Text } from '@/components/common/Text';
 import { ListRow } from '@/components/list/ListRow';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { BillingStatusPill } from '../BillingStatusPill';
+import { ActionCard } from '@/screens/shared/ActionCard';
 import type { BilledJob } from '../history/storedJobs';
-import { StatusFooter } from '../StatusFooter';
 import { useBillingState } from '../useBillingState';
 
 interface UnpaidJobRowProps {
@@ -28,23 +30,29 @@ export function UnpaidJobRow({ job, variant = 'card' }: UnpaidJobRowProps): Reac
     job.completedAt && format.date(job.completedAt, 'monthAndDay'),
     invoice ? t('invoice.numbered', { number: invoice.number }) : t('list.notInvoiced'),
   ]);
-  const pill = <BillingStatusPill status={status} />;
-  const content =
-    variant === 'card'
-      ? {
-          avatarName: job.client.name,
-          title: job.client.name,
-          subtitle: vehicleTitle,
-          footer: <StatusFooter text={details} pill={pill} />,
-        }
-      : { title: vehicleTitle, subtitle: details, pill };
+  const figure = format.money(balance);
+  const row = {
+    figure,
+    pill: <StatusPill status={status} />,
+    onPress: () => navigation.navigate('JobDetail', { jobId: job.id }),
+  };
+  if (variant === 'plain') {
+    return <ListRow {...row} variant="plain" title={vehicleTitle} subtitle={details} />;
+  }
 
+  const { name } = job.client;
   return (
-    <ListRow
-      {...content}
-      variant={variant}
-      figure={format.money(balance)}
-      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
-    />
+    <ActionCard row={{ ...row, avatarName: name, title: name, subtitle: vehicleTitle }}>
+      <Text variant="secondary" color="body" style={{ flex: 1 }}>
+        {details}
+      </Text>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('job.recordPayment')}
+        accessibilityLabel={t('list.recordPaymentLabel', { amount: figure })}
+        onPress={() => navigation.navigate('PaymentCreate', { jobId: job.id })}
+      />
+    </ActionCard>
   );
 }

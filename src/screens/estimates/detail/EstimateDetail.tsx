@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isEstimateClosed } from '@domain/estimates';
+import { isEstimateClosed, isPastValidity } from '@domain/estimates';
 import type { Estimate } from '@/backend/types';
 import { Button } from '@/components/common/Button';
 import { SectionCard } from '@/components/common/SectionCard';
@@ -47,6 +47,8 @@ export function EstimateDetail({ estimate }: { estimate: Estimate }): ReactEleme
   const [isScheduling, setIsScheduling] = useState(false);
 
   const isOpen = !isEstimateClosed(estimate);
+  const mayBecomeJob =
+    isOpen && !isPastValidity(estimate, today) && clientReply?.decision !== 'declined';
   const email = client && !client.archivedAt ? client.email : null;
   const actions = getEstimateActions(estimate, { today, hasClientEmail: email !== null });
   const send = { onPress: () => email && delivery.sendEmail(email), isLoading: delivery.isSending };
@@ -80,7 +82,7 @@ export function EstimateDetail({ estimate }: { estimate: Estimate }): ReactEleme
       {job && <JobRow job={job} />}
       {clientReply && <ReplyCard reply={clientReply} />}
       <ActionTiles actions={actions} handlers={handlers} />
-      {isOpen && <ShortageBanner shortages={costs.shortages} />}
+      {mayBecomeJob && <ShortageBanner shortages={costs.shortages} />}
       <SectionCard title={t('services')} icon={Sparkles}>
         <PricedLines document={estimate} format={format} />
       </SectionCard>

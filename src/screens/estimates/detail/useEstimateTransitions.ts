@@ -15,7 +15,7 @@ export interface EstimateTransitions {
 }
 
 /** The actions on an estimate that queue, and so work offline. */
-export function useEstimateTransitions({ id, jobId }: Estimate): EstimateTransitions {
+export function useEstimateTransitions({ id, jobId, clientReply }: Estimate): EstimateTransitions {
   const { t } = useTranslation(['estimates', 'common']);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -32,12 +32,14 @@ export function useEstimateTransitions({ id, jobId }: Estimate): EstimateTransit
     },
 
     async decline() {
-      const isConfirmed = await confirm({
-        title: t('decline.title'),
-        message: t('decline.message'),
-        confirmLabel: t('actions.decline'),
-        isDestructive: true,
-      });
+      const isConfirmed =
+        clientReply?.decision === 'declined' ||
+        (await confirm({
+          title: t('decline.title'),
+          message: t('decline.message'),
+          confirmLabel: t('actions.decline'),
+          isDestructive: true,
+        }));
       if (isConfirmed) await mutate('declineEstimate', { id });
     },
 

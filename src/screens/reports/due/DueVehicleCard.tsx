@@ -3,17 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { DueStatus } from '@domain/serviceReminders';
 import { getVehicleTitle } from '@domain/vehicles';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { Divider } from '@/components/common/Divider';
 import { Pill } from '@/components/common/Pill';
-import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { ListRow } from '@/components/list/ListRow';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ActionCard } from '@/screens/shared/ActionCard';
 import type { Tone } from '@/theme/tones';
-import { useTheme } from '@/theme/useTheme';
 import { formatServiceNames, type DueVehicle } from './dueVehicles.model';
 import { ReminderButton } from './ReminderButton';
 
@@ -23,7 +19,6 @@ export function DueVehicleCard({ dueVehicle }: { dueVehicle: DueVehicle }): Reac
   const { t } = useTranslation('reports');
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { spacing } = useTheme();
   const { client, vehicle, services, overdueDays, status, lastServiceDate } = dueVehicle;
   const vehicleTitle = getVehicleTitle(vehicle);
 
@@ -42,34 +37,29 @@ export function DueVehicleCard({ dueVehicle }: { dueVehicle: DueVehicle }): Reac
   }
 
   return (
-    <Card padding="none" gap="none">
-      <ListRow
-        variant="plain"
-        avatarName={client.name}
-        title={client.name}
-        subtitle={vehicleTitle}
-        pill={<Pill label={describeDueDate()} tone={DUE_TONES[status]} />}
-        onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+    <ActionCard
+      row={{
+        avatarName: client.name,
+        title: client.name,
+        subtitle: vehicleTitle,
+        pill: <Pill label={describeDueDate()} tone={DUE_TONES[status]} />,
+        onPress: () => navigation.navigate('ClientDetail', { clientId: client.id }),
+      }}
+    >
+      <Stack flex={1} gap="none">
+        <Text variant="secondaryStrong" color="heading">
+          {formatServiceNames(dueVehicle)}
+        </Text>
+        <Text variant="secondary">{t('due.lastDone', { date: format.date(lastServiceDate) })}</Text>
+      </Stack>
+      <ReminderButton dueVehicle={dueVehicle} />
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('due.book')}
+        accessibilityLabel={t('due.bookLabel', { vehicle: vehicleTitle, name: client.name })}
+        onPress={bookJob}
       />
-      <Divider />
-      <Row gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}>
-        <Stack flex={1} gap="none">
-          <Text variant="secondaryStrong" color="heading">
-            {formatServiceNames(dueVehicle)}
-          </Text>
-          <Text variant="secondary">
-            {t('due.lastDone', { date: format.date(lastServiceDate) })}
-          </Text>
-        </Stack>
-        <ReminderButton dueVehicle={dueVehicle} />
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('due.book')}
-          accessibilityLabel={t('due.bookLabel', { vehicle: vehicleTitle, name: client.name })}
-          onPress={bookJob}
-        />
-      </Row>
-    </Card>
+    </ActionCard>
   );
 }
