@@ -1,6 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Client } from '@/backend/types';
 import { ActionSheet } from '@/components/common/ActionSheet';
@@ -26,9 +26,8 @@ export function ClientsScreen(): ReactElement {
   const [isCsvSheetOpen, setIsCsvSheetOpen] = useState(false);
   const [query, setQuery] = useState('');
   const [actionsClient, setActionsClient] = useState<Client | null>(null);
-  const deferredQuery = useDeferredValue(query);
   const index = useMemo(() => createClientIndex(entries), [entries]);
-  const matches = useSearch(index, deferredQuery);
+  const matches = useSearch(index, query);
   const addAction = {
     label: t('client.add'),
     onPress: () =>
