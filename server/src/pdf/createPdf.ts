@@ -33,8 +33,8 @@ export async function createPdf(
   drawContent: (pdf: Pdf) => void,
 ): Promise<Buffer> {
   // Loaded on first use: PDFKit takes about 15 MB.
-  const { default: PDFDocument } = await import('pdfkit');
-  const pdf = new PDFDocument({
+  const { createDocument } = await import('./createDocument.ts');
+  const pdf = createDocument({
     size: LETTER_CURRENCIES.includes(shop.currency) ? 'LETTER' : 'A4',
     margins: MARGINS,
     bufferPages: true,

@@ -1,6 +1,13 @@
-import { createRequire } from 'node:module';
+import { findFallbackFont } from './fonts.ts';
+import type { Column, Pdf } from './layoutTypes.ts';
+import {
+  drawMixedText,
+  measureMixedHeight,
+  measureMixedLine,
+  type MixedText,
+} from './mixedText.ts';
 
-export type Pdf = PDFKit.PDFDocument;
+export type { Column, Pdf };
 
 export const MARGINS = { top: 52, right: 48, bottom: 68, left: 48 };
 
@@ -16,23 +23,15 @@ export const COLORS = {
   danger: '#b91c1c',
 };
 
-const { resolve: resolvePackageFile } = createRequire(import.meta.url);
-
-// PDFKit's built-in fonts cover Windows-1252 only. Inter adds extended Latin, Greek and Cyrillic.
-const FONTS = {
-  regular: resolvePackageFile('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  semiBold: resolvePackageFile('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-};
-
 const TEXT_STYLES = {
-  display: { font: FONTS.semiBold, size: 24, color: COLORS.heading },
-  title: { font: FONTS.semiBold, size: 18, color: COLORS.heading },
-  total: { font: FONTS.semiBold, size: 13, color: COLORS.heading },
-  strong: { font: FONTS.semiBold, size: 10, color: COLORS.heading },
-  body: { font: FONTS.regular, size: 10, color: COLORS.body },
-  caption: { font: FONTS.regular, size: 9, color: COLORS.muted },
-  label: { font: FONTS.semiBold, size: 8, color: COLORS.muted },
-};
+  display: { font: 'semiBold', size: 24, color: COLORS.heading },
+  title: { font: 'semiBold', size: 18, color: COLORS.heading },
+  total: { font: 'semiBold', size: 13, color: COLORS.heading },
+  strong: { font: 'semiBold', size: 10, color: COLORS.heading },
+  body: { font: 'regular', size: 10, color: COLORS.body },
+  caption: { font: 'regular', size: 9, color: COLORS.muted },
+  label: { font: 'semiBold', size: 8, color: COLORS.muted },
+} as const;
 
 const LINE_GAP = 2.5;
 const SECTION_MARGIN = 20;
@@ -43,12 +42,6 @@ export interface TextBlock {
   text: string;
   style: keyof typeof TEXT_STYLES;
   color?: string;
-}
-
-export interface Column {
-  x: number;
-  width: number;
-  align?: 'left' | 'right' | 'center';
 }
 
 /** Selects the block's font and color, and returns the options that lay its text out. */
@@ -67,7 +60,19 @@ function applyStyle(pdf: Pdf, block: TextBlock, column?: Column): PDFKit.Mixins.
 
 /** Inter has no glyph for a control character, such as a tab or a carriage return. */
 function getPrintableText({ text }: TextBlock): string {
-  return text.replace(/\r\n?/g, '\n').replace(/(?!\n)\p{Control}/gu, ' ');
+  return text
+    .normalize()
+    .replace(/\r\n?/g, '\n')
+    .replace(/(?!\n)\p{Control}/gu, ' ');
+}
+
+/** Returns the block, with its style selected, if it needs a fallback font. */
+function selectMixedText(pdf: Pdf, block: TextBlock): MixedText | undefined {
+  if (!findFallbackFont(block.text)) return undefined;
+  const { font, color } = TEXT_STYLES[block.style];
+  applyStyle(pdf, block);
+  const lineHeight = pdf.currentLineHeight(true) + LINE_GAP;
+  return { text: getPrintableText(block), font, color: block.color ?? color, lineHeight };
 }
 
 export function createLabel(text: string, color?: string): TextBlock {
@@ -80,13 +85,20 @@ export function getContentColumn(pdf: Pdf): Column {
 
 /** Returns the width of a column that holds each of `blocks` on one line. */
 export function measureWidth(pdf: Pdf, blocks: TextBlock[]): number {
-  const widths = blocks.map((block) =>
-    pdf.widthOfString(getPrintableText(block), { ...applyStyle(pdf, block), features: ['tnum'] }),
-  );
+  const widths = blocks.map((block) => {
+    const mixedText = selectMixedText(pdf, block);
+    if (mixedText) return measureMixedLine(pdf, mixedText.text, mixedText.font);
+    return pdf.widthOfString(getPrintableText(block), {
+      ...applyStyle(pdf, block),
+      features: ['tnum'],
+    });
+  });
   return Math.ceil(Math.max(...widths)) + 2;
 }
 
 export function measureHeight(pdf: Pdf, block: TextBlock, column: Column): number {
+  const mixedText = selectMixedText(pdf, block);
+  if (mixedText) return measureMixedHeight(pdf, mixedText, column);
   return pdf.heightOfString(getPrintableText(block), applyStyle(pdf, block, column));
 }
 
@@ -94,7 +106,9 @@ export function measureHeight(pdf: Pdf, block: TextBlock, column: Column): numbe
 export function drawBlocks(pdf: Pdf, blocks: TextBlock[], column: Column, top: number): number {
   let y = top;
   for (const block of blocks) {
-    pdf.text(getPrintableText(block), column.x, y, applyStyle(pdf, block, column));
+    const mixedText = selectMixedText(pdf, block);
+    if (mixedText) drawMixedText(pdf, mixedText, column, y);
+    else pdf.text(getPrintableText(block), column.x, y, applyStyle(pdf, block, column));
     y = pdf.y + (block.style === 'label' ? 3 : 0);
   }
   return y;

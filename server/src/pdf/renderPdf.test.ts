@@ -21,14 +21,23 @@ async function renderEstimate(fields: Partial<PdfContent> = {}) {
 }
 
 describe('renderPdf', () => {
-  it.each(['<b>Zoë & Łukasz</b>', 'Дмитрий Ёлкин', 'Nguyễn Thị Ánh'])(
-    'prints the name %s exactly',
-    async (name) => {
-      const pdf = await renderEstimate({ client: { ...contact, name } });
+  it.each([
+    '<b>Zoë & Łukasz</b>',
+    'Дмитрий Ёлкин',
+    'Nguyễn Thị Ánh',
+    '王秀英',
+    '陳美麗',
+    'さくら タナカ',
+    '김민준',
+    'Dana 🚗',
+    'שרה',
+    'حسن',
+    'สมชาย',
+  ])('prints the name %s exactly', async (name) => {
+    const pdf = await renderEstimate({ client: { ...contact, name } });
 
-      expect(await readPdfText(pdf)).toContain(name);
-    },
-  );
+    expect(await readPdfText(pdf)).toContain(name);
+  });
 
   it('prints a tab in a description as a space', async () => {
     const lines = [{ description: 'Wash\tand wax', qty: 1, unitPrice: '150' }];
@@ -77,6 +86,14 @@ describe('renderPdf', () => {
 
       expect(pages[1]).toMatch(/^SERVICE QTY PRICE AMOUNT\n.*Page 2 of 5$/s);
     });
+  });
+
+  it('continues long Chinese notes on the next page', async () => {
+    const notes = `${'请保持涂层干燥。'.repeat(300)}\n谢谢`;
+
+    const pages = await readPdfPages(await renderEstimate({ notes }));
+
+    expect(pages.at(-1)).toMatch(/谢谢.*Page 2 of 2$/s);
   });
 
   it('continues long notes on the next page', async () => {
