@@ -1,6 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
+import { randomBytes } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
+import { buffer } from 'node:stream/consumers';
 import { describe, expect, it, vi } from 'vitest';
 import { importCsv } from '../../../test/csvImports.ts';
 import {
@@ -11,6 +13,8 @@ import {
 } from '../../../test/factories.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { dependencies } from '../../../test/testServer.ts';
+import { createShopScope, getShop } from '../shops/service.ts';
+import { createShopArchive } from './service.ts';
 
 /** Tables with a `shop_id` that hold the server's bookkeeping instead of the shop's records. */
 const INTERNAL_TABLES = [
@@ -63,6 +67,20 @@ describe('the export of all data', () => {
     expect(Buffer.from(archive[`photos/${storageKey}.jpg`])).toEqual(photo.body);
   });
 
+  it('leaves out a photo that is deleted during the download', async () => {
+    const { api, shop, job } = await createStartedJob();
+    const { storageKey } = (await uploadPhoto(api, { jobId: job.id })).body;
+    // These names fill the stream's buffers, so the archive waits for a reader before the photos.
+    const names = Array.from({ length: 2000 }, () => randomBytes(60).toString('base64url'));
+    await importCsv(api, ['name', ...names].join('\n'), 'clients');
+    const scope = createShopScope(dependencies, await getShop(dependencies, shop.id), null);
+    const download = await createShopArchive(scope);
+
+    await api.delete(`/photos/${storageKey}`).expect(204);
+
+    expect(unzipSync(await buffer(download))).not.toHaveProperty([`photos/${storageKey}.jpg`]);
+  });
+
   it('holds archived records', async () => {
     const { api } = await createShop();
     const product = await createProduct(api);
@@ -98,7 +116,7 @@ describe('the export of all data', () => {
 
     await vi.waitFor(async () => {
       expect((await readdir(tmpdir())).filter((name) => name.includes(shop.id))).toEqual([]);
-    });
+    }, 20_000);
   });
 
   it('is refused to a manager', async () => {

@@ -1,9 +1,7 @@
-import { createReadStream, existsSync, type ReadStream } from 'node:fs';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { PassThrough, type Readable } from 'node:stream';
-import { ZipFile } from 'yazl';
+import type { Readable } from 'node:stream';
 import type { ShopScope } from '../../context.ts';
 import { selectRows } from '../../db/records.ts';
 import { runTransaction } from '../../db/transaction.ts';
@@ -13,20 +11,14 @@ import { exportClients } from '../imports/clients/export.ts';
 import { exportInventory } from '../imports/inventory/export.ts';
 import { photos } from '../photos/tables.ts';
 import { writeRecordFiles } from './recordFiles.ts';
-
-interface ArchiveEntry {
-  name: string;
-  sourcePath: string;
-}
+import { createZipStream, type ArchiveEntry } from './zipStream.ts';
 
 async function listPhotoEntries(scope: ShopScope): Promise<ArchiveEntry[]> {
   const rows = await selectRows(scope, photos);
-  return rows
-    .map(({ storageKey }) => ({
-      name: `photos/${storageKey}.jpg`,
-      sourcePath: getPhotoPaths(scope.config, scope.shop.id, storageKey).original,
-    }))
-    .filter(({ sourcePath }) => existsSync(sourcePath));
+  return rows.map(({ storageKey }) => ({
+    name: `photos/${storageKey}.jpg`,
+    sourcePath: getPhotoPaths(scope.config, scope.shop.id, storageKey).original,
+  }));
 }
 
 /**
@@ -49,25 +41,6 @@ async function spoolEntries(scope: ShopScope, spoolDirectory: string): Promise<A
     sourcePath: path.join(spoolDirectory, name),
   }));
   return [...fileEntries, ...photoEntries];
-}
-
-/** Opens one file at a time, and closes it if the download is abandoned. */
-function createZipStream(entries: ArchiveEntry[]): Readable {
-  const zipFile = new ZipFile();
-  const output = zipFile.outputStream.pipe(new PassThrough());
-  const abortOutput = (error: Error): unknown => output.destroy(error);
-  let openFile: ReadStream | undefined;
-  zipFile.on('error', abortOutput);
-  output.on('close', () => openFile?.destroy());
-  for (const { name, sourcePath } of entries) {
-    zipFile.addReadStreamLazy(name, { compress: !name.endsWith('.jpg') }, (provideStream) => {
-      if (output.destroyed) return;
-      openFile = createReadStream(sourcePath).on('error', abortOutput);
-      provideStream(null, openFile);
-    });
-  }
-  zipFile.end();
-  return output;
 }
 
 /** Returns a ZIP archive of the shop's records and photos. */
