@@ -1,6 +1,7 @@
-import { drainInBatches } from '../../batches.ts';
+import { drainInBatches, splitIntoBatches } from '../../batches.ts';
 import type { ShopScope } from '../../context.ts';
 import { writeCsv, type CsvColumn } from '../../csv/writeCsv.ts';
+import { selectRowsByColumn } from '../../db/records.ts';
 import { getLocalDate } from '../../domain/dates.ts';
 import { findActiveInvoice } from '../../domain/invoices.ts';
 import { toMoneyString } from '../../domain/money.ts';
@@ -10,7 +11,10 @@ import { calculateJobProfit } from '../../domain/profit.ts';
 import { calculateTotals } from '../../domain/totals.ts';
 import { getVehicleTitle } from '../../domain/vehicles.ts';
 import { assembleJobs } from '../jobs/loadJobs.ts';
-import { selectCompletedJobs, selectIssuedInvoices, selectReceivedPayments } from './queries.ts';
+import type { Job } from '../jobs/schemas.ts';
+import { jobs } from '../jobs/tables.ts';
+import type { ShopRow } from '../shops/tables.ts';
+import { selectCompletedJobIds, selectIssuedInvoices, selectReceivedPayments } from './queries.ts';
 
 /** One row of a table, by heading. */
 type LedgerRow<Heading extends string> = Record<Heading, string | number | null>;
@@ -32,38 +36,44 @@ function writeLedger<Heading extends string>(
   return writeCsv([...textColumns, ...numberColumns], rows);
 }
 
+const JOB_HEADINGS = {
+  text: ['Completed', 'Invoice', 'Client', 'Vehicle', 'Services', 'Job ID', 'Currency'],
+  numbers: ['Revenue', 'Tax', 'Total', 'Paid', 'Balance', 'Product cost', 'Labor', 'Profit'],
+} as const;
+
+type JobLedgerRow = LedgerRow<(typeof JOB_HEADINGS)['text' | 'numbers'][number]>;
+
+function createJobRow(job: Job, { currency, timeZone }: ShopRow): JobLedgerRow {
+  const profit = calculateJobProfit(job, currency);
+  const { total, paid, balance } = calculateJobBalance(job, currency);
+  return {
+    Completed: job.completedAt && getLocalDate(job.completedAt, timeZone),
+    Invoice: findActiveInvoice(job.invoices)?.number ?? null,
+    Client: job.client.name,
+    Vehicle: getVehicleTitle(job.vehicle),
+    Services: job.lines.map((line) => line.description).join(', '),
+    'Job ID': job.id,
+    Currency: currency,
+    Revenue: toMoneyString(profit.revenue, currency),
+    Tax: toMoneyString(profit.tax, currency),
+    Total: toMoneyString(total, currency),
+    Paid: toMoneyString(paid, currency),
+    Balance: toMoneyString(balance, currency),
+    'Product cost': toMoneyString(profit.productCost, currency),
+    Labor: toMoneyString(profit.laborCost, currency),
+    Profit: toMoneyString(profit.profit, currency),
+  };
+}
+
 /** One row for each job completed in `period`. The rows add up to the report's totals. */
 export async function writeJobsCsv(scope: ShopScope, period: Period): Promise<string> {
-  const { currency, timeZone } = scope.shop;
-  const jobs = await assembleJobs(scope, await selectCompletedJobs(scope, period));
-  const rows = await drainInBatches(jobs, (job) => {
-    const profit = calculateJobProfit(job, currency);
-    const { total, paid, balance } = calculateJobBalance(job, currency);
-    return {
-      Completed: job.completedAt && getLocalDate(job.completedAt, timeZone),
-      Invoice: findActiveInvoice(job.invoices)?.number ?? null,
-      Client: job.client.name,
-      Vehicle: getVehicleTitle(job.vehicle),
-      Services: job.lines.map((line) => line.description).join(', '),
-      'Job ID': job.id,
-      Currency: currency,
-      Revenue: toMoneyString(profit.revenue, currency),
-      Tax: toMoneyString(profit.tax, currency),
-      Total: toMoneyString(total, currency),
-      Paid: toMoneyString(paid, currency),
-      Balance: toMoneyString(balance, currency),
-      'Product cost': toMoneyString(profit.productCost, currency),
-      Labor: toMoneyString(profit.laborCost, currency),
-      Profit: toMoneyString(profit.profit, currency),
-    };
-  });
-  return writeLedger(
-    {
-      text: ['Completed', 'Invoice', 'Client', 'Vehicle', 'Services', 'Job ID', 'Currency'],
-      numbers: ['Revenue', 'Tax', 'Total', 'Paid', 'Balance', 'Product cost', 'Labor', 'Profit'],
-    },
-    rows,
-  );
+  const rows: JobLedgerRow[] = [];
+  // Years of whole jobs would take hundreds of megabytes at once.
+  for (const ids of splitIntoBatches(await selectCompletedJobIds(scope, period))) {
+    const jobRows = await selectRowsByColumn(scope, jobs, jobs.id, ids, jobs.completedAt);
+    for (const job of await assembleJobs(scope, jobRows)) rows.push(createJobRow(job, scope.shop));
+  }
+  return writeLedger(JOB_HEADINGS, rows);
 }
 
 /** Lists void invoices too, so that no number is missing. Their amounts are blank, so sums hold. */

@@ -9,7 +9,7 @@ import type { SentEstimate } from '../../domain/winRate.ts';
 import { clients } from '../clients/tables.ts';
 import { estimates } from '../estimates/tables.ts';
 import { invoices, type InvoiceRow } from '../invoices/tables.ts';
-import { jobs, type JobRow } from '../jobs/tables.ts';
+import { jobs } from '../jobs/tables.ts';
 import { payments, type PaymentRow } from '../payments/tables.ts';
 import { products, type ProductRow } from '../products/tables.ts';
 
@@ -18,11 +18,13 @@ function isInPeriod({ shop }: ShopScope, column: AnyPgColumn, period: Period): S
   return and(gte(column, start), lt(column, end));
 }
 
-export function selectCompletedJobs(scope: ShopScope, period: Period): Promise<JobRow[]> {
-  return selectRows(scope, jobs, {
-    where: isInPeriod(scope, jobs.completedAt, period),
-    orderBy: [jobs.completedAt, jobs.id],
-  });
+export async function selectCompletedJobIds(scope: ShopScope, period: Period): Promise<string[]> {
+  const rows = await scope.db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(eq(jobs.shopId, scope.shop.id), isInPeriod(scope, jobs.completedAt, period)))
+    .orderBy(jobs.completedAt, jobs.id);
+  return rows.map((row) => row.id);
 }
 
 /** Leaves out the checklists, which are most of a job's bytes. */
