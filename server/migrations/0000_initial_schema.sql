@@ -225,6 +225,7 @@ CREATE TABLE "photos" (
 	"kind" text NOT NULL,
 	"user_id" uuid,
 	"taken_at" timestamp (3) with time zone NOT NULL,
+	"unused_since" timestamp (3) with time zone,
 	CONSTRAINT "photos_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint

@@ -19,6 +19,8 @@ export const photos = pgTable(
     kind: text({ enum: PHOTO_KINDS }).notNull(),
     userId: uuid(),
     takenAt: instant().notNull(),
+    /** When a step or damage photo was first found with no step or mark that refers to it. */
+    unusedSince: instant(),
   },
   (table) => [
     defineShopKey(table),
