@@ -41,9 +41,7 @@ export const billing = {
   },
   charges: {
     prices: 'Prices',
-    adjustments: 'Discount and tax',
     unitPriceHint: 'Each, for a quantity of {{qty}}.',
-    taxRate: 'Tax rate',
     newTotal: 'New total',
     saved: 'Charges corrected',
   },

@@ -11,7 +11,7 @@ import { JobRoute } from './JobRoute';
 const product = buildProduct();
 
 function JobScreen() {
-  return <JobRoute title="Job" content={JobBillingSection} />;
+  return <JobRoute content={JobBillingSection} />;
 }
 
 function renderJob(fields: Partial<Job>, role: Role = 'owner') {

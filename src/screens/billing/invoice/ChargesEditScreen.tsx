@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { applyJobCharges, type JobCharges } from '@domain/invoices';
 import { calculateTotals } from '@domain/totals';
@@ -16,7 +15,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMutate } from '@/hooks/useMutate';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { DiscountField } from '@/screens/estimates/DiscountField';
+import { PricingCard } from '@/screens/estimates/PricingCard';
 import { describeJob } from '../billing.view';
 import { JobRoute } from '../JobRoute';
 import { calculateSubtotal, createChargesSchema, toChargesForm } from './charges.model';
@@ -28,10 +27,11 @@ function ChargesForm({ job }: { job: Job }): ReactElement {
   const mutate = useMutate();
   const { currency } = format.settings;
   const schema = createChargesSchema(job, format);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: toChargesForm(job, currency),
   });
+  const { control, handleSubmit, formState } = form;
   const markSaved = useDiscardGuard(formState.isDirty);
   const subtotal = calculateSubtotal(job, useWatch({ control, name: 'linePrices' }), currency);
   const validCharges = schema.safeParse(useWatch({ control })).data;
@@ -74,28 +74,9 @@ function ChargesForm({ job }: { job: Job }): ReactElement {
           />
         ))}
       </SectionCard>
-      <SectionCard title={t('charges.adjustments')} icon={Tag}>
-        <Controller
-          control={control}
-          name="discount"
-          render={({ field }) => (
-            <DiscountField
-              ref={field.ref}
-              value={field.value}
-              onChange={field.onChange}
-              subtotal={subtotal}
-            />
-          )}
-        />
-        <DecimalField
-          control={control}
-          name="taxRate"
-          label={t('charges.taxRate')}
-          placeholder="0"
-          suffix="%"
-          isOptional
-        />
-      </SectionCard>
+      <FormProvider {...form}>
+        <PricingCard subtotal={subtotal} />
+      </FormProvider>
     </FormScreen>
   );
 }

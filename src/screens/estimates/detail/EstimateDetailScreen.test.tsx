@@ -95,6 +95,16 @@ describe('EstimateDetailScreen', () => {
     expect(await screen.findByRole('button', { name: 'Send by email' })).toBeOnTheScreen();
   });
 
+  it('closes an estimate that the client declined without a confirmation', async () => {
+    const clientReply = { decision: 'declined', note: '', at: '2026-06-01T12:00:00.000Z' } as const;
+    const { getMutations } = await renderDetail({ status: 'sent', clientReply });
+
+    await press('Mark declined');
+
+    await screen.findByText('Declined');
+    expect(getMutations()).toMatchObject([{ type: 'declineEstimate' }]);
+  });
+
   it('deletes the estimate after a confirmation', async () => {
     const { getMutations } = await renderDetail({ status: 'draft' });
 

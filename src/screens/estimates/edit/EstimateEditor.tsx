@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isEstimateClosed } from '@domain/estimates';
 import { calculateTotals } from '@domain/totals';
@@ -12,7 +11,6 @@ import { Divider } from '@/components/common/Divider';
 import { SectionCard } from '@/components/common/SectionCard';
 import { showToast } from '@/components/common/showToast';
 import { DateField } from '@/components/forms/DateField';
-import { DecimalField } from '@/components/forms/DecimalField';
 import { TextField } from '@/components/forms/TextField';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useToday } from '@/hooks/useToday';
@@ -21,7 +19,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { TotalsRows } from '@/screens/billing/TotalsRows';
 import { MarginFooter } from '../../services/MarginFooter';
 import { WorkFields } from '../../services/WorkFields';
-import { DiscountField } from '../DiscountField';
+import { PricingCard } from '../PricingCard';
 import { ShortageBanner } from '../ShortageBanner';
 import { useEstimateCosts } from '../useEstimateCosts';
 import { createEstimateSchema, getLiveTerms, type EstimateForm } from './estimateForm.model';
@@ -66,33 +64,13 @@ export function EstimateEditor({ estimate, defaultValues }: EstimateEditorProps)
       {!isClosed && estimate?.status === 'sent' && <Banner message={t('form.sentWarning')} />}
       <FormProvider {...form}>
         <WorkFields />
-      </FormProvider>
-      <ShortageBanner shortages={shortages} />
+        <ShortageBanner shortages={shortages} />
 
-      <SectionCard title={t('form.pricing')} icon={Tag}>
-        <Controller
-          control={control}
-          name="discount"
-          render={({ field }) => (
-            <DiscountField
-              ref={field.ref}
-              value={field.value}
-              onChange={field.onChange}
-              subtotal={subtotal}
-            />
-          )}
-        />
-        <DecimalField
-          control={control}
-          name="taxRate"
-          label={t('form.taxRate')}
-          placeholder="0"
-          suffix="%"
-          isOptional
-        />
-        <Divider />
-        <TotalsRows document={terms} format={format} />
-      </SectionCard>
+        <PricingCard subtotal={subtotal}>
+          <Divider />
+          <TotalsRows document={terms} format={format} />
+        </PricingCard>
+      </FormProvider>
 
       <SectionCard title={t('form.terms')} icon={NotebookPen}>
         <DateField control={control} name="validUntil" label={t('form.validUntil')} />
