@@ -13,6 +13,7 @@ function createPlatformProject(platform) {
     roots,
     moduleNameMapper,
     testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     // lucide-react-native resolves to ES modules, so the preset's list of exceptions must include it.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -98,7 +98,7 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
   return {
     ...runtime,
     device,
-    /** Opens the same phone's storage in a new runtime, as after the app was killed. */ restart:
-      () => createRuntime(runtimeOptions),
+    /** Opens the same phone's storage in a new runtime, as after the app was killed. */
+    restart: () => createRuntime(runtimeOptions),
   };
 }

@@ -38,6 +38,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** The sibling of every screen, so VoiceOver stays inside the sheet. A nested view would not do. */
+function Container({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={useStyles(createStyles).container}>
+      {children}
+    </View>
+  );
+}
+
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles(createStyles).background]} />;
 }
@@ -90,6 +99,7 @@ export function SheetModal({
       overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -104,6 +114,7 @@ export function SheetModal({
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
+    container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     background: {
       pointerEvents: 'none',
       borderTopLeftRadius: radii.sheet,

@@ -4,7 +4,7 @@ export const account = {
     edit: 'Edit your name',
     name: 'Your name',
     hint: 'Your team sees this on jobs and in Activity.',
-    shownToTeam: 'The name your team will see',
+    shownToTeam: 'Your name on the team',
     clubMember: 'Club member',
     saved: 'Name saved',
   },

@@ -17,7 +17,7 @@ export const auth = {
   },
   code: {
     title: 'Check your email',
-    subtitle: 'Your 6-digit code works for {{minutes}} minutes. We sent it to',
+    subtitle: 'We sent a code, good for {{minutes}} minutes, to',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits.',
     incorrect_zero: 'Code incorrect, 0 tries left. Request a new code.',
@@ -74,7 +74,7 @@ export const auth = {
   },
   choose: {
     title: 'Choose a shop',
-    subtitle: 'Open one of these, or start a shop of your own.',
+    subtitle: 'Pick one, or start a shop of your own.',
     create: 'Set up a new shop',
   },
   signedInAs: 'Signed in as {{email}}',

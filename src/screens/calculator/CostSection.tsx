@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { MeasureInput } from '@/screens/inventory/measure/MeasureInput';
 import { formatUnitCosts } from '@/screens/inventory/product.view';
-import type { CalculatorSectionProps } from './MixControls';
+import type { CalculatorSectionProps } from './calculator.view';
 import { NumberInput } from './NumberInput';
 
 const RESULT_DECIMALS = 4;

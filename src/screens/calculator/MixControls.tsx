@@ -8,16 +8,10 @@ import { Stack } from '@/components/common/Stack';
 import { useFormat } from '@/i18n/useFormat';
 import { getUnitSymbol } from '@/screens/inventory/measure/measure.model';
 import { MeasureInput } from '@/screens/inventory/measure/MeasureInput';
-import type { CalculatorInputs, CalculatorResult } from './calculator.view';
+import type { CalculatorSectionProps } from './calculator.view';
 import { MIX_MODES } from './mix.model';
 import { NumberInput } from './NumberInput';
 import { RATIO_PRESETS, VOLUME_PRESETS, type Volume } from './presets';
-
-export interface CalculatorSectionProps {
-  inputs: CalculatorInputs;
-  result: CalculatorResult;
-  onChange: (changes: Partial<CalculatorInputs>) => void;
-}
 
 function getVolumeLabel({ amount, unit }: Volume): string {
   return `${amount} ${getUnitSymbol(unit)}`;

@@ -7,7 +7,7 @@ import { DetailRow } from '@/components/common/DetailRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { useFormat } from '@/i18n/useFormat';
 import { getMarginTone } from '@/screens/services/marginTone';
-import type { CalculatorSectionProps } from './MixControls';
+import type { CalculatorSectionProps } from './calculator.view';
 import { NumberInput } from './NumberInput';
 
 function ProfitFigures({ price, cost }: { price: string; cost: Big }): ReactElement {

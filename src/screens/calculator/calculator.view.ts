@@ -34,6 +34,12 @@ export interface CalculatorResult {
   priceCharged: string | null;
 }
 
+export interface CalculatorSectionProps {
+  inputs: CalculatorInputs;
+  result: CalculatorResult;
+  onChange: (changes: Partial<CalculatorInputs>) => void;
+}
+
 const amountSchema = createDecimalSchema();
 const positiveAmountSchema = createDecimalSchema({ isPositive: true });
 const waterDilutionSchema = dilutionSchema.refine((dilutionN) => dilutionN !== '0', {
