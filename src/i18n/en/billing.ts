@@ -75,7 +75,7 @@ export const billing = {
     dueOn: 'Due {{date}}',
     voidedOn: 'Voided {{date}}',
     balanceDue: 'Balance due',
-    paidSoFar: '{{paid}} paid so far',
+    paidSoFar: '{{paid}} paid',
     invoiceTotal: 'Invoice total',
     voidNotice: 'This invoice is void and keeps its number.',
     openJob: 'Open job',

@@ -76,7 +76,7 @@ export const clients = {
   },
   history: {
     title: 'Service history',
-    lifetimeValue: 'Lifetime value',
+    revenue: 'Revenue',
     beforeTax: 'Before tax',
     visits: 'Visits',
     noVisit: 'None yet',

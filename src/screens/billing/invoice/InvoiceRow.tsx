@@ -32,7 +32,7 @@ export function InvoiceRow({ invoice, job, variant = 'card' }: InvoiceRowProps):
     variant === 'card'
       ? {
           title: invoice.billTo.name,
-          subtitle: joinDetails([`#${invoice.number}`, describeLastEvent()]),
+          subtitle: joinDetails([`#${invoice.number}`, format.date(issueDate)]),
         }
       : { title: t('invoice.numbered', { number: invoice.number }), subtitle: describeLastEvent() };
 

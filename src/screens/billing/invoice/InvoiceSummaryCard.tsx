@@ -10,6 +10,7 @@ import { StatusPill } from '@/components/common/StatusPill';
 import { Text } from '@/components/common/Text';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { HeadlineAmount } from '@/screens/shared/HeadlineAmount';
 import type { InvoiceEntry } from '../history/billingQueries';
 import { useBillingState } from '../useBillingState';
 import { useCurrencyFormat } from './useCurrencyFormat';
@@ -37,13 +38,7 @@ export function InvoiceSummaryCard({ invoice, job }: InvoiceEntry): ReactElement
           </Text>
           <StatusPill status={isVoid ? 'void' : status} />
         </Row>
-        <Text
-          variant="display"
-          color={isVoid ? 'muted' : 'heading'}
-          style={isVoid && { textDecorationLine: 'line-through' }}
-        >
-          {format.money(isPayable ? balance : total)}
-        </Text>
+        <HeadlineAmount amount={format.money(isPayable ? balance : total)} isVoid={isVoid} />
         {isVoid && <Text variant="secondary">{t('invoice.voidNotice')}</Text>}
         {isPayable && <Text variant="secondary">{joinDetails(details)}</Text>}
       </Stack>

@@ -4,7 +4,6 @@ import { findActiveInvoice } from '@domain/invoices';
 import { getVehicleTitle } from '@domain/vehicles';
 import { Button } from '@/components/common/Button';
 import { StatusPill } from '@/components/common/StatusPill';
-import { Text } from '@/components/common/Text';
 import { ListRow } from '@/components/list/ListRow';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
@@ -26,10 +25,10 @@ export function UnpaidJobRow({ job, variant = 'card' }: UnpaidJobRowProps): Reac
   const { balance, status } = useBillingState(job);
   const invoice = findActiveInvoice(job.invoices);
   const vehicleTitle = getVehicleTitle(job.vehicle);
-  const details = joinDetails([
-    job.completedAt && format.date(job.completedAt, 'monthAndDay'),
-    invoice ? t('invoice.numbered', { number: invoice.number }) : t('list.notInvoiced'),
-  ]);
+  const date = format.date(job.completedAt ?? job.scheduledAt, 'monthAndDay');
+  const invoiceText = invoice
+    ? t('invoice.numbered', { number: invoice.number })
+    : t('list.notInvoiced');
   const figure = format.money(balance);
   const row = {
     figure,
@@ -37,15 +36,23 @@ export function UnpaidJobRow({ job, variant = 'card' }: UnpaidJobRowProps): Reac
     onPress: () => navigation.navigate('JobDetail', { jobId: job.id }),
   };
   if (variant === 'plain') {
-    return <ListRow {...row} variant="plain" title={vehicleTitle} subtitle={details} />;
+    return (
+      <ListRow
+        {...row}
+        variant="plain"
+        title={vehicleTitle}
+        subtitle={joinDetails([date, invoiceText])}
+      />
+    );
   }
 
   const { name } = job.client;
   return (
-    <ActionCard row={{ ...row, avatarName: name, title: name, subtitle: vehicleTitle }}>
-      <Text variant="secondary" color="body" style={{ flex: 1 }}>
-        {details}
-      </Text>
+    <ActionCard
+      row={{ ...row, avatarName: name, title: name, subtitle: vehicleTitle }}
+      title={invoiceText}
+      caption={date}
+    >
       <Button
         variant="secondary"
         size="small"

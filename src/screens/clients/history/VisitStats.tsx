@@ -16,7 +16,7 @@ export function VisitStats({ visits }: { visits: readonly Visit[] | undefined })
   return (
     <Row>
       <StatCard
-        label={t('history.lifetimeValue')}
+        label={t('history.revenue')}
         icon={TrendingUp}
         tone="success"
         value={

@@ -17,6 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { HeadlineAmount } from '@/screens/shared/HeadlineAmount';
 import { EstimateStatusPill } from '../EstimateStatusPill';
 
 export function HeadlineCard({ estimate }: { estimate: Estimate }): ReactElement {
@@ -42,9 +43,7 @@ export function HeadlineCard({ estimate }: { estimate: Estimate }): ReactElement
     <Card padding="none" gap="none">
       <Stack padding="lg" gap="xs">
         <Row gap="sm" justify="space-between" wrap>
-          <Text variant="display" isTabular>
-            {format.money(calculateTotals(estimate, shop.currency).total)}
-          </Text>
+          <HeadlineAmount amount={format.money(calculateTotals(estimate, shop.currency).total)} />
           <Row gap="sm" wrap>
             {isPending && <Pill label={t('notSynced')} tone="warning" />}
             <EstimateStatusPill estimate={estimate} />

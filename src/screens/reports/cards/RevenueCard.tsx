@@ -11,6 +11,7 @@ import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/i18n/useFormat';
+import { HeadlineAmount } from '@/screens/shared/HeadlineAmount';
 import { LegendItem } from '../charts/LegendItem';
 import { StackedBarChart } from '../charts/StackedBarChart';
 import { getRevenueChart, PROFIT_TONES } from '../report.view';
@@ -45,7 +46,7 @@ export function RevenueCard({ report }: { report: Report }): ReactElement {
             : t('figures.revenue')}
         </Text>
         <Row justify="space-between" wrap>
-          <Text variant="display">{format.money(revenue)}</Text>
+          <HeadlineAmount amount={format.money(revenue)} />
           {changePercent && (
             <Pill
               icon={changePercent.lt(0) ? TrendingDown : TrendingUp}

@@ -4,8 +4,6 @@ import type { DueStatus } from '@domain/serviceReminders';
 import { getVehicleTitle } from '@domain/vehicles';
 import { Button } from '@/components/common/Button';
 import { Pill } from '@/components/common/Pill';
-import { Stack } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ActionCard } from '@/screens/shared/ActionCard';
@@ -45,13 +43,9 @@ export function DueVehicleCard({ dueVehicle }: { dueVehicle: DueVehicle }): Reac
         pill: <Pill label={describeDueDate()} tone={DUE_TONES[status]} />,
         onPress: () => navigation.navigate('ClientDetail', { clientId: client.id }),
       }}
+      title={formatServiceNames(dueVehicle)}
+      caption={t('due.lastDone', { date: format.date(lastServiceDate) })}
     >
-      <Stack flex={1} gap="none">
-        <Text variant="secondaryStrong" color="heading">
-          {formatServiceNames(dueVehicle)}
-        </Text>
-        <Text variant="secondary">{t('due.lastDone', { date: format.date(lastServiceDate) })}</Text>
-      </Stack>
       <ReminderButton dueVehicle={dueVehicle} />
       <Button
         variant="secondary"
