@@ -16,6 +16,9 @@ const CHUNK_BYTE_COUNT = 16 * 1024;
 /** csv-parse builds an Error for each record of unexpected length, even a blank one: that is slow. */
 const MAX_RAGGED_RECORD_COUNT = 3 * LIMITS.csvRowCount;
 
+/** One more than a spreadsheet has. The rest of a wider record stays in its last cell. */
+const MAX_CELL_COUNT = 16_385;
+
 export function createRowLimitProblem(): Problem {
   return new Problem(
     422,
@@ -57,6 +60,7 @@ export async function parseRecords(
     skip_records_with_error: options.skipsMalformedRecords,
     record_delimiter: '\n',
     relax_column_count: true,
+    ignore_last_delimiters: MAX_CELL_COUNT,
     relax_quotes: true,
     ltrim: true,
     skip_empty_lines: true,

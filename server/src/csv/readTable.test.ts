@@ -14,6 +14,12 @@ function readText(text) {
 }
 
 describe('readTable', () => {
+  it('marks a row that is wider than any spreadsheet as having extra cells', async () => {
+    const table = await readText(`name\nWax${','.repeat(20_000)}`);
+
+    expect(table.rows).toMatchObject([{ hasExtraCells: true }]);
+  });
+
   it.each([
     ['commas', 'name,qty_on_hand\nWax,2'],
     ['semicolons', 'name;qty_on_hand\nWax;2'],

@@ -1,3 +1,4 @@
+import { Semaphore } from 'async-mutex';
 import express from 'express';
 import type { ShopScope } from '../../context.ts';
 import { csvFileFormat } from '../../csv/writeCsv.ts';
@@ -21,6 +22,9 @@ const csvBodyFormat = createBodyFormat(
   'csv_too_large',
 );
 
+// A large file takes tens of megabytes while it is worked on, so further ones wait their turn.
+const csvSemaphore = new Semaphore(2);
+
 function defineCsvRoutes<PendingRow>(definition: {
   permission: Permission;
   importer: Importer<PendingRow>;
@@ -38,7 +42,8 @@ function defineCsvRoutes<PendingRow>(definition: {
       body: csvBodySchema,
       bodyFormat: csvBodyFormat,
       response: previewFormat,
-      handler: ({ context, body }) => previewImport(context, importer, body),
+      handler: ({ context, body }) =>
+        csvSemaphore.runExclusive(() => previewImport(context, importer, body)),
     }),
     defineRoute({
       method: 'post',
@@ -48,7 +53,8 @@ function defineCsvRoutes<PendingRow>(definition: {
       params: idParamsSchema,
       body: confirmOptionsSchema,
       response: importSummarySchema,
-      handler: ({ context, params, body }) => confirmImport(context, importer, params.id, body),
+      handler: ({ context, params, body }) =>
+        csvSemaphore.runExclusive(() => confirmImport(context, importer, params.id, body)),
     }),
     defineRoute({
       method: 'get',
@@ -57,7 +63,7 @@ function defineCsvRoutes<PendingRow>(definition: {
       permission,
       response: csvFileFormat,
       handler: async ({ context }) => ({
-        content: await exportFile(context),
+        content: await csvSemaphore.runExclusive(() => exportFile(context)),
         fileName: `${kind}.csv`,
       }),
     }),

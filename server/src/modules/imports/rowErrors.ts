@@ -3,6 +3,8 @@ import type { RowError } from './schemas.ts';
 
 type ErrorDetails = Omit<RowError, 'code' | 'message'>;
 
+const MAX_QUOTED_LENGTH = 200;
+
 const MESSAGES: Record<ImportErrorCode, (details: ErrorDetails) => string> = {
   required: () => 'is required for a new record',
   too_long: ({ limit }) => `must have at most ${limit} characters`,
@@ -30,10 +32,20 @@ const MESSAGES: Record<ImportErrorCode, (details: ErrorDetails) => string> = {
   record_changed: () => 'refers to a record that changed after the preview',
 };
 
+function truncateText(text: string): string {
+  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+}
+
 export function createRowError(code: ImportErrorCode, details: ErrorDetails = {}): RowError {
   const subject = details.field ?? 'The row';
-  const quotedValue = details.value === undefined ? '' : ` "${details.value}"`;
-  return { code, message: `${subject}${quotedValue} ${MESSAGES[code](details)}.`, ...details };
+  const value = details.value && truncateText(details.value);
+  const quotedValue = value === undefined ? '' : ` "${value}"`;
+  return {
+    code,
+    message: `${subject}${quotedValue} ${MESSAGES[code](details)}.`,
+    ...details,
+    value,
+  };
 }
 
 /** Returns an error with `code` for each of `fields` that has neither a value nor an error. */

@@ -16,7 +16,7 @@ const rowErrorSchema = z
     code: z.enum(IMPORT_ERROR_CODES),
     message: z.string(),
     field: z.enum(IMPORT_FIELDS).optional(),
-    value: z.string().optional().describe('The text of the cell.'),
+    value: z.string().optional().describe('The text of the cell, up to 200 characters.'),
     limit: z.number().optional(),
     otherLineNumber: z.int().optional(),
   })

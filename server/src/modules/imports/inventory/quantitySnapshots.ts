@@ -1,10 +1,11 @@
 import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
 import type { ShopScope } from '../../../context.ts';
+import { MILLISECONDS_PER_DAY } from '../../../domain/dates.ts';
 import { quantitySnapshots } from '../tables.ts';
 
 /** An export or import is recent while it is one of the shop's last 20, for at most 90 days. */
 const RECENT_SNAPSHOT_COUNT = 20;
-const RECENT_DURATION_MS = 90 * 24 * 60 * 60 * 1000;
+const RECENT_DURATION_MS = 90 * MILLISECONDS_PER_DAY;
 
 /** Records the quantities in a file that was exported or imported. */
 export async function saveQuantitySnapshot(

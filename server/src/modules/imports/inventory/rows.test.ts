@@ -31,6 +31,14 @@ describe('the cells of an inventory row', () => {
     expect(await findProduct(api, 'W-1')).toMatchObject(expected);
   });
 
+  it('quotes only the first 200 characters of a cell in its error', async () => {
+    const { api } = await createShop();
+
+    const preview = await previewCsv(api, createInventoryCsv(`W-1,${'a'.repeat(900)},,,16,oz,9`));
+
+    expect(preview.rows[0].errors).toMatchObject([{ value: `${'a'.repeat(200)}…` }]);
+  });
+
   it.each([
     ['0,oz,9,,,', 'not_positive containerSize'],
     [',oz,9,,,', 'required containerSize'],
