@@ -18,7 +18,12 @@ const THUMBNAIL_DIMENSION = 640;
 sharp.cache(false);
 const decodeMutex = new Mutex();
 
-function refuseInvalidImage(): never {
+/** libvips reports these causes only in its message. */
+const RESOURCE_ERROR_PATTERN = /memory|bad_alloc|allocat|thread|too many open files/i;
+
+function refuseInvalidImage(error?: unknown): never {
+  // A lack of resources must stay a 500, which the phone retries. It drops a refused photo.
+  if (error instanceof Error && RESOURCE_ERROR_PATTERN.test(error.message)) throw error;
   throw new Problem(422, 'photo_invalid', 'photo is not a complete JPEG, PNG or WebP image.');
 }
 

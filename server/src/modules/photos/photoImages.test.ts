@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createScheduledJob, get } from '../../../test/factories.ts';
 import { createImage, JPEG, uploadPhoto } from '../../../test/photos.ts';
 import type { Api } from '../../../test/testServer.ts';
@@ -123,4 +123,11 @@ describe('a refused upload', () => {
 
     expect([status, body.code]).toEqual([400, 'malformed_body']);
   });
+});
+
+it('answers 500, which phones retry, when decoding a photo runs out of memory', async () => {
+  const error = new Error('vips_tracked: out of memory -- size == 9MB');
+  vi.spyOn(sharp.prototype, 'toBuffer').mockRejectedValueOnce(error);
+
+  expect((await uploadPhoto(api, { jobId })).status).toBe(500);
 });
