@@ -35,7 +35,8 @@ describe('a database outage', () => {
 
     await startDatabase();
 
-    expect((await vi.waitFor(() => post(api, '/clients', { name: 'After' }))).name).toBe('After');
+    const client = await vi.waitFor(() => post(api, '/clients', { name: 'After' }), 20_000);
+    expect(client.name).toBe('After');
   });
 });
 
