@@ -3,7 +3,6 @@ import {
   calculateConcentrateAmount,
   calculateConcentrateUnitCost,
   calculateMixCost,
-  calculateRtuUnitCost,
 } from './dilution.ts';
 
 const GALLON_AT_64 = { containerSize: '128', costPerContainer: '64' };
@@ -11,11 +10,11 @@ const GALLON_AT_64 = { containerSize: '128', costPerContainer: '64' };
 describe('unit costs', () => {
   it('acceptance check 4: 128 oz at 64.00 and 1:10 cost 0.5000 and 0.0455 per oz', () => {
     expect(calculateConcentrateUnitCost(GALLON_AT_64).toFixed(4)).toBe('0.5000');
-    expect(calculateRtuUnitCost(GALLON_AT_64, '10').toFixed(4)).toBe('0.0455');
+    expect(calculateMixCost(GALLON_AT_64, '1', '10').toFixed(4)).toBe('0.0455');
   });
 
   it('gives an undiluted product the cost of its concentrate', () => {
-    expect(calculateRtuUnitCost(GALLON_AT_64, '0').toFixed()).toBe('0.5');
+    expect(calculateMixCost(GALLON_AT_64, '1', '0').toFixed()).toBe('0.5');
   });
 });
 

@@ -26,8 +26,3 @@ export function calculateMixCost(
   const mixVolumePerContainer = new Big(dilutionN).plus(1).times(container.containerSize);
   return new Big(container.costPerContainer).times(mixVolume).div(mixVolumePerContainer);
 }
-
-/** Returns the unrounded cost of one unit of ready-to-use mix at a ratio of 1:`dilutionN`. */
-export function calculateRtuUnitCost(container: ContainerPrice, dilutionN: Decimal): Big {
-  return calculateMixCost(container, '1', dilutionN);
-}

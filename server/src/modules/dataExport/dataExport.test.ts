@@ -46,14 +46,29 @@ describe('the export of all data', () => {
     expect(tableNames.filter((name) => !archive[`${name}.json`])).toEqual(INTERNAL_TABLES);
   });
 
-  it('holds the shop, its team and its records', async () => {
-    const { api, job, user } = await createStartedJob();
+  it('holds the shop and its team', async () => {
+    const { api, user } = await createShop();
 
     const archive = await downloadArchive(api);
 
     expect(readJson(archive, 'shop.json').name).toBe('Shine Works');
     expect(readJson(archive, 'memberships.json')).toMatchObject([{ email: user.email }]);
+  });
+
+  it('holds the records as JSON', async () => {
+    const { api, job } = await createStartedJob();
+
+    const archive = await downloadArchive(api);
+
     expect(readJson(archive, 'jobs.json')).toMatchObject([{ id: job.id, status: 'in_progress' }]);
+  });
+
+  it('holds the inventory as CSV', async () => {
+    const { api } = await createShop();
+    await createProduct(api);
+
+    const archive = await downloadArchive(api);
+
     expect(strFromU8(archive['inventory.csv'])).toContain('All Purpose Cleaner');
   });
 

@@ -4,16 +4,15 @@ import { scratchMark } from '../../../test/inspections.ts';
 import { uploadPhoto, uploadStepPhoto } from '../../../test/photos.ts';
 import { listShopFiles } from '../../../test/populatedShop.ts';
 import { clock, dependencies } from '../../../test/testServer.ts';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.ts';
 import { deleteUnusedPhotos } from './unusedPhotos.ts';
-
-const DAY_MS = 86_400_000;
 
 /** Runs the task now and after `dayCount` days. A request halfway keeps the session alive. */
 async function runTaskOverDays(api, dayCount: number) {
   await deleteUnusedPhotos(dependencies);
-  clock.advance((dayCount / 2) * DAY_MS);
+  clock.advance((dayCount / 2) * MILLISECONDS_PER_DAY);
   await get(api, '/me');
-  clock.advance((dayCount / 2) * DAY_MS);
+  clock.advance((dayCount / 2) * MILLISECONDS_PER_DAY);
   await deleteUnusedPhotos(dependencies);
 }
 
