@@ -116,6 +116,11 @@ module.exports = defineConfig([
           message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
         },
         {
+          selector: 'CallExpression[callee.name="useDeferredValue"][arguments.length=1]',
+          message:
+            'FlashList mutates its layout in render, and crashes if a deferred one is interrupted.',
+        },
+        {
           selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
           message: 'src/ is written for the phone. Put browser stand-ins in dev/.',
         },
