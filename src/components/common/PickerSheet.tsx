@@ -1,6 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -71,6 +72,8 @@ function PickerContent<Value extends string>({
     </View>
   );
 
+  const hasTiles = options.some(({ icon, avatarName }) => icon ?? avatarName);
+
   const closeAndRun = (action: () => void) => () => {
     onClose();
     action();
@@ -106,6 +109,8 @@ function PickerContent<Value extends string>({
       {clearAction && query === '' && (
         <ListRow
           variant="plain"
+          icon={hasTiles ? CircleOff : undefined}
+          tone="neutral"
           title={clearAction.label}
           trailing={!value && checkMark}
           onPress={closeAndRun(clearAction.onPress)}

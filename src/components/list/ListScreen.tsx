@@ -157,7 +157,7 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>): R
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     body: { flex: 1 },
-    header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+    header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
     item: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
     section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
     empty: { minHeight: 380 },

@@ -31,7 +31,7 @@ export const calculator = {
     price: 'Container price',
     size: 'Container size',
     needsPrice: 'Enter what one container costs to see the cost of this mix.',
-    amount: 'Uses {{amount}} of concentrate. Water counts as free.',
+    amount: 'Uses {{amount}} of concentrate. Water is free.',
     concentrate: 'Concentrate',
     rtu: 'Ready to use',
     mix: 'Cost of this mix',

@@ -39,6 +39,8 @@ export function InventoryScreen(): ReactElement {
 
   const hasProducts = products.length > 0;
   const productCount = t('productCount', { count: products.length });
+  const summary =
+    lowCount > 0 ? t('list.summary', { products: productCount, lowCount }) : productCount;
   const addAction = {
     label: t('actions.add'),
     onPress: () => navigation.navigate('ProductEdit', {}),
@@ -54,9 +56,7 @@ export function InventoryScreen(): ReactElement {
   return (
     <ListScreen<Product>
       title={t('title')}
-      subtitle={
-        lowCount > 0 ? t('list.summary', { products: productCount, lowCount }) : productCount
-      }
+      subtitle={isLoading ? undefined : summary}
       headerActions={
         <>
           <IconButton

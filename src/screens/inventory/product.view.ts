@@ -21,6 +21,11 @@ export function isStockNegative(product: Product): boolean {
   return product.qtyOnHand.startsWith('-');
 }
 
+/** True when each piece is its own container, so figures per container and per piece are equal. */
+export function isSinglePiece({ unit, containerSize }: Container): boolean {
+  return unit === 'each' && containerSize === '1';
+}
+
 export function getProductSummary({ brand, category }: Product): string {
   return joinDetails([brand, category]);
 }
@@ -29,7 +34,7 @@ export function getProductSummary({ brand, category }: Product): string {
 export function formatContainerCount(product: Product, format: Formatter): string | undefined {
   const containerCount = new Big(product.qtyOnHand).div(product.containerSize);
   const shownCount = containerCount.round(containerCount.lt(0.1) ? 2 : 1);
-  if (shownCount.lte(0) || (product.unit === 'each' && product.containerSize === '1')) return;
+  if (shownCount.lte(0) || isSinglePiece(product)) return;
   return i18n.t(`inventory:containers.${getContainerUnit(product.unit)}`, {
     count: shownCount.toNumber(),
     amount: format.decimal(shownCount),

@@ -59,7 +59,7 @@ export function TeamScreen(): ReactElement {
   return (
     <ListScreen<Member>
       title={t('title')}
-      subtitle={t('count', { count: activeCount })}
+      subtitle={isLoading ? undefined : t('count', { count: activeCount })}
       onBack={navigation.goBack}
       onRefresh={refresh}
       isLoading={isLoading}

@@ -1,7 +1,7 @@
 import type { Product } from '@/backend/types';
 import type { Formatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
-import { formatContainerSize, formatUnitCosts } from '../product.view';
+import { formatContainerSize, formatUnitCosts, isSinglePiece } from '../product.view';
 
 export interface ProductFact {
   label: string;
@@ -27,7 +27,7 @@ export function listProductFacts(
       label: t('editor.costPerContainer'),
       value: costPerContainer && format.money(costPerContainer),
     },
-    { label: t('detail.concentrateCost'), value: formatCosts('0') },
+    { label: t('detail.concentrateCost'), value: !isSinglePiece(product) && formatCosts('0') },
     {
       label: t('editor.defaultDilution'),
       value: defaultDilutionN && format.ratio(defaultDilutionN),

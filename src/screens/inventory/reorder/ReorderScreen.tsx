@@ -72,7 +72,7 @@ export function ReorderScreen(): ReactElement {
   return (
     <ListScreen<OrderLine | ShortJob>
       title={t('reorder.title')}
-      subtitle={t('productCount', { count: lines.length })}
+      subtitle={isLoading ? undefined : t('productCount', { count: lines.length })}
       onBack={navigation.goBack}
       onRefresh={refresh}
       isLoading={isLoading}
