@@ -1,20 +1,12 @@
 import { useEffect, useState } from 'react';
-import { useDevice } from '@/device/DeviceContext';
+import { useClockSubscription } from './useClockSubscription';
 import { useRuntime } from './useRuntime';
 
-/** Returns the corrected time, renewed every `intervalMs` and when the app returns to the front. */
-export function useNow(intervalMs = 60_000): Date {
+/** Returns the corrected time, renewed every `intervalMs`, or by default every minute. */
+export function useNow(intervalMs?: number): Date {
   const { clock } = useRuntime();
-  const { lifecycle } = useDevice();
+  const subscribe = useClockSubscription(intervalMs);
   const [now, setNow] = useState(clock.getNow);
-  useEffect(() => {
-    const updateNow = (): void => setNow(clock.getNow());
-    const timer = setInterval(updateNow, intervalMs);
-    const unsubscribe = lifecycle.subscribeToForeground(updateNow);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [clock, lifecycle, intervalMs]);
+  useEffect(() => subscribe(() => setNow(clock.getNow())), [subscribe, clock]);
   return now;
 }
