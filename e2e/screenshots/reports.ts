@@ -17,7 +17,7 @@ defineScenario({ name: 'reports', role: 'owner', shop: 'demo' }, async ({ page, 
   await capture('custom');
   await page.getByText('By service').evaluate((element) => element.scrollIntoView());
   await capture('services');
-  await page.getByText('Most-used products').evaluate((element) => element.scrollIntoView());
+  await page.getByText('Top products').evaluate((element) => element.scrollIntoView());
   await capture('products');
   await clickButton(page, 'Export');
   await capture('export');

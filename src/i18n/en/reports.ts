@@ -28,7 +28,7 @@ export const reports = {
     tax: 'Tax charged',
     taxCaption: 'Not part of revenue',
     averageJob: 'Average job',
-    profitPerHour: 'Profit per hour',
+    profitPerHour: 'Hourly profit',
     hoursWorked: '{{duration}} worked',
     stockValue: 'Stock value',
     stockValueCaption: 'On hand today',
@@ -50,7 +50,7 @@ export const reports = {
     loss: '{{amount}} loss',
   },
   products: {
-    title: 'Most-used products',
+    title: 'Top products',
     order: 'By cost',
     jobCount_one: '{{count}} job',
     jobCount_other: '{{count}} jobs',

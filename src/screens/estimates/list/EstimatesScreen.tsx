@@ -57,7 +57,7 @@ export function EstimatesScreen(): ReactElement {
   return (
     <ListScreen<Estimate>
       title={t('list.title')}
-      subtitle={counts && t('list.count', { count: counts.all })}
+      subtitle={counts && t(search ? 'list.matchCount' : 'list.count', { count: counts.all })}
       onBack={navigation.goBack}
       onRefresh={refresh}
       search={{ value: query, onChangeText: setQuery, placeholder: t('list.search') }}
