@@ -1,6 +1,7 @@
 import { Logger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../context.ts';
 import { describeError } from '../logging.ts';
+import { deleteUnusedPhotos } from '../modules/photos/unusedPhotos.ts';
 import { deleteExpiredRows } from './deleteExpiredRows.ts';
 import { purgeDueShops } from './purgeDueShops.ts';
 
@@ -8,6 +9,7 @@ import { purgeDueShops } from './purgeDueShops.ts';
 const CRONTAB = `
 */10 * * * * purgeDueShops ?max=1
 */10 * * * * deleteExpiredRows ?max=1
+15 4 * * * deleteUnusedPhotos ?max=1
 `;
 
 /** Starts the scheduled tasks. However many processes call this, one of them takes each run. */
@@ -21,6 +23,7 @@ export function startTaskRunner(dependencies: Dependencies): Promise<Runner> {
     taskList: {
       purgeDueShops: () => purgeDueShops(dependencies),
       deleteExpiredRows: () => deleteExpiredRows(dependencies),
+      deleteUnusedPhotos: () => deleteUnusedPhotos(dependencies),
     },
     // The runner's own messages quote error messages, which can hold user content.
     logger: new Logger((scope) => (level, _message, meta) => {
