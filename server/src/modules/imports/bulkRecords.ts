@@ -3,6 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Write } from '../../context.ts';
 import type { FieldEditTimes } from '../../db/fieldEdits.ts';
 import type { RecordTable, Row } from '../../db/records.ts';
+import { sendStatement } from '../../db/transaction.ts';
 
 type Field<Table extends RecordTable> = keyof Row<Table> & string;
 
@@ -44,10 +45,11 @@ export async function bulkInsertRecords<Table extends RecordTable, Key extends F
 ): Promise<void> {
   if (records.length === 0) return;
   const { shop, changeSeq, editedAt } = write;
-  await write.db.execute(sql`
+  const statement = sql`
     insert into ${table} (shop_id, change_seq, created_at, updated_at, id, ${listColumns(fields)})
     select ${shop.id}, ${changeSeq}, ${editedAt}, ${editedAt}, source.id, ${listSourceValues(fields)}
-    from ${createRowSource(table, fields, records)}`);
+    from ${createRowSource(table, fields, records)}`;
+  await sendStatement(write.db, () => write.db.execute(statement).execute());
 }
 
 /** Dates each field of `changedValues`, so that an older edit that arrives later does not win. */
@@ -66,11 +68,12 @@ export async function bulkUpdateRecords<Table extends RecordTable, Key extends F
   records: (Pick<Row<Table>, Key> & { id: string; fieldEditedAt: FieldEditTimes })[],
 ): Promise<void> {
   if (records.length === 0) return;
-  await write.db.execute(sql`
+  const statement = sql`
     update ${table}
     set (change_seq, updated_at, ${listColumns(fields)}) =
         (${write.changeSeq}, ${write.getNow().toISOString()}, ${listSourceValues(fields)}),
       field_edited_at = field_edited_at || source."fieldEditedAt"
     from ${createRowSource(table, ['fieldEditedAt', ...fields], records)}
-    where ${table.shopId} = ${write.shop.id} and ${table.id} = source.id`);
+    where ${table.shopId} = ${write.shop.id} and ${table.id} = source.id`;
+  await sendStatement(write.db, () => write.db.execute(statement).execute());
 }

@@ -1,14 +1,13 @@
 import { pipeline } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
-import { splitIntoBatches } from '../../batches.ts';
+import { drainBatches } from '../../batches.ts';
 import { enableCompression, type ResponseFormat } from '../../http/responseFormats.ts';
 import { importPreviewSchema, type ImportPreview } from './schemas.ts';
 
 async function* generatePreviewJson({ rows, ...fields }: ImportPreview): AsyncGenerator<string> {
   yield `${JSON.stringify(fields).slice(0, -1)},"rows":[`;
-  for (const [index, batch] of splitIntoBatches(rows).entries()) {
-    yield (index === 0 ? '' : ',') + JSON.stringify(batch).slice(1, -1);
-    await setImmediate();
+  for await (const batch of drainBatches(rows)) {
+    const isLastBatch = rows.length === 0;
+    yield JSON.stringify(batch).slice(1, -1) + (isLastBatch ? '' : ',');
   }
   yield ']}';
 }

@@ -1,4 +1,4 @@
-import { drainInBatches, splitIntoBatches } from '../../batches.ts';
+import { drainBatches, drainInBatches } from '../../batches.ts';
 import type { ShopScope } from '../../context.ts';
 import { writeCsv, type CsvColumn } from '../../csv/writeCsv.ts';
 import { selectRowsByColumn } from '../../db/records.ts';
@@ -69,7 +69,7 @@ function createJobRow(job: Job, { currency, timeZone }: ShopRow): JobLedgerRow {
 export async function writeJobsCsv(scope: ShopScope, period: Period): Promise<string> {
   const rows: JobLedgerRow[] = [];
   // Years of whole jobs would take hundreds of megabytes at once.
-  for (const ids of splitIntoBatches(await selectCompletedJobIds(scope, period))) {
+  for await (const ids of drainBatches(await selectCompletedJobIds(scope, period))) {
     const jobRows = await selectRowsByColumn(scope, jobs, jobs.id, ids, jobs.completedAt);
     for (const job of await assembleJobs(scope, jobRows)) rows.push(createJobRow(job, scope.shop));
   }

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { and, eq, gt, max, sql, sum, type SQL } from 'drizzle-orm';
 import type { Write } from '../../context.ts';
 import { selectRowsById } from '../../db/records.ts';
+import { sendStatement } from '../../db/transaction.ts';
 import {
   applyStockChange,
   applyStockCount,
@@ -28,7 +29,7 @@ export interface NewMovement {
 export async function insertMovements(write: Write, movements: NewMovement[]): Promise<void> {
   if (movements.length === 0) return;
   const rows = movements.map(({ id = write.createId(), ...movement }) => ({ id, ...movement }));
-  await write.db.execute(sql`
+  const statement = sql`
     insert into ${stockMovements}
       (shop_id, user_id, at, id, product_id, delta, reason, counted_qty, job_id, unit)
     select ${write.shop.id}, ${write.userId}, ${write.editedAt}, id, "productId", delta, reason,
@@ -36,14 +37,15 @@ export async function insertMovements(write: Write, movements: NewMovement[]): P
         select product.unit from ${products} as product
         where product.shop_id = ${write.shop.id} and product.id = movement."productId"))
     from json_to_recordset(${JSON.stringify(rows)}) as movement (id uuid, "productId" uuid,
-      delta numeric, reason text, "countedQty" numeric, "jobId" uuid, unit text)`);
+      delta numeric, reason text, "countedQty" numeric, "jobId" uuid, unit text)`;
+  await sendStatement(write.db, () => write.db.execute(statement).execute());
 }
 
 async function saveStockLevels(
   write: Write,
   levels: (StockLevel & { id: string })[],
 ): Promise<void> {
-  await write.db.execute(sql`
+  const statement = sql`
     update ${products} set
       qty_on_hand = level."qtyOnHand", qty_reserved = level."qtyReserved",
       needs_recount = level."needsRecount", last_counted_at = level."lastCountedAt",
@@ -51,7 +53,8 @@ async function saveStockLevels(
     from json_to_recordset(${JSON.stringify(levels)}) as level
       (id uuid, "qtyOnHand" numeric, "qtyReserved" numeric, "needsRecount" boolean,
        "lastCountedAt" timestamptz)
-    where ${products.shopId} = ${write.shop.id} and ${products.id} = level.id`);
+    where ${products.shopId} = ${write.shop.id} and ${products.id} = level.id`;
+  await sendStatement(write.db, () => write.db.execute(statement).execute());
 }
 
 /** Applies at most one change per product, and writes a movement for each change of `qtyOnHand`. */

@@ -80,8 +80,11 @@ async function matchFile(
   scope: ShopScope,
   bytes: Buffer,
 ): Promise<{ matchedRows: MatchedRow[]; ignoredColumns: string[] }> {
-  const table = await readTable(bytes, inventoryFormat);
-  const matchedRows = await readProductRows(table, await loadProductIndex(scope));
+  const [table, index] = await Promise.all([
+    readTable(bytes, inventoryFormat),
+    loadProductIndex(scope),
+  ]);
+  const matchedRows = await readProductRows(table, index);
   return { matchedRows, ignoredColumns: table.ignoredColumns };
 }
 

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { splitIntoBatches } from '../../../batches.ts';
+import { drainBatches } from '../../../batches.ts';
 import type { Write } from '../../../context.ts';
 import { PRODUCT_IMPORT_FIELDS } from '../../../domain/imports.ts';
 import { getProductIdentityKey } from '../../../domain/products.ts';
@@ -17,8 +17,9 @@ export interface ProductInsert {
 
 const INSERTED_FIELDS = [...PRODUCT_IMPORT_FIELDS, 'identityKey'] as const;
 
+/** Empties `inserts`. */
 export async function insertProducts(write: Write, inserts: ProductInsert[]): Promise<void> {
-  for (const batch of splitIntoBatches(inserts)) {
+  for await (const batch of drainBatches(inserts)) {
     const records = batch.map(({ id, values }) => {
       const product = newProductSchema.parse(values);
       return { identityKey: getProductIdentityKey(product), ...product, id };

@@ -18,7 +18,7 @@ const stockColumns = {
   createdAt: products.createdAt,
 };
 
-type ProductStock = Pick<ProductRow, keyof typeof stockColumns>;
+export type ProductStock = Pick<ProductRow, keyof typeof stockColumns>;
 
 export interface StockUpdate {
   stock: ProductStock;
