@@ -1,18 +1,18 @@
 import type { ShopContext } from '../../context.ts';
-import { getRow, insertRow, updateRecord } from '../../db/records.ts';
-import { writeShop } from '../../db/writeShop.ts';
+import { insertRow, updateRecord } from '../../db/records.ts';
+import { createRow } from '../../db/writeShop.ts';
 import { recordClientActivity } from '../clients/service.ts';
 import { getDocumentableJob } from '../jobs/access.ts';
 import { jobs } from '../jobs/tables.ts';
 import type { Comment, NewComment } from './schemas.ts';
 import { comments } from './tables.ts';
 
-export async function createComment(
+export function createComment(
   context: ShopContext,
   jobId: string,
   { id = context.createId(), text }: NewComment,
 ): Promise<Comment> {
-  const commentId = await writeShop(context, async (write) => {
+  return createRow(context, comments, async (write) => {
     const { userId, editedAt } = write;
     const job = await getDocumentableJob(write, jobId);
     await insertRow(write, comments, { id, jobId, userId, text, at: editedAt });
@@ -20,5 +20,4 @@ export async function createComment(
     await recordClientActivity(write, 'job.commented', job);
     return id;
   });
-  return getRow(context, comments, commentId);
 }
