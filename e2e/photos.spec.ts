@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Schemas } from '../dev/api/apiClient.ts';
+import type { ApiClient, Schemas } from '../dev/api/apiClient.ts';
 import { drawCar } from '../dev/demo/photos/scenes.ts';
 import { uploadPhoto } from '../dev/demo/photos/uploadPhoto.ts';
 import { choosePhoto } from './support/choosePhoto.ts';
@@ -62,25 +62,34 @@ test('hides capture and offers Settings and the library when the camera is denie
   await expect(page.getByRole('button', { name: 'After photo 1', exact: true })).toBeVisible();
 });
 
-test('swipes through the photos of another phone, and compares them by dragging', async ({
-  owner,
-  api,
-  openApp,
-}) => {
-  const { job } = await createScheduledJob(api);
-  await uploadPhoto(api, drawCar('#1d4ed8', 'dirty'), { jobId: job.id, kind: 'before' });
-  await uploadPhoto(api, drawCar('#1d4ed8', 'clean'), { jobId: job.id, kind: 'after' });
-  const page = await openApp(owner);
-  await openJob(page);
+test.describe('the photos from another phone', () => {
+  async function createJobWithPhotos(api: ApiClient): Promise<void> {
+    const { job } = await createScheduledJob(api);
+    await uploadPhoto(api, drawCar('#1d4ed8', 'dirty'), { jobId: job.id, kind: 'before' });
+    await uploadPhoto(api, drawCar('#1d4ed8', 'clean'), { jobId: job.id, kind: 'after' });
+  }
 
-  await page.getByRole('button', { name: 'Before photo 1' }).click();
-  await page.getByRole('dialog').getByRole('img', { name: 'Before' }).waitFor();
-  await dragAcross(page, 300, 100);
-  await expect(page.getByText('2 of 2')).toBeVisible();
+  test('follow each other on a swipe', async ({ owner, api, openApp }) => {
+    await createJobWithPhotos(api);
+    const page = await openApp(owner);
+    await openJob(page);
+    await page.getByRole('button', { name: 'Before photo 1' }).click();
+    await page.getByRole('dialog').getByRole('img', { name: 'Before' }).waitFor();
 
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Compare' }).click();
-  await page.getByRole('slider').hover();
-  await dragAcross(page, 195, 312);
-  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '80');
+    await dragAcross(page, 300, 100);
+
+    await expect(page.getByText('2 of 2')).toBeVisible();
+  });
+
+  test('are compared by dragging the divider', async ({ owner, api, openApp }) => {
+    await createJobWithPhotos(api);
+    const page = await openApp(owner);
+    await openJob(page);
+    await page.getByRole('button', { name: 'Compare' }).click();
+    await page.getByRole('slider').hover();
+
+    await dragAcross(page, 195, 312);
+
+    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '80');
+  });
 });

@@ -17,7 +17,7 @@ defineScenario({ name: 'list', role: 'owner', shop: 'demo' }, async ({ page, cap
   await capture('upcoming');
   await page.getByRole('checkbox').first().click();
   await capture('day');
-  await page.getByRole('button', { name: 'Highlander' }).click({ delay: longPressMs });
+  await page.getByRole('button', { name: 'CX-5' }).click({ delay: longPressMs });
   await capture('row-actions');
   await clickDialogButton(page, 'Close');
   await openJobs(page, 'Completed');

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { press } from '@test/press';
 import { buildClient, buildJob } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import type { Job } from '@/backend/types';
@@ -25,19 +26,15 @@ function renderJob(Screen: typeof InspectionScreen, fields: Partial<Job> = {}) {
   return renderScreen(Screen, { params: { jobId: job.id }, records: { jobs: [job] } });
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('a draft', () => {
   it('takes a mark without a tap on the outline', async () => {
     await renderJob(InspectionScreen);
 
-    pressButton('Add damage');
-    pressButton('Where');
+    await press('Add damage');
+    await press('Where');
     fireEvent.press(screen.getByText('Hood'));
     fireEvent.press(screen.getByRole('radio', { name: 'Dent' }));
-    pressButton('Save');
+    await press('Save');
 
     expect(await screen.findByText('Dent · Hood')).toBeOnTheScreen();
   });
@@ -45,8 +42,8 @@ describe('a draft', () => {
   it('asks where a mark is before saving it', async () => {
     await renderJob(InspectionScreen);
 
-    pressButton('Add damage');
-    pressButton('Save');
+    await press('Add damage');
+    await press('Save');
 
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
   });
@@ -54,8 +51,8 @@ describe('a draft', () => {
   it('removes a mark after a confirmation', async () => {
     await renderJob(InspectionScreen, { inspection: draft });
 
-    pressButton(/Chip · Hood/);
-    pressButton('Remove this mark');
+    await press(/Chip · Hood/);
+    await press('Remove this mark');
     fireEvent.press(await screen.findByRole('button', { name: 'Remove' }));
 
     expect(await screen.findByText('No damage marked')).toBeOnTheScreen();
@@ -64,7 +61,7 @@ describe('a draft', () => {
   it('cannot be signed with an empty pad', async () => {
     const { getMutations } = await renderJob(InspectionSignScreen, { inspection: draft });
 
-    pressButton('Sign inspection');
+    await press('Sign inspection');
 
     expect(await screen.findByText('Sign in the box above.')).toBeOnTheScreen();
     expect(getMutations()).toEqual([]);

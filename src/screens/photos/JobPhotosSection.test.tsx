@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '@test/createFakeDevice';
+import { press } from '@test/press';
 import { buildProblemReply, buildSyncPage, type TestRuntimeOptions } from '@test/createTestRuntime';
 import { buildJob } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
@@ -24,21 +25,15 @@ function renderSection(options: TestRuntimeOptions = {}, photos: Job['photos'] =
   return renderScreen(JobScreen, { ...options, records: { jobs: [buildJob({ photos })] } });
 }
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  fireEvent.press(button);
-  await act(async () => {});
-}
-
 async function renderWithRejectedPhoto() {
   const result = await renderSection({
     fakeApi: ({ url }) =>
       url === '/sync' ? { data: buildSyncPage() } : buildProblemReply(422, 'photo_invalid'),
   });
-  await pressButton('Take a before photo');
+  await press('Take a before photo');
   await screen.findByRole('button', { name: 'Before photo 1, Pending' });
   await act(() => result.runtime.sync.syncPhotos());
-  await pressButton('Before photo 1, Not saved');
+  await press('Before photo 1, Not saved');
   return result;
 }
 
@@ -49,7 +44,7 @@ describe('adding photos', () => {
     jest.spyOn(device.photoFiles, 'savePhoto').mockRejectedValueOnce(new Error('Cannot decode.'));
     const { getMutations } = await renderSection({ device });
 
-    await pressButton('Choose after photos');
+    await press('Choose after photos');
 
     expect(await screen.findByText(/A photo could not be added/)).toBeOnTheScreen();
     expect(getMutations()).toMatchObject([{ type: 'addJobPhoto', payload: { kind: 'after' } }]);
@@ -78,8 +73,8 @@ describe('a photo that the server refused', () => {
   it('is gone once discarded', async () => {
     const { getMutations } = await renderWithRejectedPhoto();
 
-    await pressButton('Discard photo');
-    await pressButton('Discard');
+    await press('Discard photo');
+    await press('Discard');
 
     await waitFor(() => expect(getMutations()).toEqual([]));
     expect(screen.getByText('Show how it came in')).toBeOnTheScreen();
@@ -89,11 +84,11 @@ describe('a photo that the server refused', () => {
 describe('the viewer', () => {
   it('lets a manager delete the photo on show', async () => {
     const { getMutations } = await renderSection({ role: 'manager' }, PHOTOS);
-    await pressButton('Before photo 1');
-    await pressButton('Next photo');
+    await press('Before photo 1');
+    await press('Next photo');
 
-    await pressButton('Delete photo');
-    await pressButton('Delete');
+    await press('Delete photo');
+    await press('Delete');
 
     await waitFor(() =>
       expect(getMutations()).toMatchObject([{ type: 'deleteJobPhoto', payload: { id: 'after' } }]),
@@ -103,7 +98,7 @@ describe('the viewer', () => {
   it('has no delete button for a detailer', async () => {
     await renderSection({ role: 'detailer' }, PHOTOS);
 
-    await pressButton('Before photo 1');
+    await press('Before photo 1');
 
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
@@ -111,7 +106,7 @@ describe('the viewer', () => {
 
   it('lets a screen reader move the comparison slider', async () => {
     await renderSection({}, PHOTOS);
-    await pressButton('Compare');
+    await press('Compare');
 
     fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },

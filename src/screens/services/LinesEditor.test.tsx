@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { press } from '@test/press';
 import { buildService } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import type { EstimateLine } from '@domain/estimates';
@@ -15,12 +16,8 @@ function renderEditor() {
   return renderScreen(SuvLines, { records: { services: [buildService({ sizeOverrides })] } });
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function addService() {
-  pressButton('Add service');
+async function addService() {
+  await press('Add service');
   fireEvent.press(screen.getByText('2 h'));
 }
 
@@ -28,46 +25,46 @@ describe('LinesEditor', () => {
   it("adds a service at the price of the vehicle's size", async () => {
     await renderEditor();
 
-    addService();
+    await addService();
 
     expect(screen.getByText('1 × $180.00')).toBeOnTheScreen();
   });
 
   it('raises the quantity when a service is added again', async () => {
     await renderEditor();
-    addService();
+    await addService();
 
-    addService();
+    await addService();
 
     expect(screen.getByText('2 × $180.00')).toBeOnTheScreen();
   });
 
   it('overrides the price of a line', async () => {
     await renderEditor();
-    addService();
+    await addService();
     fireEvent.press(screen.getByText('1 × $180.00'));
 
     fireEvent.changeText(screen.getByLabelText('Unit price'), '165,50');
-    pressButton('Done');
+    await press('Done');
 
     expect(await screen.findByText('1 × $165.50')).toBeOnTheScreen();
   });
 
   it('removes a line', async () => {
     await renderEditor();
-    addService();
+    await addService();
     fireEvent.press(screen.getByText('1 × $180.00'));
 
-    pressButton('Remove line');
+    await press('Remove line');
 
     expect(screen.queryByText('Full Detail')).toBeNull();
   });
 
   it('asks for the description and price of a custom line', async () => {
     await renderEditor();
-    pressButton('Custom line');
+    await press('Custom line');
 
-    pressButton('Add');
+    await press('Add');
 
     expect(await screen.findAllByText('This is required.')).toHaveLength(2);
   });
