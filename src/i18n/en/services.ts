@@ -57,6 +57,7 @@ export const services = {
     title: 'Vehicle sizes',
     toggle: 'Vary by vehicle size',
     hint: 'A blank field follows the service.',
+    minutes: 'Minutes',
     usageFactor: 'Usage',
   },
   profit: {

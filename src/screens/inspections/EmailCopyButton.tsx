@@ -11,9 +11,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useServerAction } from '@/hooks/useServerAction';
 import { useFormat } from '@/i18n/useFormat';
-
-/** The server renders the PDF and waits for SMTP before it answers. */
-const SEND_TIMEOUT_MS = 60_000;
+import { EMAIL_TIMEOUT_MS } from '@/screens/shared/emailTimeout';
 
 export function EmailCopyButton({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('inspections');
@@ -28,7 +26,7 @@ export function EmailCopyButton({ job }: { job: Job }): ReactElement {
     const result = await run(async (api) => {
       // The copy can show only the photos that the server has.
       await sync.syncPhotos();
-      const options = { params: { id: job.id }, timeoutMs: SEND_TIMEOUT_MS };
+      const options = { params: { id: job.id }, timeoutMs: EMAIL_TIMEOUT_MS };
       return api.send(createRequest('post', '/jobs/{id}/inspection/send', options));
     });
     if (result.isOk) showToast(t('email.sent'));

@@ -41,9 +41,11 @@ export function SignaturePad({ signature, onChange, isInvalid }: SignaturePadPro
         style={[styles.pad, isInvalid && styles.invalid]}
       >
         <SignatureDrawing signature={signature} />
-        <Text variant="secondary" align="center" style={styles.prompt}>
-          {t('sign.prompt')}
-        </Text>
+        {signature.length === 0 && (
+          <Text variant="secondary" align="center" allowFontScaling={false} style={styles.prompt}>
+            {t('sign.prompt')}
+          </Text>
+        )}
       </View>
     </GestureDetector>
   );
@@ -58,5 +60,5 @@ const createStyles = ({ colors, radii, spacing, tones }: Theme) =>
       backgroundColor: colors.input,
     },
     invalid: { borderColor: tones.danger.foreground },
-    prompt: { position: 'absolute', left: 0, right: 0, bottom: spacing.sm },
+    prompt: { position: 'absolute', left: 0, right: 0, bottom: spacing.xs },
   });

@@ -34,13 +34,16 @@ interface JobRowProps {
   onLongPress?: () => void;
 }
 
+/** Keeps the time column at one width, so that the rows line up. */
+const MAX_TIME_FONT_SCALE = 1.15;
+
 /** Names the assignee. A detailer is always that person, so they get what finds the vehicle. */
 function JobCaption({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('jobs');
   const canManage = usePermission('job:manage');
   const assignee = useRecord('members', job.assigneeId);
   const assigneeName = job.assigneeId ? getMemberName(assignee) : t('unassigned');
-  const text = canManage ? assigneeName : joinDetails([job.vehicle.plate, job.vehicle.color]);
+  const text = canManage ? assigneeName : (job.vehicle.plate ?? job.vehicle.color ?? '');
   return (
     <Row flex={1} gap="xs">
       {text !== '' && <Icon icon={canManage ? UserRound : Car} size={14} />}
@@ -73,16 +76,27 @@ export function JobRow({
       style={styles.row}
     >
       <Stack gap="none" align="center" justify="center" style={styles.time}>
-        <Text variant="bodyStrong" align="center" isTabular>
+        <Text
+          variant="bodyStrong"
+          align="center"
+          isTabular
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        >
           {timeColumn.title}
         </Text>
-        {timeColumn.caption ? <Text variant="label">{timeColumn.caption}</Text> : null}
+        {timeColumn.caption ? (
+          <Text variant="label" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
+            {timeColumn.caption}
+          </Text>
+        ) : null}
       </Stack>
       <Stack flex={1} gap="xs">
-        <Row gap="sm" justify="space-between" align="flex-start">
-          <Text variant="rowTitle">{getVehicleTitle(job.vehicle)}</Text>
+        <Row wrap gap="sm" align="flex-start" style={styles.heading}>
+          <Text variant="rowTitle" style={styles.title}>
+            {getVehicleTitle(job.vehicle)}
+          </Text>
           {canReadMoney && (
-            <Text variant="rowTitle" isTabular style={styles.total}>
+            <Text variant="rowTitle" isTabular>
               {format.money(calculateTotals(job, format.settings.currency).total)}
             </Text>
           )}
@@ -120,9 +134,11 @@ const createStyles = ({ colors, spacing }: Theme) =>
     },
     time: {
       minWidth: 76,
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.xs,
       borderRightWidth: 1,
       borderRightColor: colors.border,
     },
-    total: { flexShrink: 0 },
+    // The total moves under the title when it would leave the title less than this.
+    title: { flexGrow: 1, flexBasis: 120 },
+    heading: { rowGap: 0 },
   });

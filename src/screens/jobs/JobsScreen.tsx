@@ -8,6 +8,7 @@ import { ListScreen } from '@/components/list/ListScreen';
 import { usePermission } from '@/hooks/useMembership';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useToday } from '@/hooks/useToday';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { JobActionSheet } from './JobActionSheet';
@@ -52,10 +53,10 @@ export function JobsScreen(): ReactElement {
   return (
     <ListScreen
       title={t('title')}
-      subtitle={t('list.todayCount', {
-        date: format.date(today, 'weekdayAndDate'),
-        count: list.getJobCount(today),
-      })}
+      subtitle={joinDetails([
+        format.date(today, 'weekdayAndDate'),
+        list.counts && t('list.todayCount', { count: list.counts.today }),
+      ])}
       search={{
         value: query,
         onChangeText: (text) => changeCriteria({ query: text }),

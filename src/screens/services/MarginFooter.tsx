@@ -18,7 +18,7 @@ interface FigureProps {
 }
 
 /** The footer is always on screen, so its three figures must keep to one row at a large text size. */
-const MAX_LABEL_FONT_SCALE = 1.3;
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 function Figure({ label, value, align, tone }: FigureProps): ReactElement {
   return (

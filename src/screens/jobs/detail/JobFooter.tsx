@@ -29,7 +29,7 @@ function WorkSummary({ job, startedAt }: { job: Job; startedAt: string }): React
           {t('checklist.summary', { doneCount, count: stepCount })}
         </Text>
       )}
-      <Text variant="secondary" isTabular>
+      <Text variant="secondary" isTabular maxFontSizeMultiplier={1.15}>
         {t('detail.elapsed', { duration })}
       </Text>
     </Stack>

@@ -39,7 +39,7 @@ export function JobHeaderCard({ job }: { job: Job }): ReactElement {
         <Row>
           <Stack flex={1} gap="xs">
             <JobStatusPill job={job} />
-            <Text role="heading" variant="figure" isTabular={false}>
+            <Text role="heading" variant="figure" isTabular={false} maxFontSizeMultiplier={1.15}>
               {getVehicleTitle(vehicle)}
             </Text>
           </Stack>

@@ -23,8 +23,12 @@ export function JobListFilters({ list, criteria, onChange }: JobListFiltersProps
       <SegmentedControl<JobStatus>
         label={t('list.tabs')}
         options={[
-          { value: 'scheduled', label: t('list.upcoming'), count: list.scheduledCount },
-          { value: 'in_progress', label: t('common:status.in_progress'), count: list.startedCount },
+          { value: 'scheduled', label: t('list.upcoming'), count: list.counts?.scheduled },
+          {
+            value: 'in_progress',
+            label: t('common:status.in_progress'),
+            count: list.counts?.started,
+          },
           { value: 'completed', label: t('common:status.completed') },
         ]}
         value={isHistory ? 'completed' : status}

@@ -16,8 +16,8 @@ import {
 
 export interface JobList {
   entries: JobListEntry[];
-  scheduledCount: number;
-  startedCount: number;
+  /** Undefined until the jobs are on the phone. */
+  counts?: { scheduled: number; started: number; today: number };
   /** Returns the number of open jobs on the shop's `date`. */
   getJobCount(date: string): number;
   isUnderDayHeading(job: Job): boolean;
@@ -43,6 +43,7 @@ export function useJobList(status: JobStatus, date: string | null): JobList {
   const scheduledJobs = openJobs.filter((job) => job.status === 'scheduled');
   const startedJobs = openJobs.filter((job) => job.status === 'in_progress');
   const isHistory = !isJobOpen({ status });
+  const getJobCount = (day: string): number => openJobsByDate.get(day)?.length ?? 0;
 
   function createEntries(): JobListEntry[] {
     if (isHistory) return createHistoryEntries(history.records, format);
@@ -52,9 +53,10 @@ export function useJobList(status: JobStatus, date: string | null): JobList {
 
   return {
     entries: createEntries(),
-    scheduledCount: scheduledJobs.length,
-    startedCount: startedJobs.length,
-    getJobCount: (day) => openJobsByDate.get(day)?.length ?? 0,
+    counts: isLoading
+      ? undefined
+      : { scheduled: scheduledJobs.length, started: startedJobs.length, today: getJobCount(today) },
+    getJobCount,
     isUnderDayHeading: (job) =>
       status === 'scheduled' &&
       job.status === 'scheduled' &&

@@ -51,8 +51,7 @@ export function SizesSection({ control, draft }: SizesSectionProps): ReactElemen
           <DecimalField
             control={control}
             name={`sizes.${index}.durationMin`}
-            label={t('editor.duration')}
-            suffix={t('editor.minutesSuffix')}
+            label={t('sizes.minutes')}
             placeholder={String(draft.durationMin)}
             inputMode="numeric"
             flex={1}

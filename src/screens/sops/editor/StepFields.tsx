@@ -68,7 +68,6 @@ export function StepFields({ control, index, capture, onRemove }: StepFieldsProp
         label={t('stepLabel', { number })}
         placeholder={t('editor.stepPlaceholder')}
         multiline
-        style={styles.text}
       />
       <Row align="flex-start">
         <DecimalField
@@ -126,6 +125,5 @@ const createStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
     step: { paddingTop: spacing.xl },
     removeButton: { position: 'absolute', top: spacing.xxs, right: spacing.xs },
-    text: { minHeight: sizes.touchTarget * 1.5 },
     photo: { height: sizes.touchTarget },
   });
