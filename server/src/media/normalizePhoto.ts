@@ -9,8 +9,8 @@ export interface PhotoImages {
 }
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
-/** A progressive or interlaced image is decoded whole, at up to 8 bytes per pixel. */
-const MAX_PROGRESSIVE_PIXELS = 13_000_000;
+/** A progressive or interlaced image is decoded whole, and glibc keeps that memory per thread. */
+const MAX_PROGRESSIVE_PIXELS = 5_000_000;
 const MAX_DIMENSION = 2048;
 const THUMBNAIL_DIMENSION = 640;
 

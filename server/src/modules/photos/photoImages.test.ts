@@ -96,8 +96,8 @@ describe('a refused upload', () => {
     expect([status, body.code]).toEqual([413, 'photo_too_many_pixels']);
   });
 
-  it('gives photo_too_many_pixels for a progressive JPEG over 13 megapixels', async () => {
-    const image = await createImage({ width: 5000, height: 2601 })
+  it('gives photo_too_many_pixels for a progressive JPEG over 5 megapixels', async () => {
+    const image = await createImage({ width: 2500, height: 2001 })
       .jpeg({ progressive: true })
       .toBuffer();
 

@@ -22,7 +22,7 @@ export const newStepPhotoSchema = z.object({
     .meta({
       type: 'string',
       format: 'binary',
-      description: 'JPEG, PNG or WebP, of at most 15 MB and 50 megapixels (13 if progressive).',
+      description: 'JPEG, PNG or WebP, of at most 15 MB and 50 megapixels (5 if progressive).',
     }),
 });
 
