@@ -119,3 +119,24 @@ defineScenario(
     await capture('invoice-email-failed');
   },
 );
+
+defineScenario(
+  { name: 'invoice not pulled', role: 'owner', shop: 'empty' },
+  async ({ page, capture, api }) => {
+    const { job } = await createScheduledJob(api);
+    await api.post(`/jobs/${job.id}/start`);
+    await api.post(`/jobs/${job.id}/complete`);
+    await page.reload();
+    await openDestination(page, 'Billing');
+    await clickButton(page, /Casey Client/);
+    await clickButton(page, 'Issue invoice');
+
+    await page.route('**/invoices', async (route) => {
+      await page.route('**/sync?*', (syncRoute) => syncRoute.abort());
+      await route.continue();
+    });
+    await clickButton(page, 'Issue invoice');
+    await page.getByText('has not reached your phone').waitFor();
+    await capture('invoice-missing');
+  },
+);

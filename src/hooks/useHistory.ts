@@ -40,40 +40,38 @@ export interface ClosedRecords<Item> {
 /** Pages closed jobs or estimates from SQLite, together with those closed by pending mutations. */
 export function useClosedRecords<Name extends HistoryCollection>(
   collection: Name,
-  { clientId, status }: ClosedRecordFilter = {},
+  { status }: ClosedRecordFilter,
 ): ClosedRecords<RecordOf<Name>> {
   const { sync, storage } = useRuntime();
   const { showBoundary } = useErrorBoundary();
   const historyVersion = useSyncState((state) => state.historyVersion);
   const loadedRecords = useActiveRecords(collection);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const filterKey = `${clientId}/${status}`;
   // `oldestClosedAt` is empty when no older record is left in SQLite.
-  const [page, setPage] = useState<{ filterKey: string; limit: number; oldestClosedAt: string }>();
+  const [page, setPage] = useState<{ status?: string; limit: number; oldestClosedAt: string }>();
 
   useEffect(() => {
     async function loadPage(): Promise<void> {
-      const keys = await selectClosedRecordKeys(storage, collection, { clientId, status }, limit);
+      const keys = await selectClosedRecordKeys(storage, collection, { status }, limit);
       await sync.loadRecords(
         collection,
         keys.map((key) => key.id),
       );
-      setPage({ filterKey, limit, oldestClosedAt: keys[limit - 1]?.closedAt ?? '' });
+      setPage({ status, limit, oldestClosedAt: keys[limit - 1]?.closedAt ?? '' });
     }
     loadPage().catch(showBoundary);
-  }, [sync, storage, collection, clientId, status, filterKey, limit, historyVersion, showBoundary]);
+  }, [sync, storage, collection, status, limit, historyVersion, showBoundary]);
 
-  const oldestClosedAt = page?.filterKey === filterKey ? page.oldestClosedAt : undefined;
+  const oldestClosedAt = page?.status === status ? page?.oldestClosedAt : undefined;
   const records = useMemo(() => {
     if (oldestClosedAt === undefined) return [];
     return loadedRecords
-      .filter((record) => !clientId || record.clientId === clientId)
       .filter((record) => !status || record.status === status)
       .map((record) => ({ record, closedAt: getClosedAt(record) ?? '' }))
       .filter(({ closedAt }) => closedAt !== '' && closedAt >= oldestClosedAt)
       .sort((a, b) => (a.closedAt < b.closedAt ? 1 : -1))
       .map(({ record }) => record);
-  }, [loadedRecords, clientId, status, oldestClosedAt]);
+  }, [loadedRecords, status, oldestClosedAt]);
 
   const hasMore = Boolean(oldestClosedAt);
   return {
