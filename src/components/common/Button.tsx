@@ -19,7 +19,7 @@ export interface ButtonProps {
   isLoading?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
-  /** Shares the width of a `Row` with its siblings. */
+  /** Shares the width of a `Row` with its siblings, and matches their height. */
   flex?: number;
 }
 
@@ -44,6 +44,7 @@ export function Button({
   flex,
 }: ButtonProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isInRow = flex !== undefined;
   const { background, foreground } = getVariantColors(useTheme(), variant);
 
   return (
@@ -52,9 +53,16 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.target, { flex }]}
+      style={[styles.target, isInRow && [styles.targetInRow, { flex }]]}
     >
-      <View style={[styles.shape, styles[size], { backgroundColor: background }]}>
+      <View
+        style={[
+          styles.shape,
+          styles[size],
+          isInRow && styles.shapeInRow,
+          { backgroundColor: background },
+        ]}
+      >
         {isLoading && (
           <ActivityIndicator aria-hidden color={foreground} style={StyleSheet.absoluteFill} />
         )}
@@ -82,8 +90,11 @@ const createStyles = ({ spacing, radii, sizes }: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
     },
+    // A row, so that the shape stretches. With a vertical `flexGrow`, Yoga would fill the screen.
+    targetInRow: { flexDirection: 'row', alignSelf: 'stretch' },
+    shapeInRow: { flex: 1, paddingHorizontal: spacing.sm },
     regular: { minHeight: 52 },
-    small: { minHeight: 40 },
+    small: { minHeight: 40, marginVertical: spacing.xs },
     content: {
       flexDirection: 'row',
       alignItems: 'center',

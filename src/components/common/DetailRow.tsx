@@ -12,6 +12,9 @@ interface DetailRowProps {
   variant?: 'inline' | 'total' | 'stacked';
 }
 
+/** A value up to this length, such as an amount, stays on one line and the label wraps instead. */
+const MAX_UNWRAPPED_LENGTH = 16;
+
 export function DetailRow({
   label,
   value,
@@ -35,12 +38,13 @@ export function DetailRow({
   }
 
   const isTotal = variant === 'total';
+  const isShort = isText && String(value).length <= MAX_UNWRAPPED_LENGTH;
   return (
     <Row align={isText ? 'baseline' : 'center'} justify="space-between" gap="lg">
       <Text
         variant={isTotal ? 'rowTitle' : 'body'}
         color={isTotal ? 'heading' : 'muted'}
-        style={{ flexShrink: 0, maxWidth: '60%' }}
+        style={!isShort && { flexShrink: 0, maxWidth: '60%' }}
       >
         {label}
       </Text>
@@ -51,6 +55,7 @@ export function DetailRow({
           tone={tone}
           align="right"
           isTabular
+          style={isShort && { flexShrink: 0 }}
         >
           {value}
         </Text>
