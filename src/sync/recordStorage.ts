@@ -7,7 +7,6 @@ import { COLLECTIONS, type Collection, type RecordChanges, type RecordOf } from 
 export type HistoryCollection = 'jobs' | 'estimates';
 
 export interface ClosedRecordFilter {
-  clientId?: string;
   status?: Job['status'] | Estimate['status'];
 }
 
@@ -91,15 +90,13 @@ export function selectRecordsById(
 export function selectClosedRecordKeys(
   storage: Storage,
   collection: HistoryCollection,
-  { clientId, status }: ClosedRecordFilter,
+  { status }: ClosedRecordFilter,
   limit: number,
 ): Promise<{ id: string; closedAt: string }[]> {
-  const conditions = [clientId && 'AND client_id = ?', status && 'AND status = ?'].filter(Boolean);
-  const values = [clientId, status].filter((value) => value !== undefined);
   return storage.query(
     `SELECT id, closed_at AS closedAt FROM records
-     WHERE collection = ? AND closed_at IS NOT NULL ${conditions.join(' ')}
+     WHERE collection = ? AND closed_at IS NOT NULL ${status ? 'AND status = ?' : ''}
      ORDER BY closed_at DESC LIMIT ?`,
-    [collection, ...values, limit],
+    status ? [collection, status, limit] : [collection, limit],
   );
 }
