@@ -12,6 +12,7 @@ it.each([
   ['forgives a typo in the first letter', 'qheel', ['Wheel Cleaner WC-200']],
   ['forgives a typo in the last letter', 'glasz', ['Glass Cleaner GC-100']],
   ['forgives two swapped letters in a short word', 'nwoak', ['Łukasz Nowak']],
+  ['reads punctuation literally', 'g.*(', []],
   ['does not treat a different code as a typo', 'gc-101', []],
   ['finds nothing for an unrelated word', 'polish', []],
 ])('%s', (_title, query, expected) => {

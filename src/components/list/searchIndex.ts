@@ -32,9 +32,9 @@ export function normalizeText(text: string): string {
     .replace(/[\u0300-\u036f]|[łøđßæı’]/g, (character) => LETTER_REPLACEMENTS[character] ?? '');
 }
 
-function containsAny(text: string, spellings: readonly string[]): boolean {
-  for (const spelling of spellings) if (text.includes(spelling)) return true;
-  return false;
+/** One pattern scans a text faster than a loop over `spellings` does. */
+function createSpellingPattern(spellings: readonly string[]): RegExp {
+  return new RegExp(spellings.map((spelling) => spelling.replace(/\W/g, '\\$&')).join('|'));
 }
 
 /** Creating the index is free. A query that is not blank first indexes the items that are left. */
@@ -57,7 +57,7 @@ export function createSearchIndex<Item>(
 
   function findSpellings(word: string): string[] {
     const isTypo = allowsTypos(word) && !entries.some(({ text }) => text.includes(word));
-    return isTypo ? findSimilarWords(word, [...knownWords]) : [word];
+    return isTypo ? [word, ...findSimilarWords(word, [...knownWords])] : [word];
   }
 
   /** The matches of all but the last of `words` are cached from the earlier keystrokes. */
@@ -67,8 +67,8 @@ export function createSearchIndex<Item>(
     const phrase = words.join(' ');
     let matches = matchesByPhrase.get(phrase);
     if (!matches) {
-      const spellings = findSpellings(lastWord);
-      matches = findMatches(words.slice(0, -1)).filter(({ text }) => containsAny(text, spellings));
+      const pattern = createSpellingPattern(findSpellings(lastWord));
+      matches = findMatches(words.slice(0, -1)).filter(({ text }) => pattern.test(text));
       matchesByPhrase.set(phrase, matches);
     }
     return matches;

@@ -1,8 +1,8 @@
 import Fuse from 'fuse.js';
 
 const MIN_WORD_LENGTH = 4;
-const MAX_CANDIDATE_COUNT = 50;
-const MAX_MATCH_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 30;
+const MAX_MATCH_COUNT = 6;
 /** The share of a word's letters that may be wrong. */
 const THRESHOLD = 0.34;
 
