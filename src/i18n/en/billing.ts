@@ -97,7 +97,7 @@ export const billing = {
   profit: {
     title: 'Profit',
     expectedTitle: 'Expected profit',
-    revenue: 'Revenue before tax',
+    revenue: 'Revenue',
     productCost: 'Product cost',
     margin: 'Margin',
     marginBeforeLabor: 'Margin before labor',
