@@ -12,6 +12,7 @@ import { FormatContext } from '@/i18n/useFormat';
 import { THEMES, type ThemePreference } from '@/theme/theme';
 import { ThemeContext } from '@/theme/useTheme';
 import { ConfirmProvider } from './common/ConfirmProvider';
+import { ScreensBehindSheets } from './common/SheetContainer';
 import { ToastHost } from './common/ToastHost';
 
 interface UiProviderProps {
@@ -43,7 +44,9 @@ export function UiProvider({
               <FormatContext value={formatter}>
                 <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
                 <ConfirmProvider>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <BottomSheetModalProvider>
+                    <ScreensBehindSheets>{children}</ScreensBehindSheets>
+                  </BottomSheetModalProvider>
                 </ConfirmProvider>
                 <ToastHost />
               </FormatContext>

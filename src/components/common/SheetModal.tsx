@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/useStyles';
 import { useTheme } from '@/theme/useTheme';
+import { SheetContainer } from './SheetContainer';
 import { useBackButton } from './useBackButton';
 
 interface SheetModalProps {
@@ -35,15 +36,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityLabel={t('actions.dismiss')}
       style={[props.style, { backgroundColor: colors.backdrop }]}
     />
-  );
-}
-
-/** The sibling of every screen, so VoiceOver stays inside the sheet. A nested view would not do. */
-function Container({ children }: { children?: ReactNode }): ReactElement {
-  return (
-    <View accessibilityViewIsModal style={useStyles(createStyles).container}>
-      {children}
-    </View>
   );
 }
 
@@ -99,7 +91,7 @@ export function SheetModal({
       overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      containerComponent={Container}
+      containerComponent={SheetContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -114,7 +106,6 @@ export function SheetModal({
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     background: {
       pointerEvents: 'none',
       borderTopLeftRadius: radii.sheet,
