@@ -1,14 +1,18 @@
 import { createMember, createStartedJob, post } from './factories.ts';
 
-/** Creates a started job that is assigned to a new detailer. */
-export async function createAssignedJob() {
-  const fixture = await createStartedJob();
+/** Assigns the fixture's job to a new detailer, and returns the fixture with that detailer. */
+export async function assignNewDetailer<Fixture extends JobFixture>(fixture: Fixture) {
   const detailer = await createMember(fixture.shop.id, 'detailer');
   await fixture.api
     .patch(`/jobs/${fixture.job.id}`)
     .send({ assigneeId: detailer.user.id })
     .expect(200);
   return { ...fixture, detailer };
+}
+
+/** Creates a started job that is assigned to a new detailer. */
+export async function createAssignedJob() {
+  return assignNewDetailer(await createStartedJob());
 }
 
 /** Books a job for the fixture's client and vehicle, without an estimate. */

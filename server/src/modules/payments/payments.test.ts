@@ -1,12 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createCompletedJob } from '../../../test/billingFactories.ts';
-import {
-  createMember,
-  createScheduledJob,
-  createShop,
-  get,
-  post,
-} from '../../../test/factories.ts';
+import { createScheduledJob, createShop, get, post } from '../../../test/factories.ts';
+import { assignNewDetailer } from '../../../test/jobFactories.ts';
 import { clock } from '../../../test/testServer.ts';
 
 const cashPayment = { amount: '50', method: 'cash' };
@@ -114,15 +109,8 @@ describe('voiding a payment', () => {
 });
 
 describe('a detailer', () => {
-  async function createAssignedJob() {
-    const fixture = await createCompletedJob();
-    const detailer = await createMember(fixture.shop.id, 'detailer');
-    await fixture.api.patch(`/jobs/${fixture.job.id}`).send({ assigneeId: detailer.user.id });
-    return { ...fixture, detailer };
-  }
-
   it('cannot record a payment on their own job', async () => {
-    const { detailer, job } = await createAssignedJob();
+    const { detailer, job } = await assignNewDetailer(await createCompletedJob());
 
     const response = await detailer.api.post(`/jobs/${job.id}/payments`).send(cashPayment);
 
@@ -130,7 +118,7 @@ describe('a detailer', () => {
   });
 
   it.each(['payments', 'invoices'])('pulls their job without %s', async (field) => {
-    const { api, detailer, job } = await createAssignedJob();
+    const { api, detailer, job } = await assignNewDetailer(await createCompletedJob());
     await post(api, `/jobs/${job.id}/payments`, cashPayment);
     await post(api, `/jobs/${job.id}/invoices`);
 

@@ -9,6 +9,7 @@ import {
   post,
 } from '../../../test/factories.ts';
 import { signedInspection } from '../../../test/inspections.ts';
+import { assignNewDetailer } from '../../../test/jobFactories.ts';
 import { createImage, uploadPhoto, uploadStepPhoto } from '../../../test/photos.ts';
 import { dependencies } from '../../../test/testServer.ts';
 import { getShopMediaDirectory } from '../../media/mediaPaths.ts';
@@ -17,13 +18,6 @@ async function createJobWithPhoto() {
   const fixture = await createScheduledJob();
   const { body } = await uploadPhoto(fixture.api, { jobId: fixture.job.id }).expect(201);
   return { ...fixture, storageKey: body.storageKey };
-}
-
-async function createAssignedJobWithPhoto() {
-  const fixture = await createJobWithPhoto();
-  const detailer = await createMember(fixture.shop.id, 'detailer');
-  await fixture.api.patch(`/jobs/${fixture.job.id}`).send({ assigneeId: detailer.user.id });
-  return { ...fixture, detailer };
 }
 
 describe('POST /photos', () => {
@@ -81,7 +75,7 @@ describe('POST /photos', () => {
   });
 
   it('accepts a late photo from a former assignee of a cancelled job', async () => {
-    const { api, job, detailer } = await createAssignedJobWithPhoto();
+    const { api, job, detailer } = await assignNewDetailer(await createJobWithPhoto());
     await api.patch(`/jobs/${job.id}`).send({ assigneeId: null }).expect(200);
     await post(api, `/jobs/${job.id}/cancel`);
 
@@ -98,7 +92,7 @@ describe('POST /photos', () => {
 
 describe('GET /photos/:key', () => {
   it('serves a JPEG to the assigned detailer', async () => {
-    const { detailer, storageKey } = await createAssignedJobWithPhoto();
+    const { detailer, storageKey } = await assignNewDetailer(await createJobWithPhoto());
 
     await detailer.api.get(`/photos/${storageKey}`).expect('Content-Type', 'image/jpeg');
   });
@@ -129,7 +123,7 @@ describe('DELETE /photos/:key', () => {
   });
 
   it('refuses the assigned detailer', async () => {
-    const { detailer, storageKey } = await createAssignedJobWithPhoto();
+    const { detailer, storageKey } = await assignNewDetailer(await createJobWithPhoto());
 
     await detailer.api.delete(`/photos/${storageKey}`).expect(403);
   });

@@ -2,13 +2,13 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
-  createMember,
   createProduct,
   createScheduledJob,
   createShop,
   get,
   post,
 } from '../../../test/factories.ts';
+import { assignNewDetailer } from '../../../test/jobFactories.ts';
 import { dependencies } from '../../../test/testServer.ts';
 import { shops } from '../shops/tables.ts';
 
@@ -21,16 +21,6 @@ async function pullAll(api, cursor = '', limit = 500) {
     cursor: pages.at(-1).cursor,
     getRecords: (collection) => pages.flatMap((page) => page.changes[collection] ?? []),
   };
-}
-
-async function createAssignedJob() {
-  const fixture = await createScheduledJob();
-  const detailer = await createMember(fixture.shop.id, 'detailer');
-  await fixture.api
-    .patch(`/jobs/${fixture.job.id}`)
-    .send({ assigneeId: detailer.user.id })
-    .expect(200);
-  return { ...fixture, detailer };
 }
 
 describe('GET /sync', () => {
@@ -92,7 +82,7 @@ describe('GET /sync', () => {
   });
 
   it('gives a detailer no clients, vehicles, services or estimates', async () => {
-    const { detailer } = await createAssignedJob();
+    const { detailer } = await assignNewDetailer(await createScheduledJob());
 
     const pull = await pullAll(detailer.api);
 
@@ -100,7 +90,7 @@ describe('GET /sync', () => {
   });
 
   it("sends a detailer's job again when its client changes", async () => {
-    const { api, client, detailer } = await createAssignedJob();
+    const { api, client, detailer } = await assignNewDetailer(await createScheduledJob());
     const { cursor } = await pullAll(detailer.api);
     await api.patch(`/clients/${client.id}`).send({ preferences: 'No scent' });
 
@@ -110,7 +100,7 @@ describe('GET /sync', () => {
   });
 
   it('sends a former assignee a tombstone', async () => {
-    const { api, job, detailer } = await createAssignedJob();
+    const { api, job, detailer } = await assignNewDetailer(await createScheduledJob());
     const { cursor } = await pullAll(detailer.api);
     await api.patch(`/jobs/${job.id}`).send({ assigneeId: null });
 
@@ -120,7 +110,7 @@ describe('GET /sync', () => {
   });
 
   it('starts from zero with the cursor of another role', async () => {
-    const { api, detailer } = await createAssignedJob();
+    const { api, detailer } = await assignNewDetailer(await createScheduledJob());
     const { cursor } = await pullAll(api);
 
     expect((await get(detailer.api, `/sync?cursor=${cursor}`)).isReset).toBe(true);
