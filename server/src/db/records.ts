@@ -2,6 +2,7 @@ import { and, eq, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { ShopScope, Write } from '../context.ts';
 import { Problem } from '../http/problem.ts';
+import { selectAsJson } from './jsonRow.ts';
 import type { RecordColumns, ShopColumns } from './shopTable.ts';
 import { getStatement, toParameters, toPlaceholders } from './statements.ts';
 import { sendStatement } from './transaction.ts';
@@ -88,11 +89,14 @@ export async function getRow<Table extends ShopTable>(
   const { db, shop } = scope;
   const source: ShopTable = table;
   const statement = getStatement(db, `select ${getTableName(table)} by id`, () =>
-    db.select().from(source).where(isRowInShop(table)),
+    db
+      .select({ row: selectAsJson(table) })
+      .from(source)
+      .where(isRowInShop(table)),
   );
-  const [row] = await statement.execute({ shopId: shop.id, id });
-  if (!row) throw createNotFoundProblem(table, id);
-  return row;
+  const [result] = await statement.execute({ shopId: shop.id, id });
+  if (!result) throw createNotFoundProblem(table, id);
+  return result.row;
 }
 
 /** Returns the rows with the given `ids` by id. Throws a 404 problem if any is not in the shop. */
