@@ -29,7 +29,7 @@ function defineCsvRoutes<PendingRow>(definition: {
   permission: Permission;
   importer: Importer<PendingRow>;
   exportFile: (scope: ShopScope) => Promise<string>;
-  writeTemplate: () => string;
+  writeTemplate: () => Promise<string>;
 }): Route[] {
   const { permission, importer, exportFile, writeTemplate } = definition;
   const { kind } = importer;
@@ -73,7 +73,7 @@ function defineCsvRoutes<PendingRow>(definition: {
       summary: `Download the CSV template for ${kind}`,
       permission,
       response: csvFileFormat,
-      handler: async () => ({ content: writeTemplate(), fileName: `${kind}-template.csv` }),
+      handler: async () => ({ content: await writeTemplate(), fileName: `${kind}-template.csv` }),
     }),
   ];
 }

@@ -21,8 +21,8 @@ type LedgerRow<Heading extends string> = Record<Heading, string | number | null>
 
 function writeLedger<Heading extends string>(
   headings: { text: readonly Heading[]; numbers: readonly Heading[] },
-  rows: readonly LedgerRow<NoInfer<Heading>>[],
-): string {
+  rows: LedgerRow<NoInfer<Heading>>[],
+): Promise<string> {
   const createColumn = (
     heading: Heading,
     type: 'text' | 'number',

@@ -25,6 +25,6 @@ export async function exportInventory(scope: ShopScope): Promise<string> {
 }
 
 /** The template has no example rows, which an import would turn into products. */
-export function writeInventoryTemplate(): string {
+export function writeInventoryTemplate(): Promise<string> {
   return writeCsv(columns, []);
 }
