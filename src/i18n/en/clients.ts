@@ -8,7 +8,7 @@ export const clients = {
     emptyMessage:
       'Add the people you detail for, with their vehicles and how they like things done.',
     spreadsheet: 'Import and export',
-    import: 'Import a spreadsheet',
+    import: 'Import CSV',
     vehicleCount: '{{count}} vehicles',
   },
   client: {

@@ -73,7 +73,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
     return (
       <>
         {problemMessage && (
-          <Banner tone={isOffline ? 'warning' : 'danger'} message={problemMessage} />
+          <Banner tone={isOffline ? 'info' : 'danger'} message={problemMessage} />
         )}
         {errorCount > 0 && (
           <Text variant="secondary" align="center">

@@ -42,7 +42,7 @@ export function StarterKitSheet({ isOpen, onClose }: StarterKitSheetProps): Reac
   }
 
   function renderNotice(): ReactElement {
-    if (isOffline) return <Banner tone="warning" message={t('kit.offline')} />;
+    if (isOffline) return <Banner message={t('kit.offline')} />;
     if (errorMessage) return <Banner tone="danger" message={errorMessage} />;
     return (
       <Banner message={t(hasExamplePrices(shop.currency) ? 'kit.examplePrices' : 'kit.noPrices')} />
