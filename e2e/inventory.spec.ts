@@ -131,3 +131,21 @@ test('the reorder list shows a short job, shares the order and receives it', asy
   await clickButton(page, 'Add to stock');
   await expect(page.getByText('Nothing to reorder')).toBeVisible();
 });
+
+test('renders only a screenful of a list that another screen covers', async ({
+  owner,
+  api,
+  openApp,
+}) => {
+  for (let number = 100; number < 200; number++) {
+    await createProduct(api, { name: `Product ${number}` });
+  }
+  const page = await openApp(owner);
+  await page.getByRole('tab', { name: 'Inventory' }).click();
+
+  await page.getByText('Product 100').click();
+  await page.getByRole('heading', { name: 'Product 100' }).waitFor();
+  await page.waitForResponse(/\/stock-movements|\/sync/);
+
+  expect(await page.getByText(/^Product \d+$/).count()).toBeLessThan(50);
+});

@@ -27,3 +27,12 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * A phone keeps the layout of a screen that another one covers. The browser's navigator removes
+ * it, and a list whose rows then measure zero renders all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
