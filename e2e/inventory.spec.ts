@@ -145,7 +145,7 @@ test('renders only a screenful of a list that another screen covers', async ({
 
   await page.getByText('Product 100').click();
   await page.getByRole('heading', { name: 'Product 100' }).waitFor();
-  await page.waitForResponse(/\/stock-movements|\/sync/);
+  await page.getByText('Opening stock').waitFor();
 
   expect(await page.getByText(/^Product \d+$/).count()).toBeLessThan(50);
 });
