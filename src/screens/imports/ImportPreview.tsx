@@ -72,9 +72,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
     const problemMessage = isOffline ? t('start.offline') : errorMessage;
     return (
       <>
-        {problemMessage && (
-          <Banner tone={isOffline ? 'info' : 'danger'} message={problemMessage} />
-        )}
+        {problemMessage && <Banner tone={isOffline ? 'info' : 'danger'} message={problemMessage} />}
         {errorCount > 0 && (
           <Text variant="secondary" align="center">
             {t('preview.skipped', { count: errorCount, rowCount: format.decimal(errorCount) })}
